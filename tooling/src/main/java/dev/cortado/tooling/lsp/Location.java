@@ -1,0 +1,3 @@
+package dev.cortado.tooling.lsp;
+
+public record Location(String uri, Range range) {}

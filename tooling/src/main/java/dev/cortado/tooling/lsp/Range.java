@@ -1,0 +1,4 @@
+package dev.cortado.tooling.lsp;
+
+/** {@code end} is exclusive. */
+public record Range(Position start, Position end) {}

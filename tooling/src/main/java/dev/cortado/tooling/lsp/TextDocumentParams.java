@@ -1,0 +1,3 @@
+package dev.cortado.tooling.lsp;
+
+public record TextDocumentParams(TextDocumentIdentifier textDocument) {}

@@ -1,0 +1,3 @@
+package dev.cortado.tooling.lsp;
+
+public record TextEdit(Range range, String newText) {}

@@ -1,0 +1,42 @@
+package dev.cortado.tooling.rpc;
+
+import java.util.Map;
+import java.util.concurrent.CancellationException;
+import java.util.concurrent.CompletionException;
+import java.util.concurrent.ExecutionException;
+import org.eclipse.lsp4j.jsonrpc.ResponseErrorException;
+import org.eclipse.lsp4j.jsonrpc.messages.ResponseError;
+import org.eclipse.lsp4j.jsonrpc.messages.ResponseErrorCode;
+
+/** Converts a handler's exception to a JSON-RPC error whose data holds a stable code. */
+final class ResponseErrors {
+  private ResponseErrors() {}
+
+  static ResponseError convertException(Throwable exception) {
+    if (exception instanceof CompletionException || exception instanceof ExecutionException) {
+      return convertException(exception.getCause());
+    }
+    if (exception instanceof ResponseErrorException protocolFailure) {
+      return protocolFailure.getResponseError();
+    }
+    if (exception instanceof ToolingException failure) {
+      return createError(
+          ResponseErrorCode.RequestFailed,
+          failure.getCode(),
+          failure.getMessage(),
+          failure.getDetails());
+    }
+    if (exception instanceof CancellationException) {
+      return createError(
+          ResponseErrorCode.RequestCancelled, "CANCELLED", "The request was cancelled", Map.of());
+    }
+    exception.printStackTrace();
+    return createError(
+        ResponseErrorCode.InternalError, "INTERNAL_ERROR", exception.toString(), Map.of());
+  }
+
+  private static ResponseError createError(
+      ResponseErrorCode protocolCode, String code, String message, Map<String, ?> details) {
+    return new ResponseError(protocolCode, message, Map.of("code", code, "details", details));
+  }
+}
