@@ -1,0 +1,79 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const i18next = require('eslint-plugin-i18next');
+const jest = require('eslint-plugin-jest');
+
+/** Each layer may import only the layers after it. */
+const LAYERS = ['app', 'src/components', 'src/hooks', 'src/stores', 'src/api', 'src/lib'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+
+module.exports = defineConfig([
+  globalIgnores(['android', 'dist', '**/.expo', '.dev-data', '**/target', 'test-results']),
+  expoConfig,
+  {
+    settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
+    rules: { eqeqeq: 'error', 'no-nested-ternary': 'error' },
+  },
+  {
+    files: ['**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: ['index.ts', '{app,src,modules,plugins,scripts}/**/*.{js,ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            { target: '.', from: ['dev', 'test', 'e2e', 'bench'] },
+            ...LAYERS.slice(1).map((target, index) => ({
+              target,
+              from: LAYERS.slice(0, index + 1),
+            })),
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['{app,src}/**/*.tsx'],
+    ignores: TEST_FILES,
+    plugins: { i18next },
+    rules: {
+      'i18next/no-literal-string': [
+        'error',
+        {
+          mode: 'jsx-only',
+          'jsx-attributes': {
+            include: [
+              '.*[lL]abel',
+              '.*[tT]itle',
+              'placeholder',
+              'message',
+              'description',
+              'hint',
+              'accessibilityHint',
+            ],
+          },
+        },
+      ],
+    },
+  },
+  {
+    ...jest.configs['flat/recommended'],
+    files: ['**/*.test.{ts,tsx}', 'test/**/*.{js,ts,tsx}'],
+  },
+]);

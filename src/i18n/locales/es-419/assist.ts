@@ -1,0 +1,3 @@
+import type { assist as english } from '../en/assist';
+
+export const assist: typeof english = { errors: {} };

@@ -1,0 +1,3 @@
+import type { compiler as english } from '../en/compiler';
+
+export const compiler: typeof english = { errors: {} };

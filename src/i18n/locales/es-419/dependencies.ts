@@ -1,0 +1,3 @@
+import type { dependencies as english } from '../en/dependencies';
+
+export const dependencies: typeof english = { errors: {} };

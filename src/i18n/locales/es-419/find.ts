@@ -1,0 +1,3 @@
+import type { find as english } from '../en/find';
+
+export const find: typeof english = { errors: {} };

@@ -1,0 +1,3 @@
+import type { jshell as english } from '../en/jshell';
+
+export const jshell: typeof english = { errors: {} };
