@@ -1,0 +1,49 @@
+import type { RuntimeInfo } from './runtimeInfo';
+
+export type JvmLocale = 'en' | 'es-419';
+
+export type JvmOptions =
+  | { kind: 'program' | 'jshell'; locale: JvmLocale; heapMb: number }
+  | { kind: 'tooling' | 'maven'; locale: JvmLocale };
+
+const TOOL_HEAP_MB = 512;
+
+/** Both locales parse `3.5` as a decimal number. */
+const LOCALE_ARGUMENTS: Record<JvmLocale, string[]> = {
+  en: ['-Duser.language=en', '-Duser.country=US'],
+  'es-419': ['-Duser.language=es', '-Duser.country=419'],
+};
+
+const ENCODING_ARGUMENTS = ['file', 'sun.jnu', 'stdin', 'stdout', 'stderr'].map(
+  (prefix) => `-D${prefix}.encoding=UTF-8`,
+);
+
+/**
+ * Returns the flags of every JVM that the app starts. The caller appends the class path and the
+ * main class. A server's class path must start with `runtime.toolingJar`, or CDS is disabled.
+ */
+export function buildJvmArguments(runtime: RuntimeInfo, options: JvmOptions): string[] {
+  const isServer = options.kind === 'tooling' || options.kind === 'jshell';
+  const cdsArchive = isServer ? runtime.serverCdsArchive : runtime.programCdsArchive;
+  return [
+    ...buildResourceArguments(options),
+    '-XX:+UseSerialGC',
+    '-XX:-UsePerfData',
+    // The JVM logs warnings to stdout, where they would corrupt a server's protocol.
+    '-Xlog:disable',
+    ...(cdsArchive === null ? [] : [`-XX:SharedArchiveFile=${cdsArchive}`]),
+    '-Djava.awt.headless=true',
+    `-Djava.io.tmpdir=${runtime.directories.temporary}`,
+    `-Duser.home=${runtime.directories.home}`,
+    `-Duser.timezone=${runtime.timeZone}`,
+    ...LOCALE_ARGUMENTS[options.locale],
+    ...ENCODING_ARGUMENTS,
+  ];
+}
+
+/** Users' code keeps the optimising compiler. Tools start sooner and use less memory without it. */
+function buildResourceArguments(options: JvmOptions): string[] {
+  return options.kind === 'program' || options.kind === 'jshell'
+    ? ['-Xms16m', `-Xmx${options.heapMb}m`]
+    : ['-Xms32m', `-Xmx${TOOL_HEAP_MB}m`, '-XX:TieredStopAtLevel=1'];
+}
