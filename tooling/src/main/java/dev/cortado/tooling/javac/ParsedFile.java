@@ -1,0 +1,17 @@
+package dev.cortado.tooling.javac;
+
+import com.sun.source.tree.CompilationUnitTree;
+import com.sun.source.tree.Tree;
+import com.sun.source.util.DocTrees;
+
+/** A syntax tree with positions and doc comments, and without symbols or types. */
+public record ParsedFile(String text, CompilationUnitTree unit, DocTrees trees) {
+  public int getStartOffset(Tree tree) {
+    return (int) trees.getSourcePositions().getStartPosition(unit, tree);
+  }
+
+  /** Returns -1 for a tree that the compiler generated. */
+  public int getEndOffset(Tree tree) {
+    return (int) trees.getSourcePositions().getEndPosition(unit, tree);
+  }
+}

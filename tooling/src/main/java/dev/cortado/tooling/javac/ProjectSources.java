@@ -1,0 +1,56 @@
+package dev.cortado.tooling.javac;
+
+import java.nio.file.Path;
+import java.util.ArrayList;
+import java.util.Collection;
+import java.util.HashMap;
+import java.util.LinkedHashMap;
+import java.util.List;
+import java.util.Map;
+import java.util.Optional;
+import java.util.stream.Stream;
+
+/** An immutable snapshot of the project's source files. */
+public final class ProjectSources {
+  private final SourceLayout layout;
+  private final Map<Path, SourceFile> filesByPath = new LinkedHashMap<>();
+  private final Map<String, List<SourceFile>> filesBySourceSetId = new HashMap<>();
+
+  ProjectSources(SourceLayout layout, Collection<SourceFile> files) {
+    this.layout = layout;
+    for (SourceFile file : files) {
+      filesByPath.put(file.path(), file);
+      filesBySourceSetId
+          .computeIfAbsent(file.sourceSet().getId(), id -> new ArrayList<>())
+          .add(file);
+    }
+  }
+
+  public SourceLayout getLayout() {
+    return layout;
+  }
+
+  public Optional<SourceFile> findFile(Path path) {
+    return Optional.ofNullable(filesByPath.get(path));
+  }
+
+  public Collection<SourceFile> listFiles() {
+    return filesByPath.values();
+  }
+
+  public List<SourceFile> listFiles(SourceSet sourceSet) {
+    return filesBySourceSetId.getOrDefault(sourceSet.getId(), List.of());
+  }
+
+  /** Returns {@code sourceSet}, then the source sets that it depends on. */
+  public List<SourceSet> listVisibleSourceSets(SourceSet sourceSet) {
+    Stream<SourceSet> dependencies = layout.getSourceSets().stream().filter(sourceSet::dependsOn);
+    return Stream.concat(Stream.of(sourceSet), dependencies).toList();
+  }
+
+  public List<SourceFile> listVisibleFiles(SourceSet sourceSet) {
+    return listVisibleSourceSets(sourceSet).stream()
+        .flatMap(visibleSet -> listFiles(visibleSet).stream())
+        .toList();
+  }
+}

@@ -1,0 +1,66 @@
+package dev.cortado.tooling.javac;
+
+import dev.cortado.tooling.workspace.OpenDocument;
+import java.io.IOException;
+import java.io.UncheckedIOException;
+import java.nio.charset.StandardCharsets;
+import java.nio.file.Files;
+import java.nio.file.NoSuchFileException;
+import java.nio.file.Path;
+
+/**
+ * One version of a project's source file.
+ *
+ * @param isValidUtf8 describes the saved file
+ * @param document the editor's buffer, or null when the file is closed
+ */
+public record SourceFile(
+    Path path,
+    SourceSet sourceSet,
+    SourceHeader header,
+    long contentHash,
+    int length,
+    boolean isValidUtf8,
+    OpenDocument document) {
+  private static final String BYTE_ORDER_MARK = "\uFEFF";
+
+  static SourceFile scanText(
+      Path path, SourceSet sourceSet, String text, boolean isValidUtf8, OpenDocument document) {
+    SourceHeader header = HeaderScanner.scanHeader(text);
+    return new SourceFile(
+        path, sourceSet, header, Hashes.hashText(text), text.length(), isValidUtf8, document);
+  }
+
+  /** Returns the saved text without its byte order mark. A deleted file has no text. */
+  static String readSavedText(Path path) {
+    try {
+      return removeByteOrderMark(new String(Files.readAllBytes(path), StandardCharsets.UTF_8));
+    } catch (NoSuchFileException exception) {
+      return "";
+    } catch (IOException exception) {
+      throw new UncheckedIOException(exception);
+    }
+  }
+
+  static String removeByteOrderMark(String text) {
+    return text.startsWith(BYTE_ORDER_MARK) ? text.substring(1) : text;
+  }
+
+  /** Replaces a byte order mark with a space, which keeps the client's offsets valid. */
+  static String getBufferText(OpenDocument document) {
+    String text = document.text();
+    return text.startsWith(BYTE_ORDER_MARK) ? " " + text.substring(1) : text;
+  }
+
+  public String readText() {
+    return isOpen() ? getBufferText(document) : readSavedText(path);
+  }
+
+  public boolean isOpen() {
+    return document != null;
+  }
+
+  public boolean isModuleDescriptor() {
+    return path.endsWith("module-info.java");
+  }
+}

@@ -1,0 +1,119 @@
+package dev.cortado.tooling.javac;
+
+import dev.cortado.tooling.rpc.ToolingException;
+import dev.cortado.tooling.workspace.OpenDocument;
+import dev.cortado.tooling.workspace.ProjectModel;
+import dev.cortado.tooling.workspace.Workspace;
+import java.io.IOException;
+import java.nio.charset.CharacterCodingException;
+import java.nio.file.Files;
+import java.nio.file.Path;
+import java.util.HashMap;
+import java.util.List;
+import java.util.Map;
+import java.util.Set;
+import java.util.TreeMap;
+import java.util.concurrent.ConcurrentHashMap;
+import java.util.concurrent.atomic.AtomicBoolean;
+
+/** The project's current source files, from the editor's buffers and the disk. Thread-safe. */
+final class SourceIndex {
+  private final Workspace workspace;
+  private final Set<Path> changedDocuments = ConcurrentHashMap.newKeySet();
+  private final AtomicBoolean needsScan = new AtomicBoolean();
+  private final Map<Path, FileStamp> stamps = new HashMap<>();
+  private final Map<Path, SourceFile> savedFiles = new HashMap<>();
+  private final Map<Path, SourceFile> currentFiles = new TreeMap<>();
+  private SourceLayout layout;
+  private ProjectSources sources;
+
+  SourceIndex(Workspace workspace) {
+    this.workspace = workspace;
+    workspace.getDocuments().onChange(changedDocuments::add);
+    workspace.onFilesChange(paths -> requestScan());
+  }
+
+  /** Makes the next {@link #getSources} compare every source file with the disk. */
+  void requestScan() {
+    needsScan.set(true);
+  }
+
+  synchronized ProjectSources getSources() {
+    ProjectModel model =
+        workspace
+            .findModel()
+            .orElseThrow(
+                () ->
+                    new ToolingException(
+                        "PROJECT_NOT_CONFIGURED", "project/configure has not been received"));
+    if (layout == null || layout.getModel() != model) {
+      layout = new SourceLayout(workspace, model);
+      stamps.clear();
+      sources = null;
+      requestScan();
+    }
+    for (Path path : List.copyOf(changedDocuments)) {
+      changedDocuments.remove(path);
+      if (savedFiles.containsKey(path)) {
+        applyBuffer(path);
+      }
+      // The watcher may not have reported a file that was just created, or saved and closed.
+      boolean isKnownBuffer = currentFiles.containsKey(path) && currentFiles.get(path).isOpen();
+      if (!isKnownBuffer && layout.isSourceFile(path)) {
+        requestScan();
+      }
+    }
+    if (needsScan.getAndSet(false)) {
+      scanDisk();
+    }
+    if (sources == null) {
+      sources = new ProjectSources(layout, currentFiles.values());
+    }
+    return sources;
+  }
+
+  private void scanDisk() {
+    Map<Path, FileStamp> currentStamps = layout.listSourceFiles();
+    savedFiles.keySet().retainAll(currentStamps.keySet());
+    if (currentFiles.keySet().retainAll(currentStamps.keySet())) {
+      sources = null;
+    }
+    currentStamps.forEach(
+        (path, stamp) -> {
+          if (!stamp.isUnchangedSince(stamps.get(path))) {
+            readSavedFile(path);
+          }
+        });
+    stamps.clear();
+    stamps.putAll(currentStamps);
+  }
+
+  private void readSavedFile(Path path) {
+    String text;
+    boolean isValidUtf8 = true;
+    try {
+      text = SourceFile.removeByteOrderMark(Files.readString(path));
+    } catch (CharacterCodingException exception) {
+      text = SourceFile.readSavedText(path);
+      isValidUtf8 = false;
+    } catch (IOException exception) {
+      // The file was deleted during the scan, and the watcher's event starts another.
+      return;
+    }
+    SourceFile file = SourceFile.scanText(path, layout.getSourceSet(path), text, isValidUtf8, null);
+    if (!file.equals(savedFiles.put(path, file))) {
+      applyBuffer(path);
+    }
+  }
+
+  private void applyBuffer(Path path) {
+    SourceFile file = savedFiles.get(path);
+    OpenDocument document = workspace.getDocuments().findDocument(path).orElse(null);
+    if (document != null) {
+      String text = SourceFile.getBufferText(document);
+      file = SourceFile.scanText(path, file.sourceSet(), text, file.isValidUtf8(), document);
+    }
+    currentFiles.put(path, file);
+    sources = null;
+  }
+}

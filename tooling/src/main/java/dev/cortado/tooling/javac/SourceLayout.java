@@ -1,0 +1,107 @@
+package dev.cortado.tooling.javac;
+
+import dev.cortado.tooling.workspace.ProjectModel;
+import dev.cortado.tooling.workspace.Workspace;
+import java.nio.file.Path;
+import java.util.HashMap;
+import java.util.HashSet;
+import java.util.List;
+import java.util.Map;
+import java.util.Optional;
+import java.util.Set;
+
+/** Assigns the project's files to the source sets of one model. */
+public final class SourceLayout {
+  private final Workspace workspace;
+  private final ProjectModel model;
+  private final List<SourceSet> sourceSets;
+  private final List<Path> excludedPaths;
+  private final Map<Path, SourceSet> sourceSetsByRoot = new HashMap<>();
+  private final Set<Path> outputDirectories = new HashSet<>();
+
+  SourceLayout(Workspace workspace, ProjectModel model) {
+    this.workspace = workspace;
+    this.model = model;
+    sourceSets = SourceSet.listSourceSets(model);
+    excludedPaths = model.excludedPaths().stream().map(workspace::resolvePath).toList();
+    for (SourceSet sourceSet : sourceSets) {
+      for (String root : sourceSet.getSourceRoots()) {
+        sourceSetsByRoot.putIfAbsent(workspace.resolvePath(root), sourceSet);
+      }
+      Path moduleDirectory = workspace.resolvePath(sourceSet.module().directory());
+      outputDirectories.add(moduleDirectory.resolve("build"));
+      outputDirectories.add(moduleDirectory.resolve("target"));
+    }
+  }
+
+  public List<SourceSet> getSourceSets() {
+    return sourceSets;
+  }
+
+  /** Returns the innermost source root that contains {@code path}. */
+  public Optional<Path> findSourceRoot(Path path) {
+    Path directory = path.getParent();
+    while (directory != null && !sourceSetsByRoot.containsKey(directory)) {
+      directory = directory.getParent();
+    }
+    return Optional.ofNullable(directory);
+  }
+
+  /** Returns the first source set for a file outside every source root. */
+  public SourceSet getSourceSet(Path path) {
+    return findSourceRoot(path)
+        .map(sourceSetsByRoot::get)
+        .or(() -> sourceSets.stream().findFirst())
+        .orElseGet(() -> SourceSet.listSourceSets(ProjectModel.createPlainModel()).get(0));
+  }
+
+  /** Returns each resource of {@code sourceSet} by its path relative to the output directory. */
+  public Map<String, Path> listResources(SourceSet sourceSet) {
+    Map<String, Path> resources = new HashMap<>();
+    for (String relativeRoot : sourceSet.getResourceRoots()) {
+      Path root = workspace.resolvePath(relativeRoot);
+      boolean isSourceRoot = sourceSetsByRoot.containsKey(root);
+      for (Path path : FileStamp.listFiles(root, this::isSkippedDirectory).keySet()) {
+        boolean isCode = hasExtension(path, ".java") || hasExtension(path, ".class");
+        if (!isSourceRoot || !isCode) {
+          resources.putIfAbsent(root.relativize(path).toString(), path);
+        }
+      }
+    }
+    return resources;
+  }
+
+  ProjectModel getModel() {
+    return model;
+  }
+
+  boolean isSourceFile(Path path) {
+    return isIncludedJavaFile(path) && findSourceRoot(path).isPresent();
+  }
+
+  Map<Path, FileStamp> listSourceFiles() {
+    Map<Path, FileStamp> stamps = new HashMap<>();
+    for (Path root : sourceSetsByRoot.keySet()) {
+      stamps.putAll(FileStamp.listFiles(root, this::isSkippedDirectory));
+    }
+    stamps.keySet().removeIf(path -> !isIncludedJavaFile(path));
+    return stamps;
+  }
+
+  /** Tests compile and run on the class path, so their module descriptor is left out. */
+  private boolean isIncludedJavaFile(Path path) {
+    return hasExtension(path, ".java")
+        && excludedPaths.stream().noneMatch(path::startsWith)
+        && !(path.endsWith("module-info.java") && getSourceSet(path).isTest());
+  }
+
+  private boolean isSkippedDirectory(Path directory) {
+    return outputDirectories.contains(directory)
+        || sourceSetsByRoot.containsKey(directory)
+        || directory.endsWith(".git");
+  }
+
+  private static boolean hasExtension(Path path, String extension) {
+    return path.toString().endsWith(extension);
+  }
+}
