@@ -7,14 +7,14 @@ export interface AppContainer {
   readonly services: Services;
   /** Returns the instance that `factory` creates, calling it on first use only. */
   get<T>(factory: Factory<T>): T;
-  /** Registers `cleanup` to cancel a store's timers and subscriptions. */
-  onDispose(cleanup: () => void): void;
-  dispose(): void;
+  /** Registers `cleanup` to cancel a store's timers, subscriptions and servers. */
+  onDispose(cleanup: () => unknown): void;
+  dispose(): Promise<void>;
 }
 
 export function createContainer(services: Services): AppContainer {
   const instances = new Map<Factory<unknown>, unknown>();
-  const cleanups: (() => void)[] = [];
+  const cleanups: (() => unknown)[] = [];
 
   const container: AppContainer = {
     services,
@@ -25,8 +25,13 @@ export function createContainer(services: Services): AppContainer {
     onDispose(cleanup) {
       cleanups.push(cleanup);
     },
-    dispose() {
-      for (const cleanup of cleanups.splice(0).reverse()) cleanup();
+    async dispose() {
+      await Promise.all(
+        cleanups
+          .splice(0)
+          .reverse()
+          .map((cleanup) => cleanup()),
+      );
     },
   };
   return container;

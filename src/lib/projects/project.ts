@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { createUuid } from '../createUuid';
+import { joinPath } from '../paths';
 
 export const DEFAULT_LANGUAGE_LEVEL = 9;
 export const BUILD_TYPES = ['plain', 'maven', 'gradle'] as const;
@@ -25,3 +27,25 @@ export const projectSchema = z.object({
 
 export type Project = z.infer<typeof projectSchema>;
 export type BuildType = Project['buildType'];
+
+export type ProjectFields = Pick<Project, 'name' | 'buildType'> & Partial<Project>;
+
+/** Returns the record of the directory `fields.name` in `projectsDirectory`, with defaults for other fields. */
+export function createProjectRecord(projectsDirectory: string, fields: ProjectFields): Project {
+  const now = new Date().toISOString();
+  return {
+    id: createUuid(),
+    mainClass: null,
+    createdAt: now,
+    lastOpenedAt: now,
+    gitRemote: null,
+    currentRef: null,
+    buildRoot: '',
+    languageLevel: DEFAULT_LANGUAGE_LEVEL,
+    programArguments: '',
+    excludedPaths: [],
+    allowAnnotationProcessors: false,
+    ...fields,
+    rootPath: joinPath(projectsDirectory, fields.name),
+  };
+}

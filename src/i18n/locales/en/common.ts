@@ -32,6 +32,7 @@ export const common = {
   errors: {
     CANCELLED: 'Cancelled',
     OFFLINE: "You're offline",
+    OUT_OF_MEMORY: 'The Java tools ran out of memory.',
     TOOLING_SERVER_STOPPED: 'The Java tools stopped unexpectedly. Try again.',
     NAME_REQUIRED: 'Enter a name.',
     PROJECT_NAME_TOO_LONG: 'Use 64 characters or fewer.',

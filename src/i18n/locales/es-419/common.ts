@@ -35,6 +35,7 @@ export const common: typeof english = {
   errors: {
     CANCELLED: 'Cancelado',
     OFFLINE: 'No tienes conexión',
+    OUT_OF_MEMORY: 'Las herramientas de Java se quedaron sin memoria.',
     TOOLING_SERVER_STOPPED:
       'Las herramientas de Java se detuvieron de forma inesperada. Vuelve a intentarlo.',
     NAME_REQUIRED: 'Escribe un nombre.',

@@ -5,6 +5,7 @@ import dev.cortado.tooling.build.BuildMethods;
 import dev.cortado.tooling.completion.CompletionMethods;
 import dev.cortado.tooling.dependencies.DependencyMethods;
 import dev.cortado.tooling.documentation.DocumentationMethods;
+import dev.cortado.tooling.files.FileIndex;
 import dev.cortado.tooling.files.FileMethods;
 import dev.cortado.tooling.format.FormatMethods;
 import dev.cortado.tooling.git.GitMethods;
@@ -71,8 +72,8 @@ public final class ToolingServer {
   private static void registerFeatures(RpcServer rpc, Workspace workspace) {
     ProjectMethods.registerHandlers(rpc, workspace);
     DocumentMethods.registerHandlers(rpc, workspace.getDocuments());
-    FileMethods.registerHandlers(rpc, workspace);
-    SearchMethods.registerHandlers(rpc, workspace);
+    FileIndex fileIndex = FileMethods.registerHandlers(rpc, workspace);
+    SearchMethods.registerHandlers(rpc, workspace, fileIndex);
     GitMethods.registerHandlers(rpc, workspace);
     ArchiveMethods.registerHandlers(rpc, workspace);
     LayoutMethods.registerHandlers(rpc, workspace);

@@ -1,5 +1,6 @@
 package dev.cortado.tooling.rpc;
 
+import java.util.Locale;
 import java.util.Map;
 import java.util.concurrent.CancellationException;
 import java.util.concurrent.CompletionException;
@@ -30,9 +31,28 @@ final class ResponseErrors {
       return createError(
           ResponseErrorCode.RequestCancelled, "CANCELLED", "The request was cancelled", Map.of());
     }
+    if (isStorageFull(exception)) {
+      return createError(
+          ResponseErrorCode.RequestFailed, "LOW_STORAGE", exception.toString(), Map.of());
+    }
+    if (exception instanceof OutOfMemoryError || exception.getCause() instanceof OutOfMemoryError) {
+      return createError(
+          ResponseErrorCode.RequestFailed, "OUT_OF_MEMORY", exception.toString(), Map.of());
+    }
     exception.printStackTrace();
     return createError(
         ResponseErrorCode.InternalError, "INTERNAL_ERROR", exception.toString(), Map.of());
+  }
+
+  /** Java has no exception type for ENOSPC or EDQUOT, only the C library's messages. */
+  private static boolean isStorageFull(Throwable exception) {
+    for (Throwable cause = exception; cause != null; cause = cause.getCause()) {
+      String message = String.valueOf(cause.getMessage()).toLowerCase(Locale.ROOT);
+      if (message.contains("no space left on device") || message.contains("quota exceeded")) {
+        return true;
+      }
+    }
+    return false;
   }
 
   private static ResponseError createError(

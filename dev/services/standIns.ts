@@ -1,0 +1,21 @@
+import { FakeBillingClient } from './FakeBillingClient';
+import { FakeNetworkMonitor } from './FakeNetworkMonitor';
+import { FakeNotificationPermission } from './FakeNotificationPermission';
+import { MemoryCredentialStore } from './MemoryCredentialStore';
+
+export interface StandIns {
+  billingClient: FakeBillingClient;
+  credentialStore: MemoryCredentialStore;
+  networkMonitor: FakeNetworkMonitor;
+  notificationPermission: FakeNotificationPermission;
+}
+
+/** Creates the stand-ins that the preview and the tests share. */
+export function createStandIns(): StandIns {
+  return {
+    billingClient: new FakeBillingClient(),
+    credentialStore: new MemoryCredentialStore(),
+    networkMonitor: new FakeNetworkMonitor(),
+    notificationPermission: new FakeNotificationPermission(),
+  };
+}

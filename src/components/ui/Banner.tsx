@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import CloseLine from 'react-native-remix-icon/src/icons/CloseLine';
+import { applyAlpha } from '@/theme/palette';
+import { usePalette } from '@/theme/usePalette';
+import { Button } from './Button';
+import { Icon, type IconComponent } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { toneIcons, type Tone } from './tones';
+
+interface BannerProps {
+  tone: Tone;
+  message: string;
+  title?: string;
+  icon?: IconComponent;
+  action?: { label: string; onPress: () => void };
+  onDismiss?: () => void;
+  className?: string;
+}
+
+export function Banner({
+  tone,
+  message,
+  title,
+  icon = toneIcons[tone],
+  action,
+  onDismiss,
+  className = '',
+}: BannerProps): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const tint = tone === 'warning' ? palette.warningSquiggle : palette[tone];
+
+  return (
+    <View
+      className={`flex-row gap-2.5 rounded-lg border p-3 ${className}`}
+      style={{ borderColor: applyAlpha(tint, 0.35), backgroundColor: applyAlpha(tint, 0.09) }}
+    >
+      <Icon icon={icon} color={tone} />
+      <View className="flex-1 items-start">
+        <View accessible role="alert" aria-live="polite" className="self-stretch">
+          {title !== undefined && <Text className="font-sans-semibold">{title}</Text>}
+          <Text>{message}</Text>
+        </View>
+        {action && (
+          <Button variant="link" size="small" className="-mb-2 -ml-3 max-w-full" {...action} />
+        )}
+      </View>
+      {onDismiss && (
+        <View className="-my-3 -mr-3">
+          <IconButton
+            icon={CloseLine}
+            iconSize={18}
+            label={t('common.dismiss')}
+            onPress={onDismiss}
+          />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,129 @@
+import { joinPath } from '../paths';
+import { DEFAULT_LANGUAGE_LEVEL, type BuildType } from './project';
+
+/** Every name has passed the validation in `names.ts`, so none needs escaping. */
+export interface ProjectTemplate {
+  name: string;
+  buildType: BuildType;
+  /** Empty for the unnamed package. */
+  basePackage: string;
+  mainClassName: string;
+}
+
+export interface TemplateFile {
+  path: string;
+  text: string;
+}
+
+export function getMainClass({ basePackage, mainClassName }: ProjectTemplate): string {
+  return basePackage === '' ? mainClassName : `${basePackage}.${mainClassName}`;
+}
+
+export function getMainSourcePath({
+  buildType,
+  basePackage,
+  mainClassName,
+}: ProjectTemplate): string {
+  const sourceRoot = buildType === 'plain' ? 'src' : 'src/main/java';
+  return joinPath(sourceRoot, ...basePackage.split('.'), `${mainClassName}.java`);
+}
+
+export function listEmptyDirectories({ buildType }: ProjectTemplate): string[] {
+  return buildType === 'plain' ? [] : ['src/main/resources', 'src/test/java'];
+}
+
+export function renderProjectFiles(template: ProjectTemplate, tabWidth: number): TemplateFile[] {
+  return [
+    ...renderBuildFiles(template),
+    { path: getMainSourcePath(template), text: renderMainClass(template, tabWidth) },
+    { path: '.gitignore', text: renderGitignore(template) },
+  ];
+}
+
+export function renderBuildFiles(template: ProjectTemplate): TemplateFile[] {
+  switch (template.buildType) {
+    case 'plain':
+      return [];
+    case 'maven':
+      return [{ path: 'pom.xml', text: renderPom(template) }];
+    case 'gradle':
+      return [
+        { path: 'build.gradle', text: renderGradleBuild(template) },
+        { path: 'settings.gradle', text: `rootProject.name = '${template.name}'\n` },
+      ];
+  }
+}
+
+/** Returns the 1-based position of the empty line in the body of `main`. */
+export function getMainBodyPosition(
+  { basePackage }: ProjectTemplate,
+  tabWidth: number,
+): { line: number; col: number } {
+  return { line: basePackage === '' ? 3 : 5, col: 2 * tabWidth + 1 };
+}
+
+function renderMainClass(
+  { basePackage, mainClassName }: ProjectTemplate,
+  tabWidth: number,
+): string {
+  const indent = ' '.repeat(tabWidth);
+  const packageDeclaration = basePackage === '' ? '' : `package ${basePackage};\n\n`;
+  return `${packageDeclaration}public class ${mainClassName} {
+${indent}public static void main(String[] args) {
+${indent}${indent}
+${indent}}
+}
+`;
+}
+
+function renderGitignore({ buildType }: ProjectTemplate): string {
+  return { plain: '/build/\n', maven: '/build/\n/target/\n', gradle: '/build/\n/.gradle/\n' }[
+    buildType
+  ];
+}
+
+/** Maven accepts only ASCII letters, digits, `_`, `-` and `.` in an identifier. */
+function toMavenIdentifier(name: string, defaultIdentifier: string): string {
+  return name.normalize('NFD').replace(/[^\w.-]/g, '') || defaultIdentifier;
+}
+
+function renderPom(template: ProjectTemplate): string {
+  return `<?xml version="1.0" encoding="UTF-8"?>
+<project xmlns="http://maven.apache.org/POM/4.0.0">
+  <modelVersion>4.0.0</modelVersion>
+
+  <groupId>${toMavenIdentifier(template.basePackage, 'com.example')}</groupId>
+  <artifactId>${toMavenIdentifier(template.name, 'app')}</artifactId>
+  <version>1.0-SNAPSHOT</version>
+
+  <properties>
+    <project.build.sourceEncoding>UTF-8</project.build.sourceEncoding>
+    <maven.compiler.source>${DEFAULT_LANGUAGE_LEVEL}</maven.compiler.source>
+    <maven.compiler.target>${DEFAULT_LANGUAGE_LEVEL}</maven.compiler.target>
+    <exec.mainClass>${getMainClass(template)}</exec.mainClass>
+  </properties>
+</project>
+`;
+}
+
+function renderGradleBuild(template: ProjectTemplate): string {
+  return `plugins {
+    id 'application'
+}
+
+repositories {
+    mavenCentral()
+}
+
+dependencies {
+}
+
+java {
+    sourceCompatibility = JavaVersion.VERSION_1_${DEFAULT_LANGUAGE_LEVEL}
+}
+
+application {
+    mainClass = '${getMainClass(template)}'
+}
+`;
+}

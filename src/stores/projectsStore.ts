@@ -1,0 +1,109 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { FileEntry } from '@/api/fileSystem';
+import { joinPath } from '@/lib/paths';
+import {
+  createProjectRecord,
+  projectSchema,
+  type BuildType,
+  type Project,
+  type ProjectFields,
+} from '@/lib/projects/project';
+import type { AppContainer } from './container';
+import { createPersistedValue } from './persistence';
+
+export interface ProjectsState {
+  projects: Project[];
+  /** The project that is open in the Workspace. */
+  activeProjectId: string | null;
+  /** Lists the project directories, which are the source of truth, with their stored records. */
+  loadProjects(): Promise<void>;
+  /** Records the directory `fields.name`, which already exists in the projects directory. */
+  addProject(fields: ProjectFields): Promise<Project>;
+  /** Applies `changes` at once. Resolves when they are stored. */
+  updateProject(projectId: string, changes: Partial<Project>): Promise<void>;
+  removeProject(projectId: string): Promise<void>;
+  setActiveProject(projectId: string | null): void;
+}
+
+export function selectActiveProject(state: ProjectsState): Project | null {
+  return state.projects.find(({ id }) => id === state.activeProjectId) ?? null;
+}
+
+export function createProjectsStore(container: AppContainer): StoreApi<ProjectsState> {
+  const { fileSystem, javaRuntime } = container.services;
+  const projectsDirectory = javaRuntime.directories.projects;
+  const storage = createPersistedValue({
+    key: 'projects',
+    version: 1,
+    schema: z.array(projectSchema),
+    defaultValue: [],
+  });
+
+  async function rebuildRecord({ name, mtime }: FileEntry): Promise<Project> {
+    const entries = await fileSystem.listDirectory(joinPath(projectsDirectory, name));
+    const modifiedAt = new Date(mtime).toISOString();
+    return createProjectRecord(projectsDirectory, {
+      name,
+      buildType: inferBuildType(entries),
+      createdAt: modifiedAt,
+      lastOpenedAt: modifiedAt,
+    });
+  }
+
+  return createStore<ProjectsState>((set, get) => {
+    async function saveProjects(projects: Project[]): Promise<void> {
+      set({ projects });
+      await storage.save(get().projects);
+    }
+
+    return {
+      projects: [],
+      activeProjectId: null,
+
+      async loadProjects() {
+        const [records, entries] = await Promise.all([
+          storage.load(),
+          fileSystem.listDirectory(projectsDirectory),
+        ]);
+        const recordsByName = new Map(records.map((record) => [record.name, record]));
+        const directories = entries.filter(
+          ({ kind, name }) => kind === 'dir' && !name.startsWith('.'),
+        );
+        const projects = directories.map((directory) => {
+          const record = recordsByName.get(directory.name);
+          return record ? createProjectRecord(projectsDirectory, record) : rebuildRecord(directory);
+        });
+        set({ projects: await Promise.all(projects) });
+      },
+
+      async addProject(fields) {
+        const project = createProjectRecord(projectsDirectory, fields);
+        await saveProjects([
+          ...get().projects.filter(({ name }) => name !== project.name),
+          project,
+        ]);
+        return project;
+      },
+
+      updateProject: (projectId, changes) =>
+        saveProjects(
+          get().projects.map((project) =>
+            project.id === projectId ? { ...project, ...changes } : project,
+          ),
+        ),
+
+      removeProject: (projectId) =>
+        saveProjects(get().projects.filter(({ id }) => id !== projectId)),
+
+      setActiveProject: (activeProjectId) => set({ activeProjectId }),
+    };
+  });
+}
+
+function inferBuildType(rootEntries: FileEntry[]): BuildType {
+  if (rootEntries.some(({ name }) => name === 'pom.xml')) return 'maven';
+  return rootEntries.some(({ name }) => /^(build|settings)\.gradle(\.kts)?$/.test(name))
+    ? 'gradle'
+    : 'plain';
+}
