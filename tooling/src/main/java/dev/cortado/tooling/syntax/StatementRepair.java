@@ -1,0 +1,83 @@
+package dev.cortado.tooling.syntax;
+
+import dev.cortado.tooling.javac.Token;
+import java.util.ArrayDeque;
+import java.util.Deque;
+import java.util.stream.Collectors;
+
+/**
+ * The brackets and terminator that an unfinished statement lacks. Without them, the parser joins it
+ * with the next line.
+ *
+ * @param tokenIndex the token after which {@code text} belongs
+ */
+record StatementRepair(int tokenIndex, String text) {
+  static final StatementRepair NONE = new StatementRepair(-1, "");
+
+  static StatementRepair findRepair(TokenCursor caret) {
+    Deque<TokenCursor> brackets =
+        caret.listOpenBrackets().stream()
+            .takeWhile(bracket -> !bracket.isAt("{"))
+            .collect(Collectors.toCollection(ArrayDeque::new));
+    TokenCursor head = brackets.isEmpty() ? caret : brackets.getLast().moveBy(-1);
+
+    TokenCursor next = caret.moveBy(1);
+    while (!endsStatement(next, head, brackets)) {
+      if (next.isAt("{")) {
+        next = next.findClosingBrace();
+      } else {
+        next.updateOpenBrackets(brackets);
+      }
+      next = next.moveBy(1);
+    }
+    String closingBrackets =
+        brackets.stream().map(open -> open.isAt("(") ? ")" : "]").collect(Collectors.joining());
+    return new StatementRepair(next.index() - 1, closingBrackets + getTerminator(head, next));
+  }
+
+  private static boolean endsStatement(
+      TokenCursor next, TokenCursor head, Deque<TokenCursor> brackets) {
+    return switch (next.getToken().text()) {
+      case "", "}" -> true;
+      case ";" -> brackets.isEmpty() || !brackets.peek().opensStatementList();
+      case "{" -> brackets.isEmpty() || !continuesExpression(next, head);
+      case "extends", "implements", "permits", "throws", "instanceof" -> false;
+      default -> canStartStatement(next) && endsOperand(next.moveBy(-1)) && next.isFirstOnLine();
+    };
+  }
+
+  /** Returns whether {@code brace} opens a lambda body, an array or an anonymous class. */
+  private static boolean continuesExpression(TokenCursor brace, TokenCursor head) {
+    TokenCursor previous = brace.moveBy(-1);
+    return previous.isAt("->")
+        || brace.opensArrayInitializer()
+        || (previous.isAt(")") && head.getToken().isIdentifier());
+  }
+
+  private static boolean canStartStatement(TokenCursor cursor) {
+    return cursor.getToken().isWord() || cursor.isAt("@");
+  }
+
+  private static boolean endsOperand(TokenCursor cursor) {
+    return cursor.getToken().kind() != Token.Kind.PUNCTUATION
+        || cursor.isAt(")", "]", ">", "++", "--");
+  }
+
+  /** {@code head} precedes the statement's outermost open bracket, or else is the caret. */
+  private static String getTerminator(TokenCursor head, TokenCursor next) {
+    if (next.isAt(";", "{")
+        || head.findEnclosingBrace().filter(TokenCursor::opensArrayInitializer).isPresent()) {
+      return "";
+    }
+    if (head.moveBy(-1).isAt("@")) {
+      return canStartStatement(next) ? "" : " class $Annotated {}";
+    }
+    if (head.isAt("if", "while", "for")) {
+      return canStartStatement(next) ? "" : ";";
+    }
+    if (head.isAt("switch", "try", "catch", "synchronized") || head.isInTypeHeader()) {
+      return " {}";
+    }
+    return head.moveBy(-1).isAt("case") && next.index() == head.index() + 1 ? ":" : ";";
+  }
+}
