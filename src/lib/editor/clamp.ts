@@ -1,0 +1,4 @@
+/** Returns `min` if `max` is less than `min`. */
+export function clamp(value: number, min: number, max: number): number {
+  return Math.max(min, Math.min(value, max));
+}
