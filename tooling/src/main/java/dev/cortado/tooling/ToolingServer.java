@@ -1,10 +1,9 @@
 package dev.cortado.tooling;
 
 import dev.cortado.tooling.archive.ArchiveMethods;
+import dev.cortado.tooling.assist.AssistMethods;
 import dev.cortado.tooling.build.BuildMethods;
-import dev.cortado.tooling.completion.CompletionMethods;
 import dev.cortado.tooling.dependencies.DependencyMethods;
-import dev.cortado.tooling.documentation.DocumentationMethods;
 import dev.cortado.tooling.files.FileIndex;
 import dev.cortado.tooling.files.FileMethods;
 import dev.cortado.tooling.format.FormatMethods;
@@ -13,11 +12,9 @@ import dev.cortado.tooling.javac.CompilerService;
 import dev.cortado.tooling.layout.LayoutMethods;
 import dev.cortado.tooling.maven.MavenMethods;
 import dev.cortado.tooling.navigation.NavigationMethods;
-import dev.cortado.tooling.quickfix.QuickFixMethods;
 import dev.cortado.tooling.rpc.RpcServer;
 import dev.cortado.tooling.rpc.RpcServer.NoParams;
 import dev.cortado.tooling.search.SearchMethods;
-import dev.cortado.tooling.signature.SignatureMethods;
 import dev.cortado.tooling.testing.TestingMethods;
 import dev.cortado.tooling.workspace.DocumentMethods;
 import dev.cortado.tooling.workspace.ProjectMethods;
@@ -83,11 +80,8 @@ public final class ToolingServer {
 
     CompilerService compiler = new CompilerService(workspace);
     BuildMethods.registerHandlers(rpc, workspace, compiler);
-    CompletionMethods.registerHandlers(rpc, workspace, compiler);
-    DocumentationMethods.registerHandlers(rpc, workspace, compiler);
-    SignatureMethods.registerHandlers(rpc, workspace, compiler);
+    AssistMethods.registerHandlers(rpc, workspace, compiler);
     NavigationMethods.registerHandlers(rpc, workspace, compiler);
-    QuickFixMethods.registerHandlers(rpc, workspace, compiler);
     TestingMethods.registerHandlers(rpc, workspace, compiler);
   }
 }

@@ -10,7 +10,7 @@ import org.eclipse.lsp4j.jsonrpc.messages.ResponseError;
 import org.eclipse.lsp4j.jsonrpc.messages.ResponseErrorCode;
 
 /** Converts a handler's exception to a JSON-RPC error whose data holds a stable code. */
-final class ResponseErrors {
+public final class ResponseErrors {
   private ResponseErrors() {}
 
   static ResponseError convertException(Throwable exception) {
@@ -45,7 +45,7 @@ final class ResponseErrors {
   }
 
   /** Java has no exception type for ENOSPC or EDQUOT, only the C library's messages. */
-  private static boolean isStorageFull(Throwable exception) {
+  public static boolean isStorageFull(Throwable exception) {
     for (Throwable cause = exception; cause != null; cause = cause.getCause()) {
       String message = String.valueOf(cause.getMessage()).toLowerCase(Locale.ROOT);
       if (message.contains("no space left on device") || message.contains("quota exceeded")) {
