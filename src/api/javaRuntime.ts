@@ -121,8 +121,8 @@ export interface JavaRuntime {
   startServer(name: ServerName, options: ServerOptions): Promise<ServerHandle>;
 
   /**
-   * Resolves with the record at the time of the start. Events for it can arrive earlier, and are
-   * the authority on its state. PROCESS_LIMIT_REACHED, PROCESS_START_FAILED.
+   * Resolves with the record, which is never older than the events that have already been reported
+   * for it. PROCESS_LIMIT_REACHED, PROCESS_START_FAILED.
    */
   startProgram(request: ProgramRequest): Promise<ProcessRecord>;
   /**

@@ -1,0 +1,65 @@
+package dev.cortado.host;
+
+import dev.cortado.runtime.JavaRuntime;
+import dev.cortado.runtime.RuntimeEvents;
+import dev.cortado.runtime.install.Installation;
+import dev.cortado.runtime.jvm.SignalSender;
+import java.io.FileDescriptor;
+import java.io.FileOutputStream;
+import java.io.IOException;
+import java.nio.file.Path;
+import java.util.List;
+import java.util.Map;
+import java.util.ResourceBundle;
+
+/** Stands in for the Android app's process: it runs the supervisor on the workstation's JDK. */
+public final class RuntimeHost {
+  private RuntimeHost() {}
+
+  /** Takes the storage directory, the CDS directory and the tooling jar. */
+  public static void main(String[] arguments) throws IOException {
+    Path javaHome = Path.of(System.getProperty("java.home"));
+    Path mavenHome = Path.of(ResourceBundle.getBundle("host").getString("mavenHome"));
+    Installation installation =
+        new Installation(javaHome, Path.of(arguments[2]), mavenHome, Map.of());
+    RuntimeEvents events = new RuntimeEvents();
+    JavaRuntime runtime =
+        new JavaRuntime(
+            Path.of(arguments[0]),
+            Path.of(arguments[1]),
+            () -> installation,
+            RuntimeHost::sendSignal,
+            RuntimeHost::findDescendants,
+            events);
+    Runtime.getRuntime().addShutdownHook(new Thread(() -> killChildren(runtime)));
+
+    JsonLinesServer server = new JsonLinesServer(new FileOutputStream(FileDescriptor.out));
+    events.addListener(event -> server.sendNotification("onEvent", event));
+    HostMethods.registerMethods(server, runtime);
+    server.serveUntilEof(System.in);
+    System.exit(0);
+  }
+
+  /** Android ends an app's child processes together with the app. */
+  private static void killChildren(JavaRuntime runtime) {
+    runtime.programs.killAllPrograms();
+    List<ProcessHandle> children = ProcessHandle.current().children().toList();
+    ProcessHandle.current().descendants().forEach(ProcessHandle::destroyForcibly);
+    children.forEach(child -> child.onExit().join());
+  }
+
+  private static void sendSignal(int pid, int signal) {
+    ProcessHandle.of(pid)
+        .ifPresent(
+            signal == SignalSender.SIGKILL
+                ? ProcessHandle::destroyForcibly
+                : ProcessHandle::destroy);
+  }
+
+  private static List<Integer> findDescendants(int pid) {
+    return ProcessHandle.of(pid).stream()
+        .flatMap(ProcessHandle::descendants)
+        .map(descendant -> Math.toIntExact(descendant.pid()))
+        .toList();
+  }
+}

@@ -1,0 +1,32 @@
+import { spawnSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const MIN_JDK_VERSION = 17;
+
+/** Chooses the JDK as Maven does: `JAVA_HOME` if it is set, and otherwise `PATH`. */
+export function getJdkCommand(name: 'java' | 'javac'): string {
+  return process.env.JAVA_HOME ? path.join(process.env.JAVA_HOME, 'bin', name) : name;
+}
+
+/** Throws an error whose message is one line that names the missing tool. */
+export function checkPrerequisites(): void {
+  const javac = getJdkCommand('javac');
+  const { error, stdout, stderr } = spawnSync(javac, ['-version'], { encoding: 'utf8' });
+  const version = error ? undefined : /javac (\d+)\S*/.exec(stdout + stderr);
+  if (!version) {
+    throw new Error(
+      `Cortado needs a JDK, version ${MIN_JDK_VERSION} or later: ${javac} was not found.`,
+    );
+  }
+  if (Number(version[1]) < MIN_JDK_VERSION) {
+    throw new Error(
+      `Cortado needs a JDK, version ${MIN_JDK_VERSION} or later: found ${version[0]}.`,
+    );
+  }
+
+  const searchPath = (process.env.PATH ?? '').split(path.delimiter);
+  if (!searchPath.some((directory) => existsSync(path.join(directory, 'mvn')))) {
+    throw new Error('Cortado needs Maven: mvn was not found on PATH.');
+  }
+}

@@ -1,0 +1,35 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { HOST_JAR } from '../javaBuild';
+import { startHostProcess } from '../server/hostProcess';
+import { createHostServices, type HostServices } from './hostServices';
+
+export interface NodeRuntime extends HostServices {
+  /** The process that stands in for the Android app's. */
+  hostPid: number;
+  /** Creates the CDS archives that a phone has, unless they exist. Takes several seconds. */
+  createCdsArchives(): Promise<void>;
+  /** Ends the host and every JVM that it started, and deletes a temporary data directory. */
+  dispose(): Promise<void>;
+}
+
+/** Shared by every runtime, so that archives are created once per build of the tooling jar. */
+const CDS_DIRECTORY = path.join(path.dirname(HOST_JAR), 'cds');
+
+/** Starts the real supervisor for a test or a benchmark, by default in a temporary directory. */
+export async function startNodeRuntime(
+  options: { dataDirectory?: string } = {},
+): Promise<NodeRuntime> {
+  const dataDirectory = options.dataDirectory ?? (await mkdtemp(path.join(tmpdir(), 'cortado-')));
+  const host = await startHostProcess(dataDirectory, CDS_DIRECTORY);
+  return {
+    ...createHostServices(host.client, host.directories),
+    hostPid: host.pid,
+    createCdsArchives: () => host.client.callFunction('createCdsArchives'),
+    dispose: async () => {
+      await host.stop();
+      if (!options.dataDirectory) await rm(dataDirectory, { recursive: true, force: true });
+    },
+  };
+}
