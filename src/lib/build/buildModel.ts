@@ -63,19 +63,31 @@ export interface MissingArtifact extends BuildFileLocation {
   isTestOnly: boolean;
 }
 
-/** What a project's build files mean, whatever its build type. */
-export interface BuildModel {
-  /** In build order. */
-  modules: BuildModule[];
-  dependencies: Dependency[];
+/** What a project's build files say besides their dependencies. */
+export interface BuildSettings {
   /** The build file of each module, the root's first. Empty for a plain project. */
   buildFilePaths: string[];
   declaredLanguageLevel?: number;
   mainClass?: string;
   /** Source files that a build file leaves out. */
   excludedPaths: string[];
+  problems: BuildProblem[];
+}
+
+/** A build's class paths, and what they lack. */
+export interface Resolution {
+  /** In build order. */
+  modules: BuildModule[];
+  dependencies: Dependency[];
   /** The jars whose annotation processors run once the user allows them. */
   processorJars: string[];
   missingArtifacts: MissingArtifact[];
   problems: BuildProblem[];
+}
+
+/** How a project is built, whatever its build type. */
+export type BuildModel = BuildSettings & Resolution;
+
+export function createBuildModel(settings: BuildSettings, resolution: Resolution): BuildModel {
+  return { ...settings, ...resolution, problems: [...settings.problems, ...resolution.problems] };
 }

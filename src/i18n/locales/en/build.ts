@@ -1,1 +1,54 @@
-export const build = { errors: {} };
+export const build = {
+  root: {
+    title: 'Choose the folder to build',
+    message: 'Cortado builds one folder at a time. You can change it later.',
+    maven: 'Maven project',
+    gradle: 'Gradle project',
+    plain: 'Plain Java, without build files',
+    wholeProject: 'The whole project',
+    change: 'Build folder',
+  },
+  notices: {
+    missing_one: '{{count}} library is not downloaded yet.',
+    missing_other: '{{count}} libraries are not downloaded yet.',
+    languageLevel: 'This project is written for Java {{declaredLevel}}.',
+    languageLevelTooHigh:
+      'This project is written for Java {{declaredLevel}}. Cortado goes up to Java {{level}}.',
+    useLanguageLevel: 'Use Java {{level}}',
+    processors: 'This project generates code with annotation processors.',
+    reviewProcessors: 'Review',
+  },
+  processors: {
+    title: 'Allow annotation processors?',
+    message:
+      'They run while you edit and build, and can reach all your projects. Allow them only if you trust this project.',
+    allow: 'Allow',
+  },
+  goals: {
+    title: 'Maven goals',
+    clean: 'Delete the target folder',
+    test: 'Compile and run the tests',
+    package: 'Test and build the jar',
+    custom: 'Other goals…',
+    label: 'Goals and options',
+    hint: "Plugins download on first use, and run this project's code.",
+    run: 'Run',
+  },
+  errors: {
+    BUILD_FILE_INVALID: 'Fix {{path}} first. It has an error on line {{line}}.',
+    MISSING_ARTIFACTS: 'Missing libraries: {{coordinates}}. Tap Resolve to download them.',
+    MISSING_ARTIFACT: 'Missing library: {{detail}}',
+    INVALID_BUILD_FILE: 'Invalid build file: {{detail}}',
+    MISSING_BUILD_FILE: '{{detail}} does not exist.',
+    MISSING_VERSION: '{{detail}} needs a version.',
+    MODULE_CYCLE: 'Modules depend on each other in a cycle: {{detail}}',
+    OUTSIDE_PROJECT: '{{detail}} is outside the project folder.',
+    UNBALANCED_DELIMITER: 'Unmatched {{detail}}',
+    UNKNOWN_MODULE: 'The Gradle settings do not include the project {{detail}}.',
+    UNSUPPORTED_DECLARATION: 'Unsupported, so it has no effect: {{detail}}',
+    UNSUPPORTED_PLUGIN: 'Unsupported Gradle plugin: {{detail}}',
+    UNSUPPORTED_TASK: 'Unsupported Gradle task: {{detail}}',
+    MAVEN_SETTINGS_INVALID: "Maven's settings.xml is invalid: {{reason}}",
+    GOALS_REQUIRED: 'Enter a goal, such as verify.',
+  },
+};

@@ -1,0 +1,29 @@
+import { isWithinDirectory } from '../paths';
+import type { BuildType } from '../projects/project';
+import { findBuildFileError } from './buildFailures';
+import type { BuildModel } from './buildModel';
+
+const BUILD_INPUT_PATTERN =
+  /(pom\.xml|maven\.config|\.gradle(\.kts)?|gradle\.properties|\.versions\.toml)$/;
+
+/** Returns whether creating, changing or deleting the project-relative `path` can alter `model`. */
+export function canAffectModel(buildType: BuildType, model: BuildModel, path: string): boolean {
+  if (path.toLowerCase().endsWith('.jar')) return true;
+  if (buildType !== 'plain') return BUILD_INPUT_PATTERN.test(path);
+
+  const roots = model.modules.flatMap((module) => [
+    ...module.sourceRoots,
+    ...module.testSourceRoots,
+  ]);
+  const isOutsideRoots = !roots.some((root) => isWithinDirectory(path, root));
+  return roots.includes(path) || (path.endsWith('.java') && isOutsideRoots);
+}
+
+/**
+ * Keeps the previous class paths while a build file has an error, as it does for most of the time
+ * in which the user types in it. Otherwise every import of a library would be reported too.
+ */
+export function keepValidModules(previous: BuildModel | null, next: BuildModel): BuildModel {
+  if (!previous || !findBuildFileError(next)) return next;
+  return { ...previous, problems: next.problems };
+}
