@@ -6,27 +6,25 @@ import java.util.List;
 import java.util.Set;
 
 /** Recognizes Git's data and build output, which the index leaves out. */
-final class IgnoredPaths {
+public final class IgnoredPaths {
   private static final List<String> MAVEN_FILE_NAMES = List.of("pom.xml");
   private static final List<String> GRADLE_FILE_NAMES =
       List.of("build.gradle", "build.gradle.kts", "settings.gradle", "settings.gradle.kts");
 
   /** Outside Gradle projects, {@code build} may also hold files of the user's. */
-  private static final Set<String> COMPILER_OUTPUT_PATHS =
+  public static final Set<String> COMPILER_OUTPUT_PATHS =
       Set.of("build/classes", "build/test-classes", "build/cortado");
-
-  /** JGit writes these files to measure the file system's timestamp resolution. */
-  private static final String JGIT_PROBE_PREFIX = ".probe-";
 
   private IgnoredPaths() {}
 
-  static boolean isIgnored(Path path, String relativePath) {
+  /** Tests {@code path} itself, and none of its ancestors. */
+  public static boolean isIgnored(Path path, String relativePath) {
     String name = relativePath.substring(relativePath.lastIndexOf('/') + 1);
     return switch (name) {
       case ".git", ".gradle" -> true;
       case "target" -> hasSibling(path, MAVEN_FILE_NAMES);
       case "build" -> hasSibling(path, GRADLE_FILE_NAMES);
-      default -> name.startsWith(JGIT_PROBE_PREFIX) || COMPILER_OUTPUT_PATHS.contains(relativePath);
+      default -> COMPILER_OUTPUT_PATHS.contains(relativePath);
     };
   }
 

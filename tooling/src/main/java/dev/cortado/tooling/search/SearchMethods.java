@@ -12,8 +12,6 @@ public final class SearchMethods {
 
   private SearchMethods() {}
 
-  public static void registerHandlers(RpcServer rpc, Workspace workspace) {}
-
   public static void registerHandlers(RpcServer rpc, Workspace workspace, FileIndex fileIndex) {
     SearchProvider provider = new SearchProvider(workspace, fileIndex);
     rpc.onRequest(
