@@ -1,0 +1,152 @@
+package dev.cortado.tooling.git;
+
+import dev.cortado.tooling.git.RepositoryStatus.Upstream;
+import dev.cortado.tooling.git.WorkingTree.Change;
+import dev.cortado.tooling.rpc.ToolingException;
+import java.io.IOException;
+import java.util.List;
+import java.util.Map;
+import java.util.NavigableSet;
+import java.util.Set;
+import java.util.TreeSet;
+import org.eclipse.jgit.api.CheckoutCommand;
+import org.eclipse.jgit.api.CreateBranchCommand.SetupUpstreamMode;
+import org.eclipse.jgit.api.Git;
+import org.eclipse.jgit.api.MergeCommand.FastForwardMode;
+import org.eclipse.jgit.api.errors.GitAPIException;
+import org.eclipse.jgit.lib.Constants;
+import org.eclipse.jgit.lib.ObjectId;
+import org.eclipse.jgit.lib.Ref;
+import org.eclipse.jgit.lib.Repository;
+import org.eclipse.jgit.treewalk.EmptyTreeIterator;
+import org.eclipse.jgit.treewalk.TreeWalk;
+import org.eclipse.jgit.treewalk.filter.TreeFilter;
+
+/**
+ * Moves the working tree to another commit. Uncommitted changes are kept, except for conflicting
+ * ones that the caller lists in {@code discardedPaths}. Any other conflict changes nothing.
+ */
+final class Checkouts {
+  private Checkouts() {}
+
+  /** Returns the changed files that checking out {@code refName} would overwrite. */
+  static List<String> findConflicts(Repository repository, String refName)
+      throws IOException, GitAPIException {
+    NavigableSet<String> updatedPaths = listUpdatedPaths(repository, getRef(repository, refName));
+    return WorkingTree.listChanges(repository).stream()
+        .map(Change::path)
+        .filter(path -> overlapsAny(path, updatedPaths))
+        .toList();
+  }
+
+  /** Checks out a branch or a tag. For a remote branch, it creates the tracking branch. */
+  static void checkOutRef(Repository repository, String refName, Set<String> discardedPaths)
+      throws IOException, GitAPIException {
+    CheckoutCommand command = Git.wrap(repository).checkout().setName(refName);
+    if (refName.startsWith(Constants.R_REMOTES)) {
+      String localName = repository.shortenRemoteBranchName(refName);
+      Branches.checkNewBranchName(repository, localName);
+      discardConflicts(repository, refName, discardedPaths);
+      createTrackingBranch(repository, localName, refName);
+      // A short name would resolve to a tag of the same name first.
+      command.setName(Constants.R_HEADS + localName);
+    } else {
+      discardConflicts(repository, refName, discardedPaths);
+    }
+    command.call();
+    Head.recordCheckedOutRef(repository, refName);
+  }
+
+  /** Advances the current branch to its upstream, as last fetched. */
+  static void fastForwardBranch(Repository repository, Set<String> discardedPaths)
+      throws IOException, GitAPIException {
+    String branch = Head.requireBranch(repository);
+    Upstream upstream = RepositoryStatus.readUpstream(repository);
+    if (upstream == null) {
+      throw new ToolingException("GIT_NO_UPSTREAM", "Branch " + branch + " has no upstream");
+    }
+    if (upstream.behindCount() == 0) {
+      return;
+    }
+    if (upstream.aheadCount() > 0) {
+      throw new ToolingException(
+          "GIT_BRANCH_DIVERGED", "Branch " + branch + " is not an ancestor of " + upstream.name());
+    }
+    discardConflicts(repository, upstream.fullName(), discardedPaths);
+    Git.wrap(repository)
+        .merge()
+        .include(getRef(repository, upstream.fullName()))
+        .setFastForward(FastForwardMode.FF_ONLY)
+        .setSquash(false)
+        .call();
+  }
+
+  private static void createTrackingBranch(
+      Repository repository, String localName, String remoteRefName) throws GitAPIException {
+    Git.wrap(repository)
+        .branchCreate()
+        .setName(localName)
+        .setStartPoint(remoteRefName)
+        .setUpstreamMode(SetupUpstreamMode.TRACK)
+        .call();
+  }
+
+  private static void discardConflicts(
+      Repository repository, String refName, Set<String> discardedPaths)
+      throws IOException, GitAPIException {
+    WorkingTree.checkNoOperationInProgress(repository);
+    List<String> conflicts = findConflicts(repository, refName);
+    if (!discardedPaths.containsAll(conflicts)) {
+      throw createConflictFailure(conflicts);
+    }
+    if (!conflicts.isEmpty()) {
+      WorkingTree.discardChanges(repository, Set.copyOf(conflicts));
+    }
+  }
+
+  private static ToolingException createConflictFailure(List<String> conflicts) {
+    return new ToolingException(
+        "GIT_CHANGES_CONFLICT",
+        "discardedPaths omits some of the conflicting paths " + conflicts,
+        Map.of("paths", String.join(", ", conflicts)));
+  }
+
+  private static Ref getRef(Repository repository, String refName) throws IOException {
+    Ref ref = repository.exactRef(refName);
+    if (ref == null) {
+      throw Branches.createRefNotFoundFailure(refName);
+    }
+    return ref;
+  }
+
+  private static NavigableSet<String> listUpdatedPaths(Repository repository, Ref target)
+      throws IOException {
+    ObjectId headTree = repository.resolve("HEAD^{tree}");
+    NavigableSet<String> paths = new TreeSet<>();
+    try (TreeWalk walk = new TreeWalk(repository)) {
+      if (headTree == null) {
+        walk.addTree(new EmptyTreeIterator());
+      } else {
+        walk.addTree(headTree);
+      }
+      walk.addTree(repository.parseCommit(target.getObjectId()).getTree());
+      walk.setRecursive(true);
+      walk.setFilter(TreeFilter.ANY_DIFF);
+      while (walk.next()) {
+        paths.add(walk.getPathString());
+      }
+    }
+    return paths;
+  }
+
+  /** Whether {@code path} is one of {@code paths}, lies under one, or is a parent of one. */
+  private static boolean overlapsAny(String path, NavigableSet<String> paths) {
+    for (int end = path.length(); end > 0; end = path.lastIndexOf('/', end - 1)) {
+      if (paths.contains(path.substring(0, end))) {
+        return true;
+      }
+    }
+    String nextPath = paths.ceiling(path + "/");
+    return nextPath != null && nextPath.startsWith(path + "/");
+  }
+}
