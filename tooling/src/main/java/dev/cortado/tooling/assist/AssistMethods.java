@@ -2,10 +2,12 @@ package dev.cortado.tooling.assist;
 
 import dev.cortado.tooling.completion.CompletionMethods;
 import dev.cortado.tooling.documentation.DocumentationMethods;
+import dev.cortado.tooling.imports.ClassIndex;
 import dev.cortado.tooling.javac.CompilerService;
 import dev.cortado.tooling.quickfix.QuickFixMethods;
 import dev.cortado.tooling.rpc.RpcServer;
 import dev.cortado.tooling.signature.SignatureMethods;
+import dev.cortado.tooling.sources.OutlineCache;
 import dev.cortado.tooling.workspace.Workspace;
 
 /** Registers the code-assist features, which share one class index and one outline cache. */
@@ -14,7 +16,9 @@ public final class AssistMethods {
 
   public static void registerHandlers(
       RpcServer rpc, Workspace workspace, CompilerService compiler) {
-    CompletionMethods.registerHandlers(rpc, workspace, compiler);
+    ClassIndex classIndex = new ClassIndex(workspace, compiler);
+    OutlineCache outlines = new OutlineCache(compiler);
+    CompletionMethods.registerHandlers(rpc, compiler, classIndex, outlines);
     DocumentationMethods.registerHandlers(rpc, workspace, compiler);
     SignatureMethods.registerHandlers(rpc, workspace, compiler);
     QuickFixMethods.registerHandlers(rpc, workspace, compiler);

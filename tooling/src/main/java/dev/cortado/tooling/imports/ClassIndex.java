@@ -1,7 +1,10 @@
 package dev.cortado.tooling.imports;
 
+import dev.cortado.tooling.imports.IndexedClass.Source;
+import dev.cortado.tooling.javac.AnalyzedFile;
 import dev.cortado.tooling.javac.CompilerService;
 import dev.cortado.tooling.javac.SourceFile;
+import dev.cortado.tooling.javac.SourceHeader;
 import dev.cortado.tooling.rpc.Workers;
 import dev.cortado.tooling.workspace.Workspace;
 import java.io.IOException;
@@ -13,6 +16,7 @@ import java.net.URI;
 import java.nio.file.Files;
 import java.nio.file.Path;
 import java.util.ArrayList;
+import java.util.Comparator;
 import java.util.List;
 import java.util.Map;
 import java.util.concurrent.CompletableFuture;
@@ -21,6 +25,7 @@ import java.util.concurrent.Executor;
 import java.util.stream.Stream;
 import java.util.zip.ZipEntry;
 import java.util.zip.ZipFile;
+import javax.lang.model.element.TypeElement;
 
 /**
  * The names of the top-level classes that a file could import. It reads directory entries only, so
@@ -31,9 +36,9 @@ public final class ClassIndex {
 
   private final CompilerService compiler;
   private final Executor executor = Workers.createSerialExecutor("class-index");
-  private final Map<Path, CompletableFuture<List<ClassName>>> classesByJar =
+  private final Map<Path, CompletableFuture<List<IndexedClass>>> classesByJar =
       new ConcurrentHashMap<>();
-  private CompletableFuture<List<ClassName>> jdkClasses;
+  private CompletableFuture<List<IndexedClass>> jdkClasses;
 
   public ClassIndex(Workspace workspace, CompilerService compiler) {
     this.compiler = compiler;
@@ -48,42 +53,49 @@ public final class ClassIndex {
         });
   }
 
-  public List<ClassName> listProjectClasses(Path path) {
-    return compiler.listVisibleSources(path).stream()
-        .map(SourceFile::header)
-        .flatMap(
-            header ->
-                header.types().stream()
-                    .map(type -> new ClassName(header.packageName(), type.simpleName())))
-        .toList();
-  }
-
-  public List<ClassName> listLibraryClasses(Path path) {
-    List<ClassName> classes = new ArrayList<>();
+  public List<IndexedClass> listClasses(Path path) {
+    List<IndexedClass> classes = new ArrayList<>();
+    for (SourceFile file : compiler.listVisibleSources(path)) {
+      for (SourceHeader.TopLevelType type : file.header().types()) {
+        ClassName name = new ClassName(file.header().packageName(), type.simpleName());
+        classes.add(new IndexedClass(name, Source.PROJECT));
+      }
+    }
     for (Path jar : compiler.getSourceSet(path).getClassPath()) {
       classes.addAll(startJarScan(jar).join());
     }
+    classes.addAll(startJdkScan().join());
     return classes;
   }
 
-  public List<ClassName> listJdkClasses() {
-    return startJdkScan().join();
+  /** Returns the classes named {@code simpleName} that {@code file} can import, likeliest first. */
+  public List<TypeElement> listImportableClasses(AnalyzedFile file, String simpleName) {
+    Comparator<IndexedClass> order =
+        Comparator.<IndexedClass, Boolean>comparing(entry -> entry.source() != Source.PROJECT)
+            .thenComparingDouble(entry -> -CommonNames.getWeight(entry.name().getQualifiedName()))
+            .thenComparing(IndexedClass::source);
+    return listClasses(file.path()).stream()
+        .filter(entry -> entry.name().simpleName().equals(simpleName))
+        .sorted(order)
+        .flatMap(entry -> entry.name().findAccessibleClass(file).stream())
+        .distinct()
+        .toList();
   }
 
-  private synchronized CompletableFuture<List<ClassName>> startJdkScan() {
+  private synchronized CompletableFuture<List<IndexedClass>> startJdkScan() {
     if (jdkClasses == null) {
       jdkClasses = CompletableFuture.supplyAsync(ClassIndex::scanJdk, executor);
     }
     return jdkClasses;
   }
 
-  private CompletableFuture<List<ClassName>> startJarScan(Path jar) {
+  private CompletableFuture<List<IndexedClass>> startJarScan(Path jar) {
     return classesByJar.computeIfAbsent(
         jar, key -> CompletableFuture.supplyAsync(() -> scanJar(jar), executor));
   }
 
-  private static List<ClassName> scanJdk() {
-    List<ClassName> classes = new ArrayList<>();
+  private static List<IndexedClass> scanJdk() {
+    List<IndexedClass> classes = new ArrayList<>();
     for (ModuleReference module : ModuleFinder.ofSystem().findAll()) {
       Path moduleDirectory = Path.of(URI.create("jrt:/" + module.descriptor().name()));
       for (ModuleDescriptor.Exports export : module.descriptor().exports()) {
@@ -95,18 +107,21 @@ public final class ClassIndex {
     return classes;
   }
 
-  private static List<ClassName> scanPackage(Path moduleDirectory, String packageName) {
+  private static List<IndexedClass> scanPackage(Path moduleDirectory, String packageName) {
+    boolean isCore = moduleDirectory.endsWith("java.base") && packageName.startsWith("java.");
     String directoryName = packageName.replace('.', '/');
     try (Stream<Path> files = Files.list(moduleDirectory.resolve(directoryName))) {
-      return parseEntryNames(files.map(file -> directoryName + "/" + file.getFileName()));
+      return parseEntryNames(
+          files.map(file -> directoryName + "/" + file.getFileName()),
+          isCore ? Source.CORE_JDK : Source.OTHER_JDK);
     } catch (IOException exception) {
       throw new UncheckedIOException(exception);
     }
   }
 
-  private static List<ClassName> scanJar(Path jar) {
+  private static List<IndexedClass> scanJar(Path jar) {
     try (ZipFile zip = new ZipFile(jar.toFile())) {
-      return parseEntryNames(zip.stream().map(ZipEntry::getName));
+      return parseEntryNames(zip.stream().map(ZipEntry::getName), Source.LIBRARY);
     } catch (IOException exception) {
       // The compiler reports an unreadable library, and the other classes stay available.
       return List.of();
@@ -114,11 +129,11 @@ public final class ClassIndex {
   }
 
   /** A hyphen excludes {@code module-info}, {@code package-info} and {@code META-INF}. */
-  private static List<ClassName> parseEntryNames(Stream<String> entryNames) {
+  private static List<IndexedClass> parseEntryNames(Stream<String> entryNames, Source source) {
     return entryNames
         .filter(name -> name.endsWith(CLASS_SUFFIX) && !name.contains("$") && !name.contains("-"))
         .map(name -> name.substring(0, name.length() - CLASS_SUFFIX.length()).replace('/', '.'))
-        .map(ClassName::parseName)
+        .map(name -> new IndexedClass(ClassName.parseName(name), source))
         .toList();
   }
 }

@@ -24,11 +24,12 @@ public record ClassName(String packageName, String simpleName) {
     return new SymbolLookup(file).findTopLevelClass(packageName, simpleName);
   }
 
+  /** A class of the unnamed package is inaccessible from other packages, even if it is public. */
   public Optional<TypeElement> findAccessibleClass(AnalyzedFile file) {
+    if (packageName.equals(Objects.toString(file.unit().getPackageName(), ""))) {
+      return findClass(file);
+    }
     return findClass(file)
-        .filter(
-            type ->
-                type.getModifiers().contains(Modifier.PUBLIC)
-                    || packageName.equals(Objects.toString(file.unit().getPackageName(), "")));
+        .filter(type -> !packageName.isEmpty() && type.getModifiers().contains(Modifier.PUBLIC));
   }
 }

@@ -5,6 +5,8 @@ import com.sun.tools.javac.parser.ScannerFactory;
 import com.sun.tools.javac.parser.Tokens;
 import com.sun.tools.javac.parser.Tokens.TokenKind;
 import com.sun.tools.javac.util.Context;
+import com.sun.tools.javac.util.Log;
+import java.nio.file.Path;
 import java.util.ArrayList;
 import java.util.List;
 import javax.tools.DiagnosticCollector;
@@ -18,6 +20,7 @@ public final class Tokenizer {
   public static List<Token> scanTokens(String text) {
     Context context = new Context();
     context.put(DiagnosticListener.class, new DiagnosticCollector<>());
+    Log.instance(context).useSource(new TextFileObject(Path.of("/Source.java"), text));
     Scanner scanner = ScannerFactory.instance(context).newScanner(text, false);
     List<Token> tokens = new ArrayList<>();
     for (scanner.nextToken(); scanner.token().kind != TokenKind.EOF; scanner.nextToken()) {

@@ -32,7 +32,27 @@ record StatementRepair(int tokenIndex, String text) {
     }
     String closingBrackets =
         brackets.stream().map(open -> open.isAt("(") ? ")" : "]").collect(Collectors.joining());
-    return new StatementRepair(next.index() - 1, closingBrackets + getTerminator(head, next));
+    String closingBraces = "}".repeat(countUnclosedBlocks(caret, next));
+    return new StatementRepair(
+        next.index() - 1, closingBrackets + getTerminator(head, next) + closingBraces);
+  }
+
+  /**
+   * If the file lacks closing braces, the indentation of {@code next} shows which blocks it left.
+   */
+  private static int countUnclosedBlocks(TokenCursor caret, TokenCursor next) {
+    if (next.isAtEnd() || !next.isFirstOnLine()) {
+      return 0;
+    }
+    int indentation = next.getIndentation() + (next.isAt("}") ? 1 : 0);
+    long leftBlockCount =
+        caret.listOpenBrackets().stream()
+            .filter(bracket -> bracket.isAt("{") && bracket.getIndentation() >= indentation)
+            .count();
+    TokenCursor endOfFile = caret.moveBy(caret.tokens().size() - caret.index());
+    return leftBlockCount == 0
+        ? 0
+        : (int) Math.min(leftBlockCount, endOfFile.listOpenBrackets().size());
   }
 
   private static boolean endsStatement(

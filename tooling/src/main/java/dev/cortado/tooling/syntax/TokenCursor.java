@@ -51,6 +51,10 @@ public record TokenCursor(String text, List<Token> tokens, int index) {
     return lineBreakOffset >= moveBy(-1).getToken().endOffset();
   }
 
+  int getIndentation() {
+    return SourceLines.getIndentation(text, getToken().startOffset()).length();
+  }
+
   /** Returns the tokens from the last {@code ;} or brace up to the cursor, both exclusive. */
   public List<Token> listStatementTokens() {
     TokenCursor boundary = moveBy(-1);

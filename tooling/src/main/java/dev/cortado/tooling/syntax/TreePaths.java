@@ -1,5 +1,7 @@
 package dev.cortado.tooling.syntax;
 
+import com.sun.source.tree.BlockTree;
+import com.sun.source.tree.CaseTree;
 import com.sun.source.tree.ClassTree;
 import com.sun.source.tree.CompilationUnitTree;
 import com.sun.source.tree.ErroneousTree;
@@ -9,6 +11,7 @@ import com.sun.source.tree.MemberReferenceTree;
 import com.sun.source.tree.MemberSelectTree;
 import com.sun.source.tree.MethodInvocationTree;
 import com.sun.source.tree.MethodTree;
+import com.sun.source.tree.StatementTree;
 import com.sun.source.tree.Tree;
 import com.sun.source.tree.TypeParameterTree;
 import com.sun.source.tree.VariableTree;
@@ -104,5 +107,14 @@ public final class TreePaths {
           default -> tree instanceof ClassTree type ? type.getSimpleName() : "";
         };
     return Objects.toString(name, "");
+  }
+
+  /** Returns the statements of the block or case group that directly holds {@code statement}. */
+  public static List<? extends StatementTree> listSiblingStatements(TreePath statement) {
+    Tree parent = statement.getParentPath().getLeaf();
+    if (parent instanceof CaseTree group && group.getStatements() != null) {
+      return group.getStatements();
+    }
+    return parent instanceof BlockTree block ? block.getStatements() : List.of();
   }
 }
