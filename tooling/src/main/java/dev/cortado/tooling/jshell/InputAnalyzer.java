@@ -1,0 +1,49 @@
+package dev.cortado.tooling.jshell;
+
+import java.util.ArrayList;
+import java.util.Comparator;
+import java.util.List;
+import jdk.jshell.SourceCodeAnalysis;
+import jdk.jshell.SourceCodeAnalysis.Completeness;
+import jdk.jshell.SourceCodeAnalysis.CompletionInfo;
+import jdk.jshell.SourceCodeAnalysis.Suggestion;
+
+/** Analyses what the user typed, without executing it. */
+record InputAnalyzer(SourceCodeAnalysis analysis) {
+  /** {@code isComplete} is false when text that needs more lines follows {@code snippets}. */
+  record SplitInput(List<String> snippets, boolean isComplete) {}
+
+  /** Each suggestion replaces the text from {@code startOffset} to the end. */
+  record Completions(int startOffset, List<String> suggestions) {}
+
+  private static final int MAX_SUGGESTION_COUNT = 50;
+
+  SplitInput splitInput(String source) {
+    List<String> snippets = new ArrayList<>();
+    String remainingSource = source;
+    while (true) {
+      CompletionInfo info = analysis.analyzeCompletion(remainingSource);
+      if (!info.completeness().isComplete()) {
+        return new SplitInput(snippets, info.completeness() == Completeness.EMPTY);
+      }
+      int snippetLength = remainingSource.length() - info.remaining().length();
+      String snippet = remainingSource.substring(0, snippetLength).strip();
+      if (!snippet.equals(";")) {
+        snippets.add(snippet);
+      }
+      remainingSource = info.remaining();
+    }
+  }
+
+  Completions findCompletions(String source) {
+    int[] startOffset = {source.length()};
+    List<String> suggestions =
+        analysis.completionSuggestions(source, source.length(), startOffset).stream()
+            .sorted(Comparator.comparing(Suggestion::matchesType).reversed())
+            .map(Suggestion::continuation)
+            .distinct()
+            .limit(MAX_SUGGESTION_COUNT)
+            .toList();
+    return new Completions(startOffset[0], suggestions);
+  }
+}

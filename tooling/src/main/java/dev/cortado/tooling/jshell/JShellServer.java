@@ -1,0 +1,64 @@
+package dev.cortado.tooling.jshell;
+
+import dev.cortado.tooling.rpc.RpcServer;
+import dev.cortado.tooling.rpc.Workers;
+import java.io.FileDescriptor;
+import java.io.FileInputStream;
+import java.io.FileOutputStream;
+import java.util.concurrent.CompletableFuture;
+import java.util.concurrent.Executor;
+
+/** The entry point of the JShell process, which compiles and executes snippets in one JVM. */
+public final class JShellServer {
+  record SourceParams(String source) {}
+
+  record OutputParams(String text) {}
+
+  private JShellServer() {}
+
+  public static void main(String[] arguments) {
+    // The protocol keeps the process's descriptors, and snippets get replacement streams.
+    RpcServer rpc =
+        new RpcServer(
+            new FileInputStream(FileDescriptor.in), new FileOutputStream(FileDescriptor.out));
+    SnippetOutput output =
+        new SnippetOutput(text -> rpc.sendNotification("jshell/output", new OutputParams(text)));
+    output.replaceSystemStreams();
+    System.setIn(new UnavailableInput());
+    Runtime.getRuntime().addShutdownHook(new Thread(output::publishPendingText));
+    // javac's default class path would offer this jar's libraries to snippets, and an empty one
+    // means the working directory.
+    System.setProperty("java.class.path", "/nonexistent");
+
+    registerHandlers(rpc, output);
+    rpc.serveUntilEof();
+    // A snippet may have registered a shutdown hook that blocks.
+    Runtime.getRuntime().halt(0);
+  }
+
+  private static void registerHandlers(RpcServer rpc, SnippetOutput output) {
+    Executor executor = Workers.createSerialExecutor("jshell");
+    CompletableFuture<Session> session = CompletableFuture.supplyAsync(Session::new, executor);
+    rpc.onRequest(
+        "jshell/split",
+        SourceParams.class,
+        executor,
+        (params, request) -> session.join().getAnalyzer().splitInput(params.source()));
+    rpc.onRequest(
+        "jshell/complete",
+        SourceParams.class,
+        executor,
+        (params, request) -> session.join().getAnalyzer().findCompletions(params.source()));
+    rpc.onRequest(
+        "jshell/evaluate",
+        SourceParams.class,
+        executor,
+        (params, request) -> {
+          output.resetLimit();
+          Evaluation evaluation = session.join().evaluateSnippet(params.source(), request);
+          output.publishPendingText();
+          request.throwIfCancelled();
+          return evaluation;
+        });
+  }
+}

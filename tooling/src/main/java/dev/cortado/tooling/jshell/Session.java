@@ -1,0 +1,73 @@
+package dev.cortado.tooling.jshell;
+
+import dev.cortado.tooling.rpc.RequestContext;
+import dev.cortado.tooling.rpc.ToolingException;
+import java.util.List;
+import jdk.jshell.JShell;
+import jdk.jshell.Snippet;
+import jdk.jshell.SnippetEvent;
+
+/** One JShell state, with the imports and the variable numbering of the {@code jshell} tool. */
+final class Session {
+  private static final List<String> DEFAULT_IMPORTS =
+      List.of(
+          "java.io",
+          "java.math",
+          "java.net",
+          "java.nio.file",
+          "java.util",
+          "java.util.concurrent",
+          "java.util.function",
+          "java.util.prefs",
+          "java.util.regex",
+          "java.util.stream");
+
+  private final SnippetExecutionControl executionControl = new SnippetExecutionControl();
+  private final JShell shell;
+  private int nextSnippetNumber;
+
+  Session() {
+    shell =
+        JShell.builder()
+            .executionEngine(executionControl, null)
+            .tempVariableNameGenerator(() -> "$" + nextSnippetNumber)
+            .idGenerator(this::assignSnippetId)
+            .build();
+    DEFAULT_IMPORTS.forEach(packageName -> shell.eval("import " + packageName + ".*;"));
+    nextSnippetNumber = 1;
+  }
+
+  InputAnalyzer getAnalyzer() {
+    return new InputAnalyzer(shell.sourceCodeAnalysis());
+  }
+
+  /** Evaluates {@code source}, which is one complete snippet with or without its semicolon. */
+  Evaluation evaluateSnippet(String source, RequestContext request) {
+    executionControl.setRequest(request);
+    request.onCancel(shell::stop);
+    List<SnippetEvent> events;
+    try {
+      events = shell.eval(shell.sourceCodeAnalysis().analyzeCompletion(source).source());
+    } catch (OutOfMemoryError error) {
+      throw createHeapException();
+    }
+    if (executionControl.isHeapExhausted()) {
+      throw createHeapException();
+    }
+    return new EventFormatter(shell).formatEvents(events);
+  }
+
+  /** A rejected snippet takes no number. */
+  private String assignSnippetId(Snippet snippet, int index) {
+    if (shell.status(snippet).isActive()) {
+      nextSnippetNumber++;
+    }
+    return String.valueOf(index);
+  }
+
+  private static ToolingException createHeapException() {
+    return new ToolingException(
+        "JSHELL_HEAP_EXHAUSTED",
+        "The session's variables fill the heap of " + Runtime.getRuntime().maxMemory() + " bytes");
+  }
+}
