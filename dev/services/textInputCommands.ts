@@ -4,8 +4,7 @@ import type { Shortcut } from '@/lib/editor/input/textField';
 
 /** In the browser a multiline `TextInput` is a `textarea`, which applies every write at once. */
 export function createBrowserTextInputCommands(): TextInputCommands {
-  // react-native-web always answers true, which would put the editor in its TalkBack mode.
-  AccessibilityInfo.isScreenReaderEnabled = () => Promise.resolve(false);
+  reportScreenReaderAsOff();
 
   return {
     focus: (input) => (input as HTMLTextAreaElement).focus({ preventScroll: true }),
@@ -54,4 +53,9 @@ function matchesShortcut(event: KeyboardEvent, shortcut: Shortcut): boolean {
 /** On Android a touch moves the focus only to another text field. A browser moves it anywhere. */
 function keepFocus(event: MouseEvent): void {
   if (!(event.target as Element).matches('input, textarea, select')) event.preventDefault();
+}
+
+/** react-native-web always answers true, which would put the editor in its TalkBack mode. */
+function reportScreenReaderAsOff(): void {
+  AccessibilityInfo.isScreenReaderEnabled = () => Promise.resolve(false);
 }

@@ -83,7 +83,6 @@ function KeyButton({
     <Pressable
       role="button"
       aria-label={label}
-      focusable={false}
       disabled={disabled}
       delayLongPress={REPEAT_DELAY_MS}
       className={`h-11 p-[3px] ${className}`}

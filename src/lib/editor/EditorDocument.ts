@@ -14,8 +14,9 @@ import { diffLines } from './diffLines';
 import { Highlighter } from './highlight/Highlighter';
 import { configureIndentation } from './indentation';
 import { getLanguageForFile, type Language } from './languages';
+import { searchField } from './search/searchQuery';
 import { setSquigglesEffect, squigglesField, type Squiggle } from './squiggles';
-import { touchControlsField } from './touchControls';
+import { touchControlsField } from './touch/touchControls';
 
 /** A 1-based line and a 1-based column in UTF-16 code units. */
 export interface TextPosition {
@@ -64,6 +65,7 @@ export class EditorDocument {
       extensions: [
         history({ minDepth: UNDO_DEPTH }),
         closeBrackets(),
+        searchField,
         squigglesField,
         touchControlsField,
         languageCompartment.of(configureLanguage(language)),
@@ -94,9 +96,8 @@ export class EditorDocument {
     this.deliverInOrder(transaction);
   };
 
-  subscribe(listener: (transaction: Transaction) => void): Unsubscribe {
-    return this.transactions.subscribe(listener);
-  }
+  readonly subscribe = (listener: (transaction: Transaction) => void): Unsubscribe =>
+    this.transactions.subscribe(listener);
 
   getCaretPosition(): TextPosition {
     const { line, character } = toPosition(this.state.doc, this.state.selection.main.head);

@@ -35,14 +35,11 @@ export const editor = {
     wholeWord: 'Whole word',
     previous: 'Previous match',
     next: 'Next match',
-    toggleReplace: 'Show or hide replace',
+    options: 'Search options',
     replace: 'Replace',
     replaceAll: 'Replace all',
-    all: 'All',
     close: 'Close find',
     searching: 'Searching…',
-    noMatches: 'No matches',
-    position: '{{position}} of {{total}}',
     matchCount_one: '{{count}} match',
     matchCount_other: '{{count}} matches',
     replacedCount_one: 'Replaced {{count}} match',
@@ -63,6 +60,7 @@ export const editor = {
   errors: {
     LINE_NUMBER_INVALID: 'Enter a line number, such as 42.',
     LINE_NUMBER_OUT_OF_RANGE: 'This file has lines 1 to {{lineCount}}.',
-    SELECTION_TOO_LARGE: 'The clipboard holds up to {{limit}} characters. Select less text.',
+    SELECTION_TOO_LARGE:
+      'The clipboard holds up to {{limit, number}} characters. Select less text.',
   },
 };

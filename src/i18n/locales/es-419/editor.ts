@@ -37,14 +37,11 @@ export const editor: typeof english = {
     wholeWord: 'Palabra completa',
     previous: 'Coincidencia anterior',
     next: 'Coincidencia siguiente',
-    toggleReplace: 'Mostrar u ocultar el reemplazo',
+    options: 'Opciones de búsqueda',
     replace: 'Reemplazar',
     replaceAll: 'Reemplazar todo',
-    all: 'Todo',
     close: 'Cerrar la búsqueda',
     searching: 'Buscando…',
-    noMatches: 'Sin coincidencias',
-    position: '{{position}} de {{total}}',
     matchCount_one: '{{count}} coincidencia',
     matchCount_other: '{{count}} coincidencias',
     replacedCount_one: 'Se reemplazó {{count}} coincidencia',
@@ -66,6 +63,6 @@ export const editor: typeof english = {
     LINE_NUMBER_INVALID: 'Escribe un número de línea, como 42.',
     LINE_NUMBER_OUT_OF_RANGE: 'Este archivo va de la línea 1 a la {{lineCount}}.',
     SELECTION_TOO_LARGE:
-      'El portapapeles admite hasta {{limit}} caracteres. Selecciona menos texto.',
+      'El portapapeles admite hasta {{limit, number}} caracteres. Selecciona menos texto.',
   },
 };
