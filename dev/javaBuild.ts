@@ -1,8 +1,7 @@
-import { spawnSync } from 'node:child_process';
 import { existsSync, readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { REPOSITORY_ROOT, runCommand } from '../scripts/support/commands';
 
-export const REPOSITORY_ROOT = path.resolve(__dirname, '..');
 export const TOOLING_JAR = path.join(REPOSITORY_ROOT, 'tooling/target/cortado-tooling.jar');
 export const HOST_JAR = path.join(REPOSITORY_ROOT, 'dev/host/target/cortado-host.jar');
 
@@ -22,11 +21,7 @@ export function buildOutdatedJars(): void {
     if (existsSync(jar) && statSync(jar).mtimeMs > Math.max(...inputMtimes)) continue;
 
     console.log(`Building ${path.relative(REPOSITORY_ROOT, jar)}`);
-    const build = spawnSync('npm', ['run', '--silent', script], {
-      cwd: REPOSITORY_ROOT,
-      stdio: 'inherit',
-    });
-    if (build.status !== 0) throw new Error(`\`npm run ${script}\` failed.`);
+    runCommand('npm', ['run', '--silent', script]);
   }
 }
 

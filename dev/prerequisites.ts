@@ -1,13 +1,9 @@
 import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { getJdkCommand } from '../scripts/support/commands';
 
 const MIN_JDK_VERSION = 17;
-
-/** Chooses the JDK as Maven does: `JAVA_HOME` if it is set, and otherwise `PATH`. */
-export function getJdkCommand(name: 'java' | 'javac'): string {
-  return process.env.JAVA_HOME ? path.join(process.env.JAVA_HOME, 'bin', name) : name;
-}
 
 /** Throws an error whose message is one line that names the missing tool. */
 export function checkPrerequisites(): void {

@@ -3,7 +3,8 @@ import { once } from 'node:events';
 import { realpathSync } from 'node:fs';
 import { createServer } from 'node:net';
 import path from 'node:path';
-import { REPOSITORY_ROOT, buildOutdatedJars } from './javaBuild';
+import { REPOSITORY_ROOT, runScript } from '../scripts/support/commands';
+import { buildOutdatedJars } from './javaBuild';
 import { checkPrerequisites } from './prerequisites';
 import { startDevServer } from './server/devServer';
 import { startHostProcess } from './server/hostProcess';
@@ -77,7 +78,4 @@ function startMetro(port: number, devServerConfiguration: object): ChildProcess 
   );
 }
 
-runPreview().catch((error: Error) => {
-  console.error(error.message);
-  process.exit(1);
-});
+runScript(runPreview);

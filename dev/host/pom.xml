@@ -39,6 +39,9 @@
             <root>${project.basedir}/src/main/java</root>
             <root>${project.basedir}/../../modules/java-runtime/src/main/java</root>
           </compileSourceRoots>
+          <excludes>
+            <exclude>dev/cortado/runtime/crash/**</exclude>
+          </excludes>
           <proc>none</proc>
           <compilerArgs>
             <arg>-Xlint:all</arg>

@@ -3,8 +3,8 @@ import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { createInterface } from 'node:readline';
 import type { RuntimeDirectories } from '@/lib/jvm/runtimeInfo';
+import { getJdkCommand } from '../../scripts/support/commands';
 import { HOST_JAR, TOOLING_JAR } from '../javaBuild';
-import { getJdkCommand } from '../prerequisites';
 import { HostClient } from '../services/hostServices';
 
 export interface HostProcess {
@@ -29,6 +29,7 @@ const HOST_JVM_ARGUMENTS = [
 export async function startHostProcess(
   dataDirectory: string,
   cdsDirectory: string,
+  packageDirectory?: string,
 ): Promise<HostProcess> {
   const missingJar = [HOST_JAR, TOOLING_JAR].find((jar) => !existsSync(jar));
   if (missingJar) {
@@ -46,7 +47,7 @@ export async function startHostProcess(
       'dev.cortado.host.RuntimeHost',
       dataDirectory,
       cdsDirectory,
-      TOOLING_JAR,
+      packageDirectory ?? TOOLING_JAR,
     ],
     // The locale decides how the JVM encodes file names.
     { stdio: ['pipe', 'pipe', 'inherit'], env: { ...process.env, LC_ALL: 'C.UTF-8' } },

@@ -83,17 +83,21 @@ export function createHostServices(
       setNotificationTexts: () => {},
       setForegroundTask: () => {},
     }),
-    fileSystem: createFileSystem({
-      listDirectory: bindFunction('listDirectory'),
-      getFileEntry: bindFunction('getFileEntry'),
-      getFileHash: bindFunction('getFileHash'),
-      createDirectory: bindFunction('createDirectory'),
-      createFile: bindFunction('createFile'),
-      move: bindFunction('move'),
-      deleteTree: bindFunction('deleteTree'),
-      readTextFile: bindFunction('readTextFile'),
-      stageText: bindFunction('stageText'),
-      replaceWithStagedText: bindFunction('replaceWithStagedText'),
-    }),
+    fileSystem: createFileSystem(
+      {
+        listDirectory: bindFunction('listDirectory'),
+        getFileEntry: bindFunction('getFileEntry'),
+        createFile: bindFunction('createFile'),
+        move: bindFunction('move'),
+        deleteTree: bindFunction('deleteTree'),
+        readTextFile: bindFunction('readTextFile'),
+        stageText: bindFunction('stageText'),
+        replaceWithStagedText: bindFunction('replaceWithStagedText'),
+      },
+      {
+        createDirectory: bindFunction('createDirectory'),
+        getFileHash: bindFunction('getFileHash'),
+      },
+    ),
   };
 }

@@ -5,6 +5,12 @@ import { HOST_JAR } from '../javaBuild';
 import { startHostProcess } from '../server/hostProcess';
 import { createHostServices, type HostServices } from './hostServices';
 
+interface NodeRuntimeOptions {
+  dataDirectory?: string;
+  /** The output of `scripts/packageRuntime.ts`, to use in place of the workstation's JDK. */
+  packageDirectory?: string;
+}
+
 export interface NodeRuntime extends HostServices {
   /** The process that stands in for the Android app's. */
   hostPid: number;
@@ -18,11 +24,9 @@ export interface NodeRuntime extends HostServices {
 const CDS_DIRECTORY = path.join(path.dirname(HOST_JAR), 'cds');
 
 /** Starts the real supervisor for a test or a benchmark, by default in a temporary directory. */
-export async function startNodeRuntime(
-  options: { dataDirectory?: string } = {},
-): Promise<NodeRuntime> {
+export async function startNodeRuntime(options: NodeRuntimeOptions = {}): Promise<NodeRuntime> {
   const dataDirectory = options.dataDirectory ?? (await mkdtemp(path.join(tmpdir(), 'cortado-')));
-  const host = await startHostProcess(dataDirectory, CDS_DIRECTORY);
+  const host = await startHostProcess(dataDirectory, CDS_DIRECTORY, options.packageDirectory);
   return {
     ...createHostServices(host.client, host.directories),
     hostPid: host.pid,

@@ -53,7 +53,7 @@ export interface FileSystem {
    * a generator over an immutable document, is consumed in batches between which other work runs.
    *
    * Rejects with FILE_CHANGED_ON_DISK or FILE_NOT_FOUND unless the file has `expectedHash`. With
-   * null it overwrites or creates the file, whose directory must exist.
+   * null it overwrites or creates the file, whose directory must exist. TEXT_CONTAINS_NUL.
    */
   writeTextFile(
     path: string,

@@ -24,5 +24,7 @@ export const runtime = {
     PROCESS_START_FAILED: 'Java could not start: {{message}}',
     PROCESS_STILL_RUNNING: 'Stop this process before you remove it.',
     RUNTIME_UNAVAILABLE: 'Java could not be set up on this phone: {{message}}',
+    TEXT_CONTAINS_NUL:
+      '{{name}} cannot be saved because it contains an invisible null character. Undo your last paste.',
   },
 };

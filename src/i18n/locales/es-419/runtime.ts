@@ -26,5 +26,7 @@ export const runtime: typeof english = {
     PROCESS_START_FAILED: 'No se pudo iniciar Java: {{message}}',
     PROCESS_STILL_RUNNING: 'Detén este proceso antes de quitarlo.',
     RUNTIME_UNAVAILABLE: 'No se pudo preparar Java en este teléfono: {{message}}',
+    TEXT_CONTAINS_NUL:
+      'No se puede guardar {{name}} porque contiene un carácter nulo invisible. Deshaz lo último que pegaste.',
   },
 };

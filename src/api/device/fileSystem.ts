@@ -1,0 +1,38 @@
+import { requireNativeModule } from 'expo';
+import { Directory, File, Paths } from 'expo-file-system';
+import { AppError, toAppError } from '@/lib/errors';
+import { toFileUri } from '@/lib/paths';
+import type { FileSystem } from '../fileSystem';
+import { createFileSystem } from '../runtime/createFileSystem';
+import type { FileModule } from '../runtime/runtimeModule';
+
+const LOW_STORAGE_BYTES = 1024 * 1024;
+
+export function createDeviceFileSystem(): FileSystem {
+  return createFileSystem(requireNativeModule<FileModule>('JavaRuntime'), {
+    createDirectory,
+    getFileHash,
+  });
+}
+
+async function createDirectory(path: string): Promise<void> {
+  try {
+    new Directory(toFileUri(path)).create({ intermediates: true, idempotent: true });
+  } catch (error) {
+    throw new AppError(diagnoseCreationFailure(path), toAppError(error).message);
+  }
+}
+
+/** expo-file-system does not say why it could not create a directory. */
+function diagnoseCreationFailure(path: string): string {
+  if (new File(toFileUri(path)).exists) return 'FILE_EXISTS';
+  return Paths.availableDiskSpace < LOW_STORAGE_BYTES ? 'LOW_STORAGE' : 'FILE_IO_FAILED';
+}
+
+async function getFileHash(path: string): Promise<string | null> {
+  const file = new File(toFileUri(path));
+  // `md5` is null after any failure, and callers take null to mean that the file was deleted.
+  const hash = file.md5;
+  if (hash === null && file.exists) throw new AppError('FILE_IO_FAILED', `Cannot read ${path}`);
+  return hash;
+}
