@@ -8,7 +8,15 @@ const LAYERS = ['app', 'src/components', 'src/hooks', 'src/stores', 'src/api', '
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
 
 module.exports = defineConfig([
-  globalIgnores(['android', 'dist', '**/.expo', '.dev-data', '**/target', 'test-results']),
+  globalIgnores([
+    'android',
+    'dist',
+    '**/.expo',
+    '.dev-data',
+    '**/target',
+    'test-results',
+    'uniwind-types.d.ts',
+  ]),
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },

@@ -8,6 +8,7 @@ const moduleNameMapper = {
 };
 
 module.exports = {
+  globalSetup: '<rootDir>/test/support/buildJars.ts',
   testTimeout: 120_000,
   projects: [
     {

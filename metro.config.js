@@ -3,5 +3,5 @@ const { withUniwindConfig } = require('uniwind/metro');
 
 module.exports = withUniwindConfig(getDefaultConfig(__dirname), {
   cssEntryFile: './src/styles/global.css',
-  dtsFile: './.expo/uniwind-types.d.ts',
+  dtsFile: './uniwind-types.d.ts',
 });

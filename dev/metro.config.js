@@ -10,5 +10,5 @@ config.watchFolders = ['app', 'assets', 'src', 'node_modules'].map((directory) =
 // Both paths are relative to the working directory, which is the repository root.
 module.exports = withUniwindConfig(config, {
   cssEntryFile: './src/styles/global.css',
-  dtsFile: './.expo/uniwind-types.d.ts',
+  dtsFile: './uniwind-types.d.ts',
 });

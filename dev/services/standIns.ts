@@ -1,9 +1,13 @@
+import type { CrashReporter } from '@/api/crashReporter';
+import { FakeArtifactIndex } from './FakeArtifactIndex';
 import { FakeBillingClient } from './FakeBillingClient';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
 import { FakeNotificationPermission } from './FakeNotificationPermission';
 import { MemoryCredentialStore } from './MemoryCredentialStore';
 
 export interface StandIns {
+  artifactIndex: FakeArtifactIndex;
+  crashReporter: CrashReporter;
   billingClient: FakeBillingClient;
   credentialStore: MemoryCredentialStore;
   networkMonitor: FakeNetworkMonitor;
@@ -13,6 +17,8 @@ export interface StandIns {
 /** Creates the stand-ins that the preview and the tests share. */
 export function createStandIns(): StandIns {
   return {
+    artifactIndex: new FakeArtifactIndex(),
+    crashReporter: { reportError: console.error, setLocale() {} },
     billingClient: new FakeBillingClient(),
     credentialStore: new MemoryCredentialStore(),
     networkMonitor: new FakeNetworkMonitor(),

@@ -1,9 +1,12 @@
+import type { ArtifactIndex } from './artifactIndex';
 import type { BillingClient } from './billingClient';
+import type { CrashReporter } from './crashReporter';
 import type { CredentialStore } from './credentialStore';
 import type { FileSystem } from './fileSystem';
 import type { JavaRuntime } from './javaRuntime';
 import type { NetworkMonitor } from './networkMonitor';
 import type { NotificationPermission } from './notificationPermission';
+import type { TextInputCommands } from './textInputCommands';
 
 /** Everything that the app needs from its platform. Each entry point builds one. */
 export interface Services {
@@ -13,4 +16,7 @@ export interface Services {
   credentialStore: CredentialStore;
   networkMonitor: NetworkMonitor;
   notificationPermission: NotificationPermission;
+  textInputCommands: TextInputCommands;
+  artifactIndex: ArtifactIndex;
+  crashReporter: CrashReporter;
 }

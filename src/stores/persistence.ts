@@ -12,6 +12,7 @@ export interface PersistedValue<T> {
   /** Returns the stored value, or `defaultValue` after setting an unreadable record aside. */
   load(): Promise<T>;
   save(value: T): Promise<void>;
+  remove(): Promise<void>;
 }
 
 /** Stores one value in AsyncStorage as `{ version, value }`. */
@@ -38,5 +39,6 @@ export function createPersistedValue<T>({
     async save(value) {
       await AsyncStorage.setItem(key, JSON.stringify({ version, value }));
     },
+    remove: () => AsyncStorage.removeItem(key),
   };
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { FileEntry } from '@/api/fileSystem';
+import { AppError } from '@/lib/errors';
 import { joinPath } from '@/lib/paths';
 import {
   createProjectRecord,
@@ -28,6 +29,12 @@ export interface ProjectsState {
 
 export function selectActiveProject(state: ProjectsState): Project | null {
   return state.projects.find(({ id }) => id === state.activeProjectId) ?? null;
+}
+
+export function getActiveProject(container: AppContainer): Project {
+  const project = selectActiveProject(container.get(createProjectsStore).getState());
+  if (!project) throw new AppError('NO_PROJECT_OPEN', 'activeProjectId is null');
+  return project;
 }
 
 export function createProjectsStore(container: AppContainer): StoreApi<ProjectsState> {

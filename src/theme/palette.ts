@@ -21,6 +21,7 @@ const darkPalette = {
   number: '#b5a3e6',
   annotation: '#e47da8',
   comment: '#8d8b84',
+  cyan: '#5fb8b0',
   scrim: '#000000',
 };
 
@@ -51,6 +52,7 @@ const lightPalette: Palette = {
   number: '#7251ad',
   annotation: '#a02f6f',
   comment: '#706b63',
+  cyan: '#257064',
   scrim: '#151313',
 };
 

@@ -6,6 +6,7 @@ import { startNodeRuntime } from '../../dev/services/nodeRuntime';
 import { createStandIns } from '../../dev/services/standIns';
 import { registerCleanup } from './cleanup';
 import { writeFiles, type FileContents } from './files';
+import { createSimulatedTextInputCommands } from './simulatedTextInputCommands';
 
 export type TestServices = Awaited<ReturnType<typeof createTestServices>>;
 export type TestContainer = AppContainer & { services: TestServices };
@@ -14,7 +15,12 @@ export type TestContainer = AppContainer & { services: TestServices };
 export async function createTestServices() {
   const { javaRuntime, fileSystem, dispose } = await startNodeRuntime();
   registerCleanup(dispose);
-  return { javaRuntime, fileSystem, ...createStandIns() };
+  return {
+    javaRuntime,
+    fileSystem,
+    textInputCommands: createSimulatedTextInputCommands(),
+    ...createStandIns(),
+  };
 }
 
 /** Pass an earlier container's `services` to simulate a relaunch of the app. */

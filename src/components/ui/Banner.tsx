@@ -16,6 +16,7 @@ interface BannerProps {
   title?: string;
   icon?: IconComponent;
   action?: { label: string; onPress: () => void };
+  secondaryAction?: BannerProps['action'];
   onDismiss?: () => void;
   className?: string;
 }
@@ -26,6 +27,7 @@ export function Banner({
   title,
   icon = toneIcons[tone],
   action,
+  secondaryAction,
   onDismiss,
   className = '',
 }: BannerProps): ReactNode {
@@ -45,7 +47,12 @@ export function Banner({
           <Text>{message}</Text>
         </View>
         {action && (
-          <Button variant="link" size="small" className="-mb-2 -ml-3 max-w-full" {...action} />
+          <View className="-mb-2 -ml-3 flex-row flex-wrap self-stretch">
+            <Button variant="link" size="small" className="max-w-full" {...action} />
+            {secondaryAction && (
+              <Button variant="link" size="small" className="max-w-full" {...secondaryAction} />
+            )}
+          </View>
         )}
       </View>
       {onDismiss && (

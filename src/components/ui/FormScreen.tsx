@@ -1,6 +1,11 @@
-import type { ReactNode, Ref } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useBackHandler } from '@/hooks/useBackHandler';
+import { ConfirmDialog } from './ConfirmDialog';
 import { Header } from './Header';
+import { navigateBack } from './navigateBack';
 import { Screen } from './Screen';
 
 interface FormScreenProps {
@@ -8,6 +13,8 @@ interface FormScreenProps {
   children: ReactNode;
   /** The actions, which stay visible above the keyboard. */
   footer: ReactNode;
+  /** Makes Back ask before it discards the typed text. */
+  isDirty?: boolean;
   onBack?: () => void;
   scrollViewRef?: Ref<ScrollView>;
 }
@@ -16,12 +23,17 @@ export function FormScreen({
   title,
   children,
   footer,
-  onBack,
+  isDirty = false,
+  onBack = navigateBack,
   scrollViewRef,
 }: FormScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  useBackHandler(useIsFocused() && isDirty, () => setIsConfirmingDiscard(true));
+
   return (
     <Screen>
-      <Header title={title} onBack={onBack} />
+      <Header title={title} onBack={isDirty ? () => setIsConfirmingDiscard(true) : onBack} />
       <ScrollView
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
@@ -30,6 +42,18 @@ export function FormScreen({
         {children}
       </ScrollView>
       <View className="gap-2 px-4 pt-2 pb-4">{footer}</View>
+      <ConfirmDialog
+        visible={isConfirmingDiscard}
+        isDestructive
+        title={t('common.discard.title')}
+        confirmLabel={t('common.discard.confirm')}
+        cancelLabel={t('common.discard.cancel')}
+        onConfirm={() => {
+          setIsConfirmingDiscard(false);
+          onBack();
+        }}
+        onDismiss={() => setIsConfirmingDiscard(false)}
+      />
     </Screen>
   );
 }

@@ -1,1 +1,40 @@
-export const projects = { errors: {} };
+export const projects = {
+  title: 'Projects',
+  newProject: 'New project',
+  cloneFromGit: 'Clone from Git',
+  openJShell: 'Open JShell',
+  processes: 'Processes',
+  processesRunning: 'Processes, {{count}} running',
+  running: 'running',
+  empty: {
+    title: 'No projects yet',
+    message: 'Write and run Java on your phone, even with no connection.',
+  },
+  setup: { title: 'Setting up Java', percent: '{{percent}}%', failed: 'Java could not be set up' },
+  buildTypes: { plain: 'Plain', maven: 'Maven', gradle: 'Gradle' },
+  opened: {
+    justNow: 'Opened just now',
+    minutes_one: 'Opened 1 minute ago',
+    minutes_other: 'Opened {{count}} minutes ago',
+    hours_one: 'Opened 1 hour ago',
+    hours_other: 'Opened {{count}} hours ago',
+    days_one: 'Opened yesterday',
+    days_other: 'Opened {{count}} days ago',
+    date: 'Opened {{date}}',
+  },
+  form: {
+    name: 'Name',
+    buildType: 'Build type',
+    basePackage: 'Base package',
+    basePackageExample: 'com.example',
+    mainClass: 'Main class',
+    unnamedProject: 'my-project',
+  },
+  renameTitle: 'Rename project',
+  deleteTitle: 'Delete {{name}}?',
+  deleteMessage:
+    'Its running programs will stop and all its files will be removed from this phone. This cannot be undone.',
+  errors: {
+    PROJECT_HAS_RUNNING_PROCESS: 'Stop this project’s running programs before renaming it.',
+  },
+};

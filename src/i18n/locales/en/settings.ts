@@ -1,1 +1,30 @@
-export const settings = { errors: {} };
+export const settings = {
+  title: 'Settings',
+  appearance: 'Appearance',
+  theme: 'Theme',
+  themes: { light: 'Light', dark: 'Dark', system: 'System' },
+  language: 'Language',
+  languages: { en: 'English', 'es-419': 'Español' },
+  editor: 'Editor',
+  previewGreeting: 'Hi',
+  fontSize: 'Font size',
+  tabWidth: 'Tab width',
+  wordWrap: 'Word wrap',
+  keyboard: 'Keyboard',
+  keyboards: { code: 'Code', standard: 'Standard' },
+  keyboardHints: {
+    code: 'Turns off autocorrect and suggestions. Choose Standard for voice typing, emoji or other scripts.',
+    standard: 'Your usual keyboard. Choose Code if it corrects what you type.',
+  },
+  java: 'Java',
+  maximumHeap: 'Maximum heap',
+  maximumHeapHint: 'Applies to programs you start from now on.',
+  megabytes: '{{value}} MB',
+  about: {
+    title: 'About and licenses',
+    version: 'Version {{version}}',
+    runtime: 'OpenJDK {{version}} · HotSpot',
+    licenses: 'Open-source licenses',
+  },
+  errors: {},
+};

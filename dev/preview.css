@@ -1,0 +1,31 @@
+/* Android draws no focus outline on a text field, and its scrollbars take no space. */
+#root :is(input, textarea) {
+  outline: none;
+}
+
+#root * {
+  scrollbar-width: none;
+}
+
+#stand-ins {
+  position: fixed;
+  top: 60px;
+  right: 8px;
+  padding: 4px 12px;
+  border-radius: 8px;
+  background: #1d2b3a;
+  color: #fff;
+  color-scheme: dark;
+  font: 13px sans-serif;
+}
+
+#stand-ins label {
+  display: flex;
+  justify-content: space-between;
+  gap: 16px;
+  margin: 8px 0;
+}
+
+#stand-ins select {
+  background: #33475c;
+}

@@ -1,0 +1,47 @@
+import { useFonts } from 'expo-font';
+import { Stack } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+import { Portal } from 'react-native-paper';
+import { useAppStartup } from '@/hooks/useAppStartup';
+import { useAppVisibility } from '@/hooks/useAppVisibility';
+import { useProcessSupervision } from '@/hooks/useProcessSupervision';
+import { fontAssets } from '@/theme/fontAssets';
+import { usePalette } from '@/theme/usePalette';
+import { ToastHost } from '../ui/ToastHost';
+import { AppProviders } from './AppProviders';
+
+export function RootLayout(): ReactNode {
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const isStarted = useAppStartup();
+
+  if (fontError) throw fontError;
+  if (!areFontsLoaded || !isStarted) return null;
+  return (
+    <AppProviders>
+      {/* An inner portal host keeps toasts above dialogs and sheets. */}
+      <Portal.Host>
+        <ScreenStack />
+      </Portal.Host>
+      <ToastHost />
+    </AppProviders>
+  );
+}
+
+function ScreenStack(): ReactNode {
+  const palette = usePalette();
+  useAppVisibility();
+  useProcessSupervision();
+  useEffect(() => {
+    hideSplashScreen();
+  }, []);
+
+  return (
+    <Stack
+      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.background } }}
+    >
+      <Stack.Screen name="index" />
+      <Stack.Screen name="settings" options={{ animation: 'slide_from_bottom' }} />
+    </Stack>
+  );
+}

@@ -1,0 +1,1 @@
+export { buildOutdatedJars as default } from '../../dev/javaBuild';
