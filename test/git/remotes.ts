@@ -1,0 +1,62 @@
+import { readdirSync } from 'node:fs';
+import type { RequestListener } from 'node:http';
+import path from 'node:path';
+import { cloneFormSchema, type CloneFormValues } from '@/lib/git/forms';
+import { cloneProject } from '@/stores/cloneProject';
+import type { AppContainer } from '@/stores/container';
+import type { StagingOptions } from '@/stores/stagedProject';
+import { createGitListener, startLoopbackServer } from '../../dev/git/gitHttpServer';
+import { commitAll, runGit } from '../../dev/git/runGit';
+import { registerCleanup } from '../support/cleanup';
+import { createTemporaryDirectory, writeFiles, type FileContents } from '../support/files';
+
+/** Returns the origin of a loopback server that stops after the test. */
+export async function startServer(listener: RequestListener) {
+  const { origin, close } = await startLoopbackServer(listener);
+  registerCleanup(close);
+  return origin;
+}
+
+/** Serves a repository named `chess`, with `files` on `main`, through `git http-backend`. */
+export async function startRemote(
+  files: FileContents = { 'src/Main.java': 'class Main {}\n' },
+  { isPrivate = false } = {},
+) {
+  const rootDirectory = createTemporaryDirectory();
+  const workTree = createTemporaryDirectory();
+  const repositoryPath = `${isPrivate ? 'private' : 'team'}/chess.git`;
+  const gitDirectory = path.join(rootDirectory, repositoryPath);
+  runGit(rootDirectory, 'init', '--bare', '--initial-branch=main', repositoryPath);
+  runGit(workTree, 'init');
+
+  /** Commits as a teammate would, on top of the previous call's commit. */
+  function pushFiles(newFiles: FileContents, branch = 'main') {
+    writeFiles(workTree, newFiles);
+    commitAll(workTree, 'Update the files');
+    runGit(workTree, 'push', gitDirectory, `HEAD:refs/heads/${branch}`);
+  }
+
+  if (Object.keys(files).length > 0) pushFiles(files);
+  const listener = createGitListener(rootDirectory);
+  const url = `${await startServer(listener)}/${repositoryPath}`;
+  return { url, host: new URL(url).host, repositoryPath, gitDirectory, listener, pushFiles };
+}
+
+/** Clones as the Clone screen does when its form holds `values`. */
+export function submitClone(
+  container: AppContainer,
+  values: Partial<CloneFormValues>,
+  options: Partial<StagingOptions> = {},
+) {
+  const emptyValues = { branch: '', username: '', token: '', projectName: '' };
+  return cloneProject(container, cloneFormSchema.parse({ ...emptyValues, ...values }), {
+    chooseBuild: () => Promise.reject(new Error('chooseBuild was not expected')),
+    ...options,
+  });
+}
+
+/** Returns everything in the projects directory and the staging directory. */
+export function listCreatedDirectories(container: AppContainer) {
+  const { projects, staging } = container.services.javaRuntime.directories;
+  return [...readdirSync(projects), ...readdirSync(staging)];
+}
