@@ -4,6 +4,9 @@ import type { AppContainer } from './container';
 
 interface NotificationPermissionState {
   status: PermissionStatus;
+  /** Hides the Run panel's warning until the next launch. */
+  isWarningDismissed: boolean;
+  dismissWarning(): void;
   refreshStatus(): Promise<void>;
   /** Shows the system's prompt, unless the user has answered it before. */
   requestIfUndetermined(): Promise<void>;
@@ -18,6 +21,9 @@ export function createNotificationPermissionStore(
 
   return createStore<NotificationPermissionState>((set, get) => ({
     status: 'undetermined',
+    isWarningDismissed: false,
+
+    dismissWarning: () => set({ isWarningDismissed: true }),
 
     async refreshStatus() {
       set({ status: await notificationPermission.getStatus() });

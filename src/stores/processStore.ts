@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { ProcessRecord, ProgramRequest } from '@/api/javaRuntime';
+import { MAX_RUNNING_PROCESSES, type ProcessRecord, type ProgramRequest } from '@/api/javaRuntime';
+import { AppError } from '@/lib/errors';
 import { buildJvmArguments } from '@/lib/jvm/buildJvmArguments';
 import type { AppContainer } from './container';
 import { createNotificationPermissionStore } from './notificationPermissionStore';
@@ -44,6 +45,13 @@ export function selectRunningCount(state: ProcessStoreState, projectId?: string)
   return filterByProject(state.processes, projectId).filter(isRunning).length;
 }
 
+/** Refuses a start before its build. The supervisor, which enforces the limit, would do so after. */
+export function assertProcessCapacity(state: ProcessStoreState): void {
+  if (selectRunningCount(state) >= MAX_RUNNING_PROCESSES) {
+    throw new AppError('PROCESS_LIMIT_REACHED', `${MAX_RUNNING_PROCESSES} processes are running`);
+  }
+}
+
 export function selectProcess(
   state: ProcessStoreState,
   processId: string | null,
@@ -51,20 +59,23 @@ export function selectProcess(
   return state.processes.find(({ id }) => id === processId);
 }
 
-export function selectTabProcesses(state: ProcessStoreState, projectId: string): ProcessRecord[] {
+export function selectTabProcesses(
+  state: ProcessStoreState,
+  projectId: string | null,
+): ProcessRecord[] {
   return filterByProject(state.processes, projectId).filter(({ id }) => state.tabIds.includes(id));
 }
 
 /** Returns the process that the Run panel of `projectId` shows. */
 export function selectShownProcess(
   state: ProcessStoreState,
-  projectId: string,
+  projectId: string | null,
 ): ProcessRecord | undefined {
   const processes = selectTabProcesses(state, projectId);
   return processes.find(({ id }) => id === state.selectedTabId) ?? processes.at(-1);
 }
 
-function filterByProject(processes: ProcessRecord[], projectId?: string): ProcessRecord[] {
+function filterByProject(processes: ProcessRecord[], projectId?: string | null): ProcessRecord[] {
   return processes.filter((record) => projectId === undefined || record.projectId === projectId);
 }
 

@@ -1,1 +1,41 @@
-export const jshell = { errors: {} };
+export const jshell = {
+  title: 'JShell',
+  reset: 'Reset',
+  inputLabel: 'Type Java here',
+  evaluate: 'Evaluate',
+  evaluateNamed: 'Try {{snippet}}',
+  history: 'History',
+  previousInput: 'Previous snippet',
+  nextInput: 'Next snippet',
+  suggestions: 'Suggestions',
+  emptyTitle: 'Try Java without a project',
+  emptyMessage: 'Type an expression, a statement or a declaration, or tap an example.',
+  startFailed: 'JShell could not start',
+  newSession: 'New session. Earlier variables were cleared.',
+  declarations: {
+    method: 'method {{name}}',
+    class: 'class {{name}}',
+    interface: 'interface {{name}}',
+    enum: 'enum {{name}}',
+    record: 'record {{name}}',
+    variable: 'variable {{name}}',
+  },
+  notices: {
+    created: 'created {{declaration}}',
+    replaced: 'replaced {{declaration}}',
+    reset: 'reset {{declaration}} to null',
+    incomplete: '{{event}}; declare {{names}} before using it',
+    unusable: '{{declaration}} cannot be used until you declare {{names}}',
+    stopped: 'Stopped.',
+    killed: 'The snippet did not stop, so JShell restarted and its variables were cleared.',
+    exited: 'The snippet exited with code {{exitCode}}, so JShell restarted.',
+    heapExhausted:
+      'Out of memory, so JShell restarted. You can raise the maximum heap in Settings.',
+    inputUnavailable: 'Snippets cannot read System.in. To type input, run the code in a project.',
+    outputLimit: 'Stopped after 64 KB of output.',
+    commandUnavailable: 'Commands such as /vars are not available. Type Java code instead.',
+  },
+  errors: {
+    JSHELL_EXITED: 'JShell exited with code {{exitCode}}.',
+  },
+};

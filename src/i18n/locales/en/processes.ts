@@ -23,10 +23,8 @@ export const processes = {
     failed: 'failed',
   },
   output: {
-    label: 'Output of {{name}}',
     copy: 'Copy output',
     copiedTail: 'Copied the end of the output',
-    none: 'The program printed nothing.',
     showEarlier: 'Show earlier output',
     dropped: 'Earlier output was dropped. Only the last 5 MB are kept.',
     scrollToEnd: 'Scroll to the end',

@@ -1,1 +1,25 @@
-export const run = { errors: {} };
+export const run = {
+  run: 'Run',
+  build: 'Build',
+  buildSucceeded: 'Build succeeded',
+  compiling: 'Compiling',
+  emptyTitle: 'Nothing has run yet',
+  emptyMessage: "Tap Run to see your program's output here.",
+  options: 'Run options',
+  optionsHint: 'Touch and hold for run options',
+  runFile: 'Run {{name}}',
+  chooseMainClass: 'Choose a main class',
+  changeMainClass: 'Change main class',
+  programArguments: 'Program arguments',
+  arguments: 'Arguments',
+  argumentsHint: 'Separate them with spaces. Quotes keep "two words" together.',
+  unset: 'None',
+  excludeFromBuild: 'Exclude from build',
+  includeInBuild: 'Include in build',
+  errors: {
+    COMPILATION_FAILED: 'Fix errors first',
+    NO_MAIN_CLASS: 'Nothing to run. Add public static void main(String[] args) to a class.',
+    NO_MAIN_METHOD: '{{name}} has no public static void main(String[] args).',
+    UNCLOSED_QUOTE: 'A closing {{quote}} is missing.',
+  },
+};

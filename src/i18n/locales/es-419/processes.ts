@@ -26,10 +26,8 @@ export const processes: typeof english = {
     failed: 'falló',
   },
   output: {
-    label: 'Salida de {{name}}',
     copy: 'Copiar la salida',
     copiedTail: 'Se copió el final de la salida',
-    none: 'El programa no imprimió nada.',
     showEarlier: 'Mostrar la salida anterior',
     dropped: 'Se descartó la salida anterior. Solo se conservan los últimos 5 MB.',
     scrollToEnd: 'Ir al final',

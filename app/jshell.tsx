@@ -1,0 +1,1 @@
+export { JShellScreen as default } from '@/components/jshell/JShellScreen';

@@ -1,0 +1,1 @@
+export { ProcessOutputScreen as default } from '@/components/processes/ProcessOutputScreen';
