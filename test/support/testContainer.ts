@@ -1,9 +1,11 @@
 import path from 'node:path';
+import { createToolingGitClient } from '@/api/tooling/git';
 import type { Project } from '@/lib/projects/project';
 import { createContainer, type AppContainer } from '@/stores/container';
 import { createProjectsStore } from '@/stores/projectsStore';
 import { startNodeRuntime } from '../../dev/services/nodeRuntime';
 import { createStandIns } from '../../dev/services/standIns';
+import { FakeFilePicker } from '../archive/FakeFilePicker';
 import { registerCleanup } from './cleanup';
 import { writeFiles, type FileContents } from './files';
 import { createSimulatedTextInputCommands } from './simulatedTextInputCommands';
@@ -18,6 +20,8 @@ export async function createTestServices() {
   return {
     javaRuntime,
     fileSystem,
+    filePicker: new FakeFilePicker(),
+    createGitClient: createToolingGitClient,
     textInputCommands: createSimulatedTextInputCommands(),
     ...createStandIns(),
   };

@@ -9,6 +9,7 @@ import { validateProjectName } from '@/lib/projects/names';
 import type { Project } from '@/lib/projects/project';
 import { createProjectOperations } from '@/stores/projectOperations';
 import { createProjectsStore } from '@/stores/projectsStore';
+import { useArchiveMenuItems } from '../archive/useArchiveMenuItems';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { Menu } from '../ui/Menu';
 import { PromptDialog } from '../ui/PromptDialog';
@@ -31,11 +32,13 @@ export function ProjectMenu({
   onDismiss,
 }: ProjectMenuProps): ReactNode {
   const { t } = useTranslation();
+  const archiveItems = useArchiveMenuItems(project);
   return (
     <Menu
       title={project.name}
       items={[
         { label: t('common.rename'), icon: EditLine, onPress: onRename },
+        ...archiveItems,
         { label: t('common.delete'), icon: DeleteBinLine, isDestructive: true, onPress: onDelete },
       ]}
       onDismiss={onDismiss}

@@ -2,10 +2,12 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import FolderZipLine from 'react-native-remix-icon/src/icons/FolderZipLine';
 import PulseLine from 'react-native-remix-icon/src/icons/PulseLine';
 import Settings3Line from 'react-native-remix-icon/src/icons/Settings3Line';
 import { useAppStore } from '@/hooks/useAppStore';
 import { createProcessStore, selectRunningCount } from '@/stores/processStore';
+import { useArchiveImport } from '../archive/useArchiveImport';
 import { HeaderBar } from '../ui/Header';
 import { IconButton } from '../ui/IconButton';
 import { Logo } from '../ui/Logo';
@@ -14,6 +16,7 @@ import { Text } from '../ui/Text';
 export function ProjectsHeader(): ReactNode {
   const { t } = useTranslation();
   const runningCount = useAppStore(createProcessStore, (state) => selectRunningCount(state));
+  const { startImport, importDialog } = useArchiveImport();
 
   return (
     <HeaderBar>
@@ -23,6 +26,7 @@ export function ProjectsHeader(): ReactNode {
           {t('common.appName')}
         </Text>
       </View>
+      <IconButton icon={FolderZipLine} label={t('archive.import.title')} onPress={startImport} />
       <IconButton
         icon={PulseLine}
         label={
@@ -38,6 +42,7 @@ export function ProjectsHeader(): ReactNode {
         label={t('settings.title')}
         onPress={() => router.navigate('/settings')}
       />
+      {importDialog}
     </HeaderBar>
   );
 }
