@@ -1,6 +1,5 @@
 package dev.cortado.tooling.javac;
 
-import com.sun.source.tree.CompilationUnitTree;
 import com.sun.source.util.DocTrees;
 import com.sun.tools.javac.api.JavacTaskImpl;
 import com.sun.tools.javac.api.JavacTool;
@@ -8,11 +7,11 @@ import dev.cortado.tooling.rpc.Workers;
 import dev.cortado.tooling.workspace.Workspace;
 import java.nio.file.Path;
 import java.util.List;
+import java.util.Map;
 import java.util.Optional;
 import java.util.concurrent.Executor;
+import java.util.function.Consumer;
 import java.util.function.Function;
-import java.util.stream.Collectors;
-import javax.tools.DiagnosticCollector;
 import javax.tools.JavaFileObject;
 
 /** The entry point to javac for the language features. */
@@ -20,10 +19,32 @@ public final class CompilerService {
   private final Workspace workspace;
   private final SourceIndex sourceIndex;
   private final Executor interactiveExecutor = Workers.createSerialExecutor("interactive");
+  private final Executor backgroundExecutor = Workers.createSerialExecutor("compiler");
+  private final CompiledSourceStore compiledSources;
+  private final JavacRunner interactiveRunner;
+  private final JavacRunner backgroundRunner;
+  private Optional<FocusedText> focusedText = Optional.empty();
 
   public CompilerService(Workspace workspace) {
     this.workspace = workspace;
     sourceIndex = new SourceIndex(workspace);
+    compiledSources = new CompiledSourceStore(workspace);
+    interactiveRunner = new JavacRunner(compiledSources, new LibraryCache());
+    backgroundRunner = new JavacRunner(compiledSources, new LibraryCache());
+  }
+
+  /** Returns the serial executor for work on the whole project, such as a build or a rename. */
+  public Executor getBackgroundExecutor() {
+    return backgroundExecutor;
+  }
+
+  /** Returns the runner for compilations on the background executor. */
+  public JavacRunner getBackgroundRunner() {
+    return backgroundRunner;
+  }
+
+  public CompiledSourceStore getCompiledSources() {
+    return compiledSources;
   }
 
   /** Returns the serial executor for requests that the user waits on. Builds never occupy it. */
@@ -42,6 +63,12 @@ public final class CompilerService {
 
   public ProjectSources getSources() {
     return sourceIndex.getSources();
+  }
+
+  /** Like {@link #getSources}, and includes the changes that the watcher has yet to report. */
+  public ProjectSources scanSources() {
+    sourceIndex.requestScan();
+    return getSources();
   }
 
   /** Returns the module, class path and language level of {@code path}. */
@@ -64,7 +91,7 @@ public final class CompilerService {
 
   /** Parses {@code text} at the runtime's language level. Any thread may call it. */
   public static ParsedFile parseText(String text) {
-    List<JavaFileObject> files = List.of(new TextFileObject(Path.of("/Source.java"), text));
+    List<JavaFileObject> files = List.of(new SourceFileObject(Path.of("/Source.java"), text));
     JavacTaskImpl task =
         (JavacTaskImpl)
             JavacTool.create()
@@ -77,40 +104,48 @@ public final class CompilerService {
    * from it. Call it on the interactive executor, and not from another {@code action}.
    */
   public <R> R analyzeFile(Path path, String text, Function<AnalyzedFile, R> action) {
-    SourceSet sourceSet = getSourceSet(path);
-    String sourcePath =
-        getSources().listVisibleSourceSets(sourceSet).stream()
-            .flatMap(visibleSet -> visibleSet.getSourceRoots().stream())
-            .map(root -> workspace.resolvePath(root).toString())
-            .collect(Collectors.joining(":"));
-    String classPath =
-        sourceSet.getClassPath().stream().map(Path::toString).collect(Collectors.joining(":"));
-    List<String> options =
-        List.of(
-            "-proc:none",
-            "-parameters",
-            "--should-stop=ifError=FLOW",
-            "--release",
-            String.valueOf(sourceSet.languageLevel()),
-            "-sourcepath",
-            sourcePath,
-            "-classpath",
-            classPath);
-    DiagnosticCollector<JavaFileObject> diagnostics = new DiagnosticCollector<>();
-    List<JavaFileObject> files = List.of(new TextFileObject(path, text));
-    JavacTaskImpl task =
-        (JavacTaskImpl) JavacTool.create().getTask(null, null, diagnostics, options, null, files);
-    CompilationUnitTree unit = task.parse().iterator().next();
-    task.analyze(task.enter());
-    return action.apply(new AnalyzedFile(path, text, unit, task, diagnostics.getDiagnostics()));
+    return runAnalysis(path, text, compilation -> {}, action);
   }
 
   /**
-   * Like {@link #analyzeFile}, but faster: the tree keeps its offsets, and lacks doc comments and
-   * the bodies of the methods that do not contain {@code focusOffset}.
+   * Like {@link #analyzeFile}, but faster: the tree keeps its offsets, and may lack doc comments
+   * and the bodies of the methods that do not contain {@code focusOffset}.
    */
-  public <R> R analyzeFileAt(
+  public synchronized <R> R analyzeFileAt(
       Path path, String text, int focusOffset, Function<AnalyzedFile, R> action) {
-    return analyzeFile(path, text, action);
+    Optional<String> blankedText =
+        focusedText.flatMap(previous -> previous.blankText(text, focusOffset));
+    Consumer<Compilation> pruneAction =
+        compilation -> {
+          if (blankedText.isEmpty()) {
+            AnalyzedFile parsed = compilation.getAnalyzedFile(path);
+            focusedText =
+                FocusedText.createAround(parsed.getSyntax(), focusOffset, parsed.diagnostics());
+          }
+          compilation.pruneBodies(
+              (file, method) ->
+                  file.getStartOffset(method) <= focusOffset
+                      && focusOffset <= file.getEndOffset(method));
+        };
+    return runAnalysis(
+        path,
+        blankedText.orElse(text),
+        pruneAction,
+        file ->
+            action.apply(
+                new AnalyzedFile(path, text, file.unit(), file.task(), file.diagnostics())));
+  }
+
+  private synchronized <R> R runAnalysis(
+      Path path, String text, Consumer<Compilation> pruneAction, Function<AnalyzedFile, R> action) {
+    ProjectSources sources = getSources();
+    SourceSet sourceSet = sources.getLayout().getSourceSet(path);
+    return interactiveRunner.runCompilation(
+        new CompileRequest(sources, sourceSet, Map.of(path, text)),
+        compilation -> {
+          pruneAction.accept(compilation);
+          compilation.analyzeAll();
+          return action.apply(compilation.getAnalyzedFile(path));
+        });
   }
 }

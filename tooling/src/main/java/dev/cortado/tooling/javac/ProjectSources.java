@@ -15,15 +15,43 @@ public final class ProjectSources {
   private final SourceLayout layout;
   private final Map<Path, SourceFile> filesByPath = new LinkedHashMap<>();
   private final Map<String, List<SourceFile>> filesBySourceSetId = new HashMap<>();
+  private final Map<String, SourceFile> descriptorsBySourceSetId = new HashMap<>();
+  private final Map<String, Long> configurationHashes = new HashMap<>();
 
-  ProjectSources(SourceLayout layout, Collection<SourceFile> files) {
+  ProjectSources(
+      SourceLayout layout, Collection<SourceFile> files, Map<String, Long> settingsHashes) {
     this.layout = layout;
     for (SourceFile file : files) {
       filesByPath.put(file.path(), file);
       filesBySourceSetId
           .computeIfAbsent(file.sourceSet().getId(), id -> new ArrayList<>())
           .add(file);
+      if (file.isModuleDescriptor()) {
+        descriptorsBySourceSetId.putIfAbsent(file.sourceSet().getId(), file);
+      }
     }
+    for (SourceSet sourceSet : layout.getSourceSets()) {
+      long hash = settingsHashes.get(sourceSet.getId());
+      for (SourceFile descriptor : listVisibleModuleDescriptors(sourceSet)) {
+        hash = Hashes.combineHashes(hash, descriptor.contentHash());
+      }
+      configurationHashes.put(sourceSet.getId(), hash);
+    }
+  }
+
+  /** Returns a hash of the inputs that affect every file of {@code sourceSet}. */
+  public long getConfigurationHash(SourceSet sourceSet) {
+    return configurationHashes.getOrDefault(sourceSet.getId(), 0L);
+  }
+
+  public Optional<SourceFile> findModuleDescriptor(SourceSet sourceSet) {
+    return Optional.ofNullable(descriptorsBySourceSetId.get(sourceSet.getId()));
+  }
+
+  List<SourceFile> listVisibleModuleDescriptors(SourceSet sourceSet) {
+    return listVisibleSourceSets(sourceSet).stream()
+        .flatMap(visibleSet -> findModuleDescriptor(visibleSet).stream())
+        .toList();
   }
 
   public SourceLayout getLayout() {

@@ -27,8 +27,13 @@ public record SourceFile(
   static SourceFile scanText(
       Path path, SourceSet sourceSet, String text, boolean isValidUtf8, OpenDocument document) {
     SourceHeader header = HeaderScanner.scanHeader(text);
+    long contentHash = hashContent(text, isValidUtf8);
     return new SourceFile(
-        path, sourceSet, header, Hashes.hashText(text), text.length(), isValidUtf8, document);
+        path, sourceSet, header, contentHash, text.length(), isValidUtf8, document);
+  }
+
+  private static long hashContent(String text, boolean isValidUtf8) {
+    return Hashes.combineHashes(Hashes.hashText(text), Boolean.hashCode(isValidUtf8));
   }
 
   /** Returns the saved text without its byte order mark. A deleted file has no text. */
@@ -54,6 +59,11 @@ public record SourceFile(
 
   public String readText() {
     return isOpen() ? getBufferText(document) : readSavedText(path);
+  }
+
+  /** Returns whether {@code text} is this version's, which a closed file's may no longer be. */
+  public boolean hasText(String text) {
+    return hashContent(text, isValidUtf8) == contentHash;
   }
 
   public boolean isOpen() {

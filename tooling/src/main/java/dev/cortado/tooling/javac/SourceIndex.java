@@ -24,13 +24,19 @@ final class SourceIndex {
   private final Map<Path, FileStamp> stamps = new HashMap<>();
   private final Map<Path, SourceFile> savedFiles = new HashMap<>();
   private final Map<Path, SourceFile> currentFiles = new TreeMap<>();
+  private Map<String, Long> settingsHashes;
   private SourceLayout layout;
   private ProjectSources sources;
 
   SourceIndex(Workspace workspace) {
     this.workspace = workspace;
     workspace.getDocuments().onChange(changedDocuments::add);
-    workspace.onFilesChange(paths -> requestScan());
+    workspace.onFilesChange(
+        paths -> {
+          if (paths.stream().anyMatch(SourceIndex::canAffectSources)) {
+            requestScan();
+          }
+        });
   }
 
   /** Makes the next {@link #getSources} compare every source file with the disk. */
@@ -67,12 +73,24 @@ final class SourceIndex {
       scanDisk();
     }
     if (sources == null) {
-      sources = new ProjectSources(layout, currentFiles.values());
+      sources = new ProjectSources(layout, currentFiles.values(), settingsHashes);
     }
     return sources;
   }
 
+  /** A path that is not a regular file may be a directory that was created, moved or deleted. */
+  private static boolean canAffectSources(Path path) {
+    return SourceLayout.hasExtension(path, ".java")
+        || SourceLayout.hasExtension(path, ".jar")
+        || !Files.isRegularFile(path);
+  }
+
   private void scanDisk() {
+    Map<String, Long> currentHashes = layout.hashSettings();
+    if (!currentHashes.equals(settingsHashes)) {
+      settingsHashes = currentHashes;
+      sources = null;
+    }
     Map<Path, FileStamp> currentStamps = layout.listSourceFiles();
     savedFiles.keySet().retainAll(currentStamps.keySet());
     if (currentFiles.keySet().retainAll(currentStamps.keySet())) {

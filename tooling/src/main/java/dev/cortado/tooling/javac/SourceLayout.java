@@ -71,6 +71,27 @@ public final class SourceLayout {
     return resources;
   }
 
+  public Path getOutputDirectory(SourceSet sourceSet) {
+    Path moduleDirectory = workspace.resolvePath(sourceSet.module().directory());
+    return moduleDirectory.resolve(sourceSet.isTest() ? "build/test-classes" : "build/classes");
+  }
+
+  /** Returns a hash of each source set's settings and library files, by its id. */
+  Map<String, Long> hashSettings() {
+    Map<String, Long> hashes = new HashMap<>();
+    for (SourceSet sourceSet : sourceSets) {
+      List<?> settings =
+          List.of(
+              Runtime.version(),
+              sourceSet.languageLevel(),
+              sourceSet.getSourceRoots(),
+              describeFiles(sourceSet.getClassPath()),
+              describeFiles(sourceSet.getProcessorPath()));
+      hashes.put(sourceSet.getId(), Hashes.hashText(settings.toString()));
+    }
+    return hashes;
+  }
+
   ProjectModel getModel() {
     return model;
   }
@@ -101,7 +122,14 @@ public final class SourceLayout {
         || directory.endsWith(".git");
   }
 
-  private static boolean hasExtension(Path path, String extension) {
+  private static List<?> describeFiles(List<Path> paths) {
+    return paths.stream()
+        .map(Path::toFile)
+        .map(file -> List.of(file, file.length(), file.lastModified()))
+        .toList();
+  }
+
+  static boolean hasExtension(Path path, String extension) {
     return path.toString().endsWith(extension);
   }
 }

@@ -47,6 +47,23 @@ public record SourceSet(
     return entries.stream().map(Path::of).toList();
   }
 
+  /** Returns where to look for annotation processors: nowhere until the user allows them. */
+  public List<Path> getProcessorPath() {
+    if (!allowsProcessors) {
+      return List.of();
+    }
+    List<String> entries = module.processorPath();
+    return entries.isEmpty() ? getClassPath() : entries.stream().map(Path::of).toList();
+  }
+
+  public SourceSet getTestSet() {
+    return new SourceSet(module, true, languageLevel, allowsProcessors);
+  }
+
+  SourceSet withLanguageLevel(int level) {
+    return new SourceSet(module, isTest, level, allowsProcessors);
+  }
+
   /** Returns whether the classes of {@code other}, a different set, are visible to this one. */
   public boolean dependsOn(SourceSet other) {
     String directory = other.module.directory();

@@ -1,0 +1,189 @@
+package dev.cortado.tooling.build;
+
+import dev.cortado.tooling.diagnostics.DiagnosticsPublisher;
+import dev.cortado.tooling.diagnostics.LanguageLevelProbe;
+import dev.cortado.tooling.diagnostics.SourceChecks;
+import dev.cortado.tooling.javac.Compilation;
+import dev.cortado.tooling.javac.CompileRequest;
+import dev.cortado.tooling.javac.CompiledSource;
+import dev.cortado.tooling.javac.CompiledSourceStore;
+import dev.cortado.tooling.javac.CompilerService;
+import dev.cortado.tooling.javac.JavacRunner;
+import dev.cortado.tooling.javac.ProjectSources;
+import dev.cortado.tooling.javac.SourceDiagnostic;
+import dev.cortado.tooling.javac.SourceFile;
+import dev.cortado.tooling.javac.SourceSet;
+import java.nio.file.Path;
+import java.time.Duration;
+import java.util.ArrayList;
+import java.util.HashMap;
+import java.util.LinkedHashMap;
+import java.util.List;
+import java.util.Map;
+import java.util.Optional;
+
+/** Compiles one batch, publishes its diagnostics as soon as they exist, and stores its results. */
+final class BatchCompiler {
+  /** What is read from a file's tree before code generation rewrites it. */
+  private record Summary(long apiHash, List<String> dependencies, List<String> mainClasses) {}
+
+  private final CompiledSourceStore store;
+  private final JavacRunner runner;
+  private final JavacRunner probeRunner;
+  private final ApiHashes apiHashes;
+  private final DiagnosticsPublisher publisher;
+
+  BatchCompiler(CompilerService compiler, ApiHashes apiHashes, DiagnosticsPublisher publisher) {
+    store = compiler.getCompiledSources();
+    runner = compiler.getBackgroundRunner();
+    probeRunner = runner.forkRunner();
+    this.apiHashes = apiHashes;
+    this.publisher = publisher;
+  }
+
+  /**
+   * Returns false, and compiles nothing, if a file has changed on disk since {@code pass} began.
+   */
+  boolean compileBatch(CompilePass pass, List<SourceFile> batch) {
+    Map<Path, String> texts = new LinkedHashMap<>();
+    for (SourceFile file : batch) {
+      String text = file.readText();
+      if (!file.hasText(text)) {
+        return false;
+      }
+      texts.put(file.path(), text);
+    }
+    SourceSet sourceSet = batch.get(0).sourceSet();
+    boolean isModule = pass.getSources().findModuleDescriptor(sourceSet).isPresent();
+    CompileRequest request =
+        new CompileRequest(pass.getSources(), sourceSet, texts, pass.listCyclicPaths(), isModule);
+    long startNanos = System.nanoTime();
+    try {
+      runner.runCompilation(
+          request,
+          compilation -> {
+            Map<Path, List<SourceDiagnostic>> diagnostics =
+                analyzeBatch(request, batch, compilation);
+            publisher.logAnalysis(batch.size(), Duration.ofNanos(System.nanoTime() - startNanos));
+            batch.forEach(file -> publisher.publishDiagnostics(file, diagnostics.get(file.path())));
+            generateBatch(request, batch, compilation, diagnostics);
+            return null;
+          });
+      return true;
+    } catch (OutOfMemoryError error) {
+      throw error;
+    } catch (RuntimeException | Error failure) {
+      // javac reports its own defects and a processor's exceptions as subclasses of Error.
+      return isolateFailure(pass, batch, failure);
+    }
+  }
+
+  private Map<Path, List<SourceDiagnostic>> analyzeBatch(
+      CompileRequest request, List<SourceFile> batch, Compilation compilation) {
+    compilation.analyzeWellFormed();
+    LanguageLevelProbe probe = new LanguageLevelProbe(probeRunner, request);
+    Map<Path, List<SourceDiagnostic>> diagnosticsByPath = new HashMap<>();
+    for (SourceFile file : batch) {
+      Path path = file.path();
+      List<SourceDiagnostic> diagnostics = new ArrayList<>();
+      compilation
+          .listDiagnostics(path)
+          .forEach(item -> diagnostics.add(probe.addRequiredLevel(path, item)));
+      diagnostics.addAll(
+          SourceChecks.checkFile(
+              request.sources().getLayout(), file, compilation.getAnalyzedFile(path)));
+      diagnosticsByPath.put(path, diagnostics);
+    }
+    return diagnosticsByPath;
+  }
+
+  private void generateBatch(
+      CompileRequest request,
+      List<SourceFile> batch,
+      Compilation compilation,
+      Map<Path, List<SourceDiagnostic>> diagnosticsByPath) {
+    ProjectSources sources = request.sources();
+    Map<Path, Summary> summaries = summarizeFiles(sources, batch, compilation);
+    Optional<Map<Path, Map<String, byte[]>>> outputs = compilation.generateClasses();
+    outputs.ifPresent(files -> ProcessorOutputs.storeOutput(store, request, files));
+    ApiHashes.NameTable names = apiHashes.createNameTable(sources, request.sourceSet());
+    long configurationHash = sources.getConfigurationHash(request.sourceSet());
+    for (SourceFile file : batch) {
+      Path path = file.path();
+      Summary summary = summaries.get(path);
+      List<SourceDiagnostic> diagnostics = new ArrayList<>(diagnosticsByPath.get(path));
+      diagnostics.addAll(compilation.listGenerationErrors(path));
+      Optional<Map<String, byte[]>> earlierOutputs =
+          store
+              .findLatest(path)
+              .filter(
+                  result ->
+                      result.configurationHash() == configurationHash
+                          && result.apiHash() == summary.apiHash)
+              .map(CompiledSource::outputs);
+      store.putResult(
+          path,
+          new CompiledSource(
+              configurationHash,
+              file.contentHash(),
+              summary.apiHash,
+              summary.dependencies,
+              names.hashNames(summary.dependencies),
+              diagnostics,
+              summary.mainClasses,
+              outputs
+                  .map(files -> files.getOrDefault(path, Map.of()))
+                  .or(() -> earlierOutputs)
+                  .orElse(null),
+              outputs.isPresent()));
+    }
+  }
+
+  private Map<Path, Summary> summarizeFiles(
+      ProjectSources sources, List<SourceFile> batch, Compilation compilation) {
+    Map<Path, Summary> summaries = new HashMap<>();
+    for (SourceFile file : batch) {
+      Summary summary =
+          new Summary(
+              compilation.computeApiHash(file.path()),
+              compilation.collectDependencies(file.path()),
+              MainClasses.findMainClasses(compilation.getAnalyzedFile(file.path())));
+      summaries.put(file.path(), summary);
+      apiHashes.putSourceApi(file, summary.apiHash);
+    }
+    compilation
+        .computeDependencyApiHashes()
+        .forEach(
+            (path, hash) -> apiHashes.putSourceApi(sources.findFile(path).orElseThrow(), hash));
+    return summaries;
+  }
+
+  /** Bisects {@code batch}, so that only the file that makes javac fail gets the error. */
+  private boolean isolateFailure(CompilePass pass, List<SourceFile> batch, Throwable failure) {
+    SourceSet sourceSet = batch.get(0).sourceSet();
+    if (batch.size() > 1 && sourceSet.getProcessorPath().isEmpty()) {
+      int middleIndex = batch.size() / 2;
+      return compileBatch(pass, batch.subList(0, middleIndex))
+          && compileBatch(pass, batch.subList(middleIndex, batch.size()));
+    }
+    failure.printStackTrace();
+    long configurationHash = pass.getSources().getConfigurationHash(sourceSet);
+    List<SourceDiagnostic> errors = List.of(SourceChecks.createFailureError(failure));
+    for (SourceFile file : batch) {
+      long apiHash = apiHashes.getApiHash(pass.getSources(), file);
+      store.putResult(
+          file.path(),
+          new CompiledSource(
+              configurationHash,
+              file.contentHash(),
+              apiHash,
+              List.of(),
+              0,
+              errors,
+              List.of(),
+              null,
+              false));
+    }
+    return true;
+  }
+}

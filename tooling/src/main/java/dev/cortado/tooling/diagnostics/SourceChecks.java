@@ -1,0 +1,98 @@
+package dev.cortado.tooling.diagnostics;
+
+import static dev.cortado.tooling.javac.SourceDiagnostic.FILE_START;
+
+import com.sun.source.tree.ImportTree;
+import com.sun.source.tree.Tree;
+import dev.cortado.tooling.imports.UnusedImports;
+import dev.cortado.tooling.javac.AnalyzedFile;
+import dev.cortado.tooling.javac.SourceDiagnostic;
+import dev.cortado.tooling.javac.SourceFile;
+import dev.cortado.tooling.javac.SourceLayout;
+import dev.cortado.tooling.lsp.LineIndex;
+import dev.cortado.tooling.lsp.Range;
+import java.nio.file.Path;
+import java.util.ArrayList;
+import java.util.List;
+import java.util.Optional;
+
+/** The diagnostics that javac does not report itself. */
+public final class SourceChecks {
+  public static final SourceDiagnostic UNRESOLVED_TEST_DEPENDENCIES =
+      SourceDiagnostic.createWarning(
+          FILE_START,
+          "cortado.warn.test.dependencies.unresolved",
+          "tests are not checked until their dependencies are resolved");
+
+  private static final char REPLACEMENT_CHARACTER = '\uFFFD';
+
+  private SourceChecks() {}
+
+  public static List<SourceDiagnostic> checkFile(
+      SourceLayout layout, SourceFile source, AnalyzedFile file) {
+    List<SourceDiagnostic> diagnostics = new ArrayList<>();
+    if (!source.isValidUtf8()) {
+      diagnostics.add(createEncodingError(file.text()));
+    }
+    checkPackage(layout, source, file).ifPresent(diagnostics::add);
+    for (ImportTree tree : UnusedImports.findUnusedImports(file.task(), file.unit())) {
+      String name = tree.getQualifiedIdentifier().toString();
+      diagnostics.add(
+          SourceDiagnostic.createWarning(
+              getRange(file, tree.getQualifiedIdentifier()),
+              "cortado.warn.unused.import",
+              "unused import: " + name,
+              name));
+    }
+    return diagnostics;
+  }
+
+  /** Reports an exception that javac or an annotation processor threw. */
+  public static SourceDiagnostic createFailureError(Throwable failure) {
+    if (failure.getCause() != null) {
+      return createFailureError(failure.getCause());
+    }
+    return SourceDiagnostic.createError(
+        FILE_START,
+        "cortado.err.compiler.failure",
+        "the compiler failed: " + failure,
+        failure.toString());
+  }
+
+  private static SourceDiagnostic createEncodingError(String text) {
+    int offset = text.indexOf(REPLACEMENT_CHARACTER);
+    return SourceDiagnostic.createError(
+        offset < 0 ? FILE_START : new LineIndex(text).getRange(offset, offset + 1),
+        "cortado.err.invalid.encoding",
+        "this file is not valid UTF-8; open it to convert it");
+  }
+
+  private static Optional<SourceDiagnostic> checkPackage(
+      SourceLayout layout, SourceFile source, AnalyzedFile file) {
+    Path root = layout.findSourceRoot(file.path()).orElseThrow();
+    String expected = root.relativize(file.path().getParent()).toString().replace('/', '.');
+    String declared = source.header().packageName();
+    if (declared.equals(expected) || source.header().types().isEmpty()) {
+      return Optional.empty();
+    }
+    Tree name = file.unit().getPackageName();
+    return Optional.of(
+        SourceDiagnostic.createWarning(
+            name == null ? FILE_START : getRange(file, name),
+            "cortado.warn.package.mismatch",
+            "the file declares %s, but its folder corresponds to %s"
+                .formatted(describePackage(declared), describePackage(expected)),
+            declared,
+            expected));
+  }
+
+  private static String describePackage(String name) {
+    return name.isEmpty() ? "no package" : "package " + name;
+  }
+
+  private static Range getRange(AnalyzedFile file, Tree tree) {
+    int startOffset = file.getStartOffset(tree);
+    int endOffset = Math.max(startOffset, file.getEndOffset(tree));
+    return new LineIndex(file.text()).getRange(startOffset, endOffset);
+  }
+}

@@ -1,0 +1,75 @@
+package dev.cortado.tooling.javac;
+
+import com.sun.tools.javac.code.Flags;
+import com.sun.tools.javac.code.Symbol;
+import com.sun.tools.javac.code.Symbol.ClassSymbol;
+import com.sun.tools.javac.code.Symbol.MethodSymbol;
+import com.sun.tools.javac.code.Symbol.TypeVariableSymbol;
+import com.sun.tools.javac.code.Symbol.VarSymbol;
+import com.sun.tools.javac.code.Type;
+import com.sun.tools.javac.tree.JCTree.JCClassDecl;
+import com.sun.tools.javac.tree.JCTree.JCCompilationUnit;
+
+/**
+ * Hashes what other files can observe of a file: its classes, their members, and the values of its
+ * constants. Private members count, because they hide inherited ones and change error messages.
+ */
+final class ApiHasher {
+  private static final long API_FLAGS =
+      Flags.StandardFlags | Flags.DEFAULT | Flags.SEALED | Flags.VARARGS | Flags.DEPRECATED;
+
+  private final StringBuilder description = new StringBuilder();
+
+  private ApiHasher() {}
+
+  /** {@code unit} must be entered. The result is the same before and after attribution. */
+  static long hashApi(JCCompilationUnit unit) {
+    ApiHasher hasher = new ApiHasher();
+    for (JCClassDecl tree : ClassSymbols.listClasses(unit)) {
+      if (tree.sym != null && !tree.sym.type.isErroneous()) {
+        hasher.addClass(tree.sym);
+      }
+    }
+    return Hashes.hashText(hasher.description.toString());
+  }
+
+  private void addClass(ClassSymbol symbol) {
+    // Attribution marks an enum that has abstract methods as abstract.
+    addDeclaration(symbol, symbol.isEnum() ? API_FLAGS & ~Flags.ABSTRACT : API_FLAGS);
+    addType(symbol.getSuperclass());
+    symbol.getInterfaces().forEach(this::addType);
+    symbol.getPermittedSubclasses().forEach(this::addType);
+    for (Symbol member : symbol.members().getSymbols()) {
+      if (member instanceof VarSymbol field) {
+        addDeclaration(field, API_FLAGS);
+        addValue(field.getConstValue());
+      } else if (member instanceof MethodSymbol method) {
+        addDeclaration(method, API_FLAGS);
+        method.getThrownTypes().forEach(this::addType);
+        method.getParameters().forEach(parameter -> addValue(parameter.name));
+        addValue(method.getDefaultValue());
+      }
+    }
+  }
+
+  private void addDeclaration(Symbol symbol, long flagMask) {
+    addValue(symbol.name);
+    addValue(symbol.flags() & flagMask);
+    addValue(symbol.getAnnotationMirrors());
+    addType(symbol.type);
+    if (!(symbol instanceof VarSymbol)) {
+      for (TypeVariableSymbol parameter : symbol.getTypeParameters()) {
+        parameter.getBounds().forEach(this::addType);
+      }
+    }
+  }
+
+  private void addType(Type type) {
+    addValue(type);
+    addValue(type.isErroneous());
+  }
+
+  private void addValue(Object value) {
+    description.append(value == null ? "\0" : value).append('\n');
+  }
+}

@@ -1,0 +1,29 @@
+package dev.cortado.tooling.javac;
+
+import java.nio.file.Path;
+import java.util.Map;
+import java.util.Set;
+
+/**
+ * The input of one compilation.
+ *
+ * @param texts the targets: the files to analyze, each with the text to use for it
+ * @param ignoredOutputs files that javac must read from source although they are compiled
+ * @param enforcesModules whether the source set's {@code module-info.java} applies
+ */
+public record CompileRequest(
+    ProjectSources sources,
+    SourceSet sourceSet,
+    Map<Path, String> texts,
+    Set<Path> ignoredOutputs,
+    boolean enforcesModules) {
+  /** Creates a request that resolves names and types, and needs no exact errors. */
+  public CompileRequest(ProjectSources sources, SourceSet sourceSet, Map<Path, String> texts) {
+    this(sources, sourceSet, texts, Set.of(), false);
+  }
+
+  public CompileRequest withLanguageLevel(int level) {
+    return new CompileRequest(
+        sources, sourceSet.withLanguageLevel(level), texts, ignoredOutputs, enforcesModules);
+  }
+}

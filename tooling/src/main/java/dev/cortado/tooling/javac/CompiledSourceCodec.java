@@ -1,0 +1,103 @@
+package dev.cortado.tooling.javac;
+
+import com.google.gson.Gson;
+import java.io.ByteArrayInputStream;
+import java.io.ByteArrayOutputStream;
+import java.io.DataInputStream;
+import java.io.DataOutputStream;
+import java.io.IOException;
+import java.nio.ByteBuffer;
+import java.nio.charset.StandardCharsets;
+import java.util.Arrays;
+import java.util.HashMap;
+import java.util.List;
+import java.util.Map;
+
+/** The binary form of a {@link CompiledSource}: a version, the fields, then a checksum. */
+final class CompiledSourceCodec {
+  /** Increment when the format, the compiler's options or the meaning of a hash changes. */
+  private static final int FORMAT_VERSION = 1;
+
+  private static final Gson GSON = new Gson();
+
+  private CompiledSourceCodec() {}
+
+  static byte[] encodeSource(CompiledSource source) throws IOException {
+    ByteArrayOutputStream buffer = new ByteArrayOutputStream();
+    DataOutputStream output = new DataOutputStream(buffer);
+    output.writeInt(FORMAT_VERSION);
+    output.writeLong(source.configurationHash());
+    output.writeLong(source.contentHash());
+    output.writeLong(source.apiHash());
+    writeStrings(output, source.dependencies());
+    output.writeLong(source.dependencyHash());
+    writeStrings(output, source.diagnostics().stream().map(GSON::toJson).toList());
+    writeStrings(output, source.mainClasses());
+    output.writeBoolean(source.hasOutputs());
+    if (source.hasOutputs()) {
+      List<String> names = List.copyOf(source.outputs().keySet());
+      writeStrings(output, names);
+      for (String name : names) {
+        writeBytes(output, source.outputs().get(name));
+      }
+    }
+    output.writeBoolean(source.isGenerated());
+    output.writeLong(Hashes.hashBytes(buffer.toByteArray()));
+    return buffer.toByteArray();
+  }
+
+  static CompiledSource decodeSource(byte[] bytes) throws IOException {
+    int length = bytes.length - Long.BYTES;
+    DataInputStream input = new DataInputStream(new ByteArrayInputStream(bytes));
+    if (length < 0
+        || ByteBuffer.wrap(bytes).getLong(length) != Hashes.hashBytes(Arrays.copyOf(bytes, length))
+        || input.readInt() != FORMAT_VERSION) {
+      throw new IOException("bytes is not a complete record of version " + FORMAT_VERSION);
+    }
+    return new CompiledSource(
+        input.readLong(),
+        input.readLong(),
+        input.readLong(),
+        readStrings(input).stream().map(String::intern).toList(),
+        input.readLong(),
+        readStrings(input).stream()
+            .map(json -> GSON.fromJson(json, SourceDiagnostic.class))
+            .toList(),
+        readStrings(input),
+        input.readBoolean() ? readOutputs(input) : null,
+        input.readBoolean());
+  }
+
+  private static Map<String, byte[]> readOutputs(DataInputStream input) throws IOException {
+    Map<String, byte[]> outputs = new HashMap<>();
+    for (String name : readStrings(input)) {
+      outputs.put(name, readBytes(input));
+    }
+    return outputs;
+  }
+
+  private static void writeStrings(DataOutputStream output, List<String> strings)
+      throws IOException {
+    output.writeInt(strings.size());
+    for (String string : strings) {
+      writeBytes(output, string.getBytes(StandardCharsets.UTF_8));
+    }
+  }
+
+  private static List<String> readStrings(DataInputStream input) throws IOException {
+    String[] strings = new String[input.readInt()];
+    for (int index = 0; index < strings.length; index++) {
+      strings[index] = new String(readBytes(input), StandardCharsets.UTF_8);
+    }
+    return List.of(strings);
+  }
+
+  private static void writeBytes(DataOutputStream output, byte[] bytes) throws IOException {
+    output.writeInt(bytes.length);
+    output.write(bytes);
+  }
+
+  private static byte[] readBytes(DataInputStream input) throws IOException {
+    return input.readNBytes(input.readInt());
+  }
+}

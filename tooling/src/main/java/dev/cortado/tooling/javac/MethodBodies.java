@@ -1,0 +1,41 @@
+package dev.cortado.tooling.javac;
+
+import com.sun.source.tree.MethodTree;
+import com.sun.tools.javac.code.TypeTag;
+import com.sun.tools.javac.tree.JCTree;
+import com.sun.tools.javac.tree.JCTree.JCClassDecl;
+import com.sun.tools.javac.tree.JCTree.JCCompilationUnit;
+import com.sun.tools.javac.tree.JCTree.JCMethodDecl;
+import com.sun.tools.javac.tree.TreeInfo;
+import com.sun.tools.javac.tree.TreeMaker;
+import com.sun.tools.javac.util.Context;
+import com.sun.tools.javac.util.List;
+import java.util.function.Predicate;
+
+/** Removes the method bodies that a compilation need not attribute. */
+final class MethodBodies {
+  private MethodBodies() {}
+
+  /** Constructors keep their bodies, which call a superclass constructor and assign finals. */
+  static boolean isPrunable(JCTree member) {
+    return member instanceof JCMethodDecl method
+        && method.body != null
+        && !TreeInfo.isConstructor(method);
+  }
+
+  /** Replaces each body with {@code throw null;}, which is valid for every return type. */
+  static void pruneBodies(
+      Context context, JCCompilationUnit unit, Predicate<MethodTree> keepsBody) {
+    TreeMaker maker = TreeMaker.instance(context);
+    for (JCClassDecl tree : ClassSymbols.listClasses(unit)) {
+      for (JCTree member : tree.defs) {
+        if (isPrunable(member)
+            && member instanceof JCMethodDecl method
+            && !keepsBody.test(method)) {
+          maker.at(method.body.pos);
+          method.body.stats = List.of(maker.Throw(maker.Literal(TypeTag.BOT, null)));
+        }
+      }
+    }
+  }
+}
