@@ -19,8 +19,8 @@ public final class AssistMethods {
     ClassIndex classIndex = new ClassIndex(workspace, compiler);
     OutlineCache outlines = new OutlineCache(compiler);
     CompletionMethods.registerHandlers(rpc, compiler, classIndex, outlines);
-    DocumentationMethods.registerHandlers(rpc, workspace, compiler);
-    SignatureMethods.registerHandlers(rpc, workspace, compiler);
-    QuickFixMethods.registerHandlers(rpc, workspace, compiler);
+    DocumentationMethods.registerHandlers(rpc, compiler, outlines);
+    SignatureMethods.registerHandlers(rpc, compiler, outlines);
+    QuickFixMethods.registerHandlers(rpc, compiler, classIndex, outlines);
   }
 }

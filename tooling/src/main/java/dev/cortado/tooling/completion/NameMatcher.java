@@ -26,7 +26,7 @@ record NameMatcher(String prefix) implements Predicate<String> {
     if (matchesAt(name, 0)) {
       return name.startsWith(prefix) ? Quality.PREFIX : Quality.PREFIX_IGNORING_CASE;
     }
-    if (name.regionMatches(true, 0, prefix, 0, 1) && matchesHumps(name, 1, 1)) {
+    if (name.regionMatches(0, prefix, 0, 1) && matchesHumps(name, 1, 1)) {
       return Quality.CAMEL_HUMPS;
     }
     if (prefix.length() >= MIN_LATER_WORD_LENGTH) {

@@ -83,7 +83,9 @@ enum NameRole {
     if (holdsStatements(bodyTree) && caret.isAfter(";", "{", "}")) {
       return STATEMENT_START;
     }
-    if (!isParsed || followsOperand(caret)) {
+    if (!isParsed
+        || followsOperand(caret)
+        || (bodyTree instanceof ClassTree && followsParameters(caret))) {
       return INFIX_KEYWORD;
     }
     return classifyByParent(path);
@@ -156,6 +158,11 @@ enum NameRole {
         && !caret.isAfter("yield", "permits", "when")
         && !caret.cursor().moveBy(-2).isAt("@")
         && !caret.cursor().isFirstOnLine();
+  }
+
+  private static boolean followsParameters(Caret caret) {
+    return caret.isAfter(")")
+        && caret.cursor().listStatementTokens().stream().noneMatch(token -> token.is("="));
   }
 
   private static boolean holdsStatements(Tree tree) {

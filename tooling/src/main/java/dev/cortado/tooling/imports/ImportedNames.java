@@ -4,6 +4,7 @@ import com.sun.source.tree.CompilationUnitTree;
 import com.sun.source.tree.ImportTree;
 import com.sun.source.tree.MemberSelectTree;
 import dev.cortado.tooling.syntax.TreePaths;
+import java.util.ArrayList;
 import java.util.HashMap;
 import java.util.LinkedHashSet;
 import java.util.List;
@@ -42,5 +43,17 @@ public record ImportedNames(
   public boolean hasSingleImport(ClassName name) {
     String importedName = singleImports.get(name.simpleName());
     return importedName != null && importedName.equals(name.getQualifiedName());
+  }
+
+  /** Returns the qualified names that the type name {@code name} could mean, in lookup order. */
+  public List<String> listMeanings(String name) {
+    String firstSegment = name.split("\\.", 2)[0];
+    List<String> meanings = new ArrayList<>();
+    if (singleImports.containsKey(firstSegment)) {
+      meanings.add(singleImports.get(firstSegment) + name.substring(firstSegment.length()));
+    }
+    meanings.add(new ClassName(packageName, name).getQualifiedName());
+    onDemandImports.forEach(qualifier -> meanings.add(qualifier + "." + name));
+    return meanings;
   }
 }

@@ -1,12 +1,24 @@
 package dev.cortado.tooling.signature;
 
 import dev.cortado.tooling.javac.CompilerService;
+import dev.cortado.tooling.lsp.TextDocumentPositionParams;
 import dev.cortado.tooling.rpc.RpcServer;
-import dev.cortado.tooling.workspace.Workspace;
+import dev.cortado.tooling.sources.OutlineCache;
 
+/** Serves {@code textDocument/signatureHelp}. */
 public final class SignatureMethods {
   private SignatureMethods() {}
 
   public static void registerHandlers(
-      RpcServer rpc, Workspace workspace, CompilerService compiler) {}
+      RpcServer rpc, CompilerService compiler, OutlineCache outlines) {
+    SignatureProvider provider = new SignatureProvider(compiler, outlines);
+    rpc.onRequest(
+        "textDocument/signatureHelp",
+        TextDocumentPositionParams.class,
+        compiler.getInteractiveExecutor(),
+        (params, request) ->
+            provider
+                .findSignatures(params.textDocument().toPath(), params.position())
+                .orElse(null));
+  }
 }

@@ -15,6 +15,7 @@ import javax.lang.model.element.TypeElement;
 import javax.lang.model.element.VariableElement;
 import javax.lang.model.type.TypeKind;
 import javax.lang.model.type.TypeMirror;
+import javax.lang.model.util.ElementFilter;
 import javax.lang.model.util.Types;
 
 /** Queries on elements. */
@@ -93,5 +94,15 @@ public final class Symbols {
     SymbolLookup lookup = new SymbolLookup(file);
     return file.types()
         .erasure(lookup.findTopLevelClass("java.lang", simpleName).orElseThrow().asType());
+  }
+
+  /** Returns the methods that {@code method} overrides or implements, nearest first. */
+  public static List<ExecutableElement> listOverriddenMethods(
+      AnalyzedFile file, ExecutableElement method) {
+    TypeElement owner = (TypeElement) method.getEnclosingElement();
+    return listHierarchy(file.types(), owner).stream()
+        .flatMap(type -> ElementFilter.methodsIn(type.getEnclosedElements()).stream())
+        .filter(candidate -> file.elements().overrides(method, candidate, owner))
+        .toList();
   }
 }

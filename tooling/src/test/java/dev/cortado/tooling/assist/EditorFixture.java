@@ -72,6 +72,10 @@ public final class EditorFixture implements AutoCloseable {
 
   /** Returns the document's text with {@code edits} applied. */
   public String applyEdits(List<TextEdit> edits) {
+    return applyEdits(text, edits);
+  }
+
+  public static String applyEdits(String text, List<TextEdit> edits) {
     LineIndex lineIndex = new LineIndex(text);
     List<TextEdit> sortedEdits = new ArrayList<>(edits);
     sortedEdits.sort(Comparator.comparing(edit -> lineIndex.getOffset(edit.range().start())));
