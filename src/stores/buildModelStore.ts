@@ -14,17 +14,16 @@ import type { Project } from '@/lib/projects/project';
 import type { AppContainer } from './container';
 import { createDiagnosticsStore } from './diagnosticsStore';
 import { loadBuildModel } from './loadBuildModel';
-import { createProjectsStore, selectActiveProject } from './projectsStore';
+import { createProjectsStore, getActiveProject, selectActiveProject } from './projectsStore';
 import { createToolingClient } from './toolingClient';
 
 export interface BuildModelState {
   /** The active project's model, from its saved build files and the local cache. */
   model: BuildModel | null;
   loadError: AppError | null;
-  /**
-   * Resolves once the compiler has the model of the build files as they are on disk now. Rejects
-   * with BUILD_FILE_INVALID or MISSING_ARTIFACTS if the project cannot be built.
-   */
+  /** Resolves once the compiler has the model of the build files as they are on disk now. */
+  getCurrentModel(): Promise<BuildModel>;
+  /** Like `getCurrentModel`, but rejects with BUILD_FILE_INVALID or MISSING_ARTIFACTS. */
   waitUntilConfigured(options?: { includeTests?: boolean }): Promise<BuildModel>;
   /** Loads the model again, although no build file changed. A failure sets `loadError`. */
   reloadModel(): Promise<void>;
@@ -44,6 +43,7 @@ export function createBuildModelStore(container: AppContainer): StoreApi<BuildMo
   const store = createStore<BuildModelState>((_, get) => ({
     model: null,
     loadError: null,
+    getCurrentModel: enqueueRefresh,
 
     async waitUntilConfigured({ includeTests = false } = {}) {
       const { model } = get();
@@ -60,7 +60,7 @@ export function createBuildModelStore(container: AppContainer): StoreApi<BuildMo
     },
   }));
 
-  function getProject(): Project | null {
+  function findProject(): Project | null {
     return selectActiveProject(projectsStore.getState());
   }
 
@@ -75,8 +75,7 @@ export function createBuildModelStore(container: AppContainer): StoreApi<BuildMo
   }
 
   async function refreshModel(): Promise<BuildModel> {
-    const project = getProject();
-    if (!project) throw new AppError('CANCELLED', 'activeProjectId is null');
+    const project = getActiveProject(container);
     try {
       const fingerprint = await computeFingerprint(project);
       const { model } = store.getState();
@@ -85,7 +84,7 @@ export function createBuildModelStore(container: AppContainer): StoreApi<BuildMo
       return await loadModel(project);
     } catch (error) {
       loadedFingerprint = null;
-      if (getProject()?.id === project.id) store.setState({ loadError: toAppError(error) });
+      if (findProject()?.id === project.id) store.setState({ loadError: toAppError(error) });
       throw error;
     }
   }
@@ -97,7 +96,7 @@ export function createBuildModelStore(container: AppContainer): StoreApi<BuildMo
 
   async function loadModel(project: Project): Promise<BuildModel> {
     const build = await loadBuildModel(container, project, 'offline');
-    if (getProject()?.id !== project.id) {
+    if (findProject()?.id !== project.id) {
       throw new AppError('CANCELLED', `Project ${project.id} was closed while its model loaded`);
     }
     const model = keepValidModules(store.getState().model, build.model);
@@ -109,7 +108,7 @@ export function createBuildModelStore(container: AppContainer): StoreApi<BuildMo
   }
 
   function configureCompiler(): void {
-    const project = getProject();
+    const project = findProject();
     const { model } = store.getState();
     if (!project || !model) return;
     tooling.notify(configureProjectNotification, {
@@ -121,7 +120,7 @@ export function createBuildModelStore(container: AppContainer): StoreApi<BuildMo
   }
 
   function reloadOpenProject(): void {
-    if (getProject()) void store.getState().reloadModel();
+    if (findProject()) void store.getState().reloadModel();
   }
 
   tooling.onStart(() => {
@@ -129,7 +128,7 @@ export function createBuildModelStore(container: AppContainer): StoreApi<BuildMo
     if (!runningRefresh) reloadOpenProject();
   });
   tooling.onNotification(filesDidChangeNotification, (changes) => {
-    const project = getProject();
+    const project = findProject();
     const { model } = store.getState();
     const isRelevant = (path: string): boolean =>
       !project || !model || canAffectModel(project.buildType, model, path);

@@ -10,19 +10,29 @@ export function listMissingArtifacts(model: BuildModel, includeTests: boolean): 
   return model.missingArtifacts.filter(({ isTestOnly }) => includeTests || !isTestOnly);
 }
 
+export function assertValidBuildFiles(model: BuildModel): void {
+  const error = findBuildFileError(model);
+  if (!error) return;
+  const { path, line, code, detail } = error;
+  throw new AppError('BUILD_FILE_INVALID', `${path}:${line}: ${code} ${detail}`, { path, line });
+}
+
 /** Throws BUILD_FILE_INVALID or MISSING_ARTIFACTS if `model` cannot be compiled. */
 export function assertBuildable(model: BuildModel, includeTests: boolean): void {
-  const error = findBuildFileError(model);
-  if (error) {
-    const { path, line, code, detail } = error;
-    throw new AppError('BUILD_FILE_INVALID', `${path}:${line}: ${code} ${detail}`, { path, line });
-  }
-  const coordinates = listMissingArtifacts(model, includeTests)
-    .map((artifact) => artifact.coordinates)
-    .join(', ');
-  if (coordinates !== '') {
-    throw new AppError('MISSING_ARTIFACTS', `Not in the cache: ${coordinates}`, { coordinates });
-  }
+  assertValidBuildFiles(model);
+  assertNoneMissing('MISSING_ARTIFACTS', listMissingArtifacts(model, includeTests));
+}
+
+/** Throws BUILD_FILE_INVALID or ARTIFACTS_NOT_FOUND if a download left `model` incomplete. */
+export function assertResolved(model: BuildModel): void {
+  assertValidBuildFiles(model);
+  assertNoneMissing('ARTIFACTS_NOT_FOUND', model.missingArtifacts);
+}
+
+function assertNoneMissing(code: string, artifacts: MissingArtifact[]): void {
+  if (artifacts.length === 0) return;
+  const coordinates = artifacts.map((artifact) => artifact.coordinates).join(', ');
+  throw new AppError(code, `Not in the cache: ${coordinates}`, { coordinates });
 }
 
 /** Returns the problems of the build files and each missing artifact, spanning their whole lines. */

@@ -1,4 +1,5 @@
 export const build = {
+  loadFailed: 'Could not read the build',
   root: {
     title: 'Choose the folder to build',
     message: 'Cortado builds one folder at a time. You can change it later.',

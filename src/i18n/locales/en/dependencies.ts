@@ -1,1 +1,71 @@
-export const dependencies = { errors: {} };
+export const dependencies = {
+  title: 'Dependencies',
+  add: 'Add',
+  addTitle: 'Add dependency',
+  resolve: 'Resolve',
+  resolved: 'All libraries are downloaded',
+  downloaded: 'Downloaded',
+  notDownloaded: 'Not downloaded',
+  optionsFor: 'Options for {{name}}',
+  changeVersion: 'Change version',
+  showDeclaration: 'Show in build file',
+  showError: 'Show the error',
+  remove: 'Remove',
+  removed: 'Removed {{name}} from {{path}}',
+  version: 'Version',
+  latestStable: 'Latest stable',
+  prerelease: 'Pre-release',
+  noVersions: 'Maven Central lists no versions of this library. Check its name.',
+  buildFile: 'Build file',
+  scope: 'Scope',
+  scopes: { compile: 'Compile', provided: 'Provided', runtime: 'Runtime', test: 'Test' },
+  scopeHints: {
+    compile: 'For your code and your tests',
+    provided: 'Only while compiling, like Lombok',
+    runtime: 'Only while running, like a JDBC driver',
+    test: 'Only for your tests, like JUnit',
+  },
+  empty: {
+    title: 'No dependencies yet',
+    message: 'Add a library such as Gson or JUnit from Maven Central.',
+  },
+  plain: {
+    title: 'This project has no build file',
+    message: 'To use a library, put its jar in a folder named lib.',
+  },
+  phases: {
+    descriptors: 'Finding dependencies',
+    libraries: 'Downloading libraries',
+    sources: 'Downloading documentation',
+  },
+  offline: {
+    missing_one: 'Connect to download {{count}} missing library.',
+    missing_other: 'Connect to download {{count}} missing libraries.',
+    download: 'Connect to download libraries.',
+    search: 'Connect to search, or type group:artifact:version.',
+    versions: 'Connect to see the versions of this library.',
+  },
+  search: {
+    placeholder: 'Search Maven Central',
+    title: 'Find a library',
+    hint: 'Type a name such as gson, or paste coordinates such as org.json:json.',
+    typed: 'Your coordinates',
+    results: 'Maven Central',
+    noResults: 'No libraries found',
+    noResultsHint: 'Check the spelling, or type group:artifact:version.',
+  },
+  errors: {
+    ARTIFACT_INDEX_TIMEOUT: 'Maven Central did not answer within 15 seconds.',
+    ARTIFACT_INDEX_REFUSED: 'Maven Central refused the search (HTTP {{status}}).',
+    ARTIFACT_INDEX_INVALID_RESPONSE:
+      'The answer did not come from Maven Central. Check whether this network asks you to sign in.',
+    ARTIFACTS_NOT_FOUND:
+      'Not found: {{coordinates}}. Check the name and version, and that its repository uses HTTPS.',
+    CHECKSUM_MISMATCH: '{{name}} was discarded because its checksum is wrong or missing.',
+    COORDINATES_INVALID: '{{coordinates}} are not valid Maven coordinates.',
+    DECLARATION_NOT_EDITABLE:
+      '{{name}} comes from a parent, catalog or list. Change it by hand, starting from line {{line}} of {{path}}.',
+    DEPENDENCY_EXISTS: '{{path}} already has {{name}}. Change its version from the list instead.',
+    DOWNLOAD_FAILED: 'Could not download {{name}}: {{reason}}',
+  },
+};

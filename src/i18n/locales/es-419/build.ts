@@ -1,6 +1,7 @@
 import type { build as english } from '../en/build';
 
 export const build: typeof english = {
+  loadFailed: 'No se pudo leer la configuración de compilación',
   root: {
     title: 'Elige la carpeta que se compila',
     message: 'Cortado compila una carpeta a la vez. Puedes cambiarla después.',

@@ -43,7 +43,7 @@ public final class DependencyMethods {
     rpc.onRequest(
         "dependencies/listVersions",
         ListVersionsParams.class,
-        DOWNLOAD_EXECUTOR,
+        Workers.createSerialExecutor("dependency-versions"),
         DependencyMethods::listVersions);
   }
 

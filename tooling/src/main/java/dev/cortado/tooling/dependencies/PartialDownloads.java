@@ -3,8 +3,8 @@ package dev.cortado.tooling.dependencies;
 import java.io.IOException;
 import java.nio.file.Files;
 import java.nio.file.Path;
-import java.util.HashSet;
-import java.util.Set;
+import java.util.ArrayList;
+import java.util.List;
 import java.util.stream.Stream;
 
 /**
@@ -13,7 +13,9 @@ import java.util.stream.Stream;
  */
 final class PartialDownloads {
   private static final String MARKER_NAME = ".download-in-progress";
-  private static final Set<Path> ACTIVE_CACHES = new HashSet<>();
+
+  /** Has one element for each session that is downloading. */
+  private static final List<Path> ACTIVE_CACHES = new ArrayList<>();
 
   private PartialDownloads() {}
 
@@ -25,7 +27,9 @@ final class PartialDownloads {
 
   static synchronized void markEnd(Path cacheDirectory) throws IOException {
     ACTIVE_CACHES.remove(cacheDirectory);
-    Files.deleteIfExists(cacheDirectory.resolve(MARKER_NAME));
+    if (!ACTIVE_CACHES.contains(cacheDirectory)) {
+      Files.deleteIfExists(cacheDirectory.resolve(MARKER_NAME));
+    }
   }
 
   static synchronized void deleteAbandonedFiles(Path cacheDirectory) throws IOException {

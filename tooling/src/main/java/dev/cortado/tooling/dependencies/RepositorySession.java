@@ -29,6 +29,7 @@ import org.eclipse.aether.util.graph.transformer.ConflictResolver;
 import org.eclipse.aether.util.graph.transformer.JavaScopeDeriver;
 import org.eclipse.aether.util.graph.transformer.JavaScopeSelector;
 import org.eclipse.aether.util.graph.transformer.SimpleOptionalitySelector;
+import org.eclipse.aether.util.graph.version.HighestVersionFilter;
 import org.eclipse.aether.util.repository.DefaultMirrorSelector;
 
 /** One request's access to the local cache and, if it allows downloads, to remote repositories. */
@@ -137,6 +138,8 @@ public final class RepositorySession implements AutoCloseable {
         .setMetadataUpdatePolicy(RepositoryPolicy.UPDATE_POLICY_ALWAYS)
         .setMirrorSelector(createMirrorSelector(settings))
         .setDependencyGraphTransformer(createConflictResolver())
+        .setVersionFilter(
+            options.mediation() == Mediation.HIGHEST ? new HighestVersionFilter() : null)
         .setTransferListener(monitor)
         .setCache(cache)
         .build();

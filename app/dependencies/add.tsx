@@ -1,0 +1,1 @@
+export { AddDependencyScreen as default } from '@/components/dependencies/AddDependencyScreen';

@@ -1,0 +1,1 @@
+export { DependenciesScreen as default } from '@/components/dependencies/DependenciesScreen';

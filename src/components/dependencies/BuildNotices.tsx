@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppStore } from '@/hooks/useAppStore';
+import { describeError } from '@/i18n/describeError';
+import { createBuildModelStore } from '@/stores/buildModelStore';
+import { createProjectsStore, selectActiveProject } from '@/stores/projectsStore';
+import { Banner } from '../ui/Banner';
+import { ProjectSettingNotice } from './ProjectSettingNotice';
+import { ResolveNotice } from './ResolveNotice';
+
+const NOTICE_CLASSES = 'mx-2 mt-2';
+
+/** The steps that the open project needs before it builds. */
+export function BuildNotices(): ReactNode {
+  const { t } = useTranslation();
+  const project = useAppStore(createProjectsStore, selectActiveProject);
+  const { model, loadError, reloadModel } = useAppStore(createBuildModelStore, (state) => state);
+
+  // The Workspace reports a server that does not restart, and a restart reloads the model.
+  if (loadError && loadError.code !== 'TOOLING_SERVER_STOPPED') {
+    return (
+      <Banner
+        tone="error"
+        className={NOTICE_CLASSES}
+        title={t('build.loadFailed')}
+        message={describeError(loadError)}
+        action={{ label: t('common.retry'), onPress: reloadModel }}
+      />
+    );
+  }
+  if (!project || !model) return null;
+  return (
+    <>
+      <ResolveNotice model={model} className={NOTICE_CLASSES} />
+      <ProjectSettingNotice
+        key={project.id}
+        project={project}
+        model={model}
+        className={NOTICE_CLASSES}
+      />
+    </>
+  );
+}

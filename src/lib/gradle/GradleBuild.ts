@@ -1,0 +1,61 @@
+import type { BuildProblem } from '../build/buildModel';
+import { joinPath } from '../paths';
+import { GradleProject } from './GradleProject';
+
+/** The files of a Cortado project. Paths are relative to the absolute `rootPath`. */
+export interface ProjectFiles {
+  rootPath: string;
+  /** Returns null if there is no such file. */
+  readText(path: string): Promise<string | null>;
+  /** Returns the paths of all files below `directory`, which need not exist. */
+  listFiles(directory: string): Promise<string[]>;
+}
+
+/** The projects of a Gradle build, and the problems found so far in its scripts. */
+export class GradleBuild {
+  readonly files: ProjectFiles;
+  readonly rootProject: GradleProject;
+  /** Each project follows its parent. */
+  readonly projects: GradleProject[];
+  /** The directories of the builds that hold convention plugins. */
+  readonly pluginDirectories: string[];
+  private readonly problemsByKey = new Map<string, BuildProblem>();
+
+  constructor(files: ProjectFiles, buildRoot: string) {
+    this.files = files;
+    this.rootProject = new GradleProject('', buildRoot, null);
+    this.projects = [this.rootProject];
+    this.pluginDirectories = [joinPath(buildRoot, 'buildSrc')];
+  }
+
+  findProject(projectPath: string): GradleProject | undefined {
+    const path = splitProjectPath(projectPath)
+      .map((name) => `:${name}`)
+      .join('');
+    return this.projects.find((project) => project.path === path);
+  }
+
+  /** Adds the project and its missing ancestors, as Gradle's `include` does. */
+  includeProject(projectPath: string): void {
+    let parent = this.rootProject;
+    for (const name of splitProjectPath(projectPath)) {
+      const path = `${parent.path}:${name}`;
+      const existing = this.findProject(path);
+      parent = existing ?? new GradleProject(path, joinPath(parent.directory, name), parent);
+      if (!existing) this.projects.push(parent);
+    }
+  }
+
+  /** A statement that applies to several projects reports its problem once. */
+  addProblem(problem: BuildProblem): void {
+    this.problemsByKey.set(JSON.stringify(problem), problem);
+  }
+
+  listProblems(): BuildProblem[] {
+    return [...this.problemsByKey.values()];
+  }
+}
+
+function splitProjectPath(projectPath: string): string[] {
+  return projectPath.split(':').filter((name) => name !== '');
+}

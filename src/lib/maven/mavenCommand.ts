@@ -1,0 +1,27 @@
+/**
+ * Returns the arguments that follow the common JVM flags to run `mvn` with `mavenArguments`. They
+ * start Maven's launcher as `bin/mvn` does, because a script in app storage cannot execute.
+ */
+export function buildMavenCommand(
+  mavenHome: string,
+  buildDirectory: string,
+  mavenArguments: string[],
+): string[] {
+  return [
+    `-Dclassworlds.conf=${mavenHome}/bin/m2.conf`,
+    `-Dmaven.home=${mavenHome}`,
+    `-Dmaven.multiModuleProjectDirectory=${buildDirectory}`,
+    // Android denies hard links to apps.
+    '-Daether.installer.hardLink=false',
+    '-cp',
+    `${mavenHome}/boot/*`,
+    'org.codehaus.plexus.classworlds.launcher.Launcher',
+    '--batch-mode',
+    ...mavenArguments,
+  ];
+}
+
+/** Removes the command's name from a `commandLine` that was copied from a terminal. */
+export function removeMavenCommandName(commandLine: string): string {
+  return commandLine.trim().replace(/^(\.\/)?mvnw?(\s+|$)/, '');
+}
