@@ -5,8 +5,10 @@ import {
   type PublishedDiagnostic,
 } from '@/api/tooling/diagnostics';
 import type { Diagnostic } from '@/lib/diagnostics/diagnostic';
+import { toOffset } from '@/lib/lsp/positions';
 import { getProjectPath } from '@/lib/paths';
 import type { AppContainer } from './container';
+import { createDocumentsStore } from './documentsStore';
 import { createProjectsStore, selectActiveProject } from './projectsStore';
 import { createToolingClient } from './toolingClient';
 
@@ -15,6 +17,8 @@ export interface DiagnosticsState {
   diagnostics: Diagnostic[];
   errorCount: number;
   warningCount: number;
+  /** A squiggle's `id` is an index into this list. */
+  getFileDiagnostics(path: string): Diagnostic[];
   /** Replaces the problems of the build files and their dependencies. */
   setBuildDiagnostics(diagnostics: Diagnostic[]): void;
 }
@@ -22,6 +26,7 @@ export interface DiagnosticsState {
 export function createDiagnosticsStore(container: AppContainer): StoreApi<DiagnosticsState> {
   const tooling = container.get(createToolingClient);
   const projectsStore = container.get(createProjectsStore);
+  const documentsStore = container.get(createDocumentsStore);
   const compilerDiagnosticsByPath = new Map<string, Diagnostic[]>();
   let buildDiagnostics: Diagnostic[] = [];
 
@@ -29,13 +34,35 @@ export function createDiagnosticsStore(container: AppContainer): StoreApi<Diagno
     diagnostics: [],
     errorCount: 0,
     warningCount: 0,
+    getFileDiagnostics,
     setBuildDiagnostics(diagnostics) {
+      const changedPaths = new Set([...buildDiagnostics, ...diagnostics].map(({ path }) => path));
       buildDiagnostics = diagnostics;
-      publishState();
+      publishChanges(changedPaths);
     },
   }));
 
-  function publishState(): void {
+  function getFileDiagnostics(path: string): Diagnostic[] {
+    return [
+      ...buildDiagnostics.filter((diagnostic) => diagnostic.path === path),
+      ...(compilerDiagnosticsByPath.get(path) ?? []),
+    ];
+  }
+
+  function updateSquiggles(path: string): void {
+    const document = documentsStore.getState().getDocument(path);
+    document?.setSquiggles(
+      getFileDiagnostics(path).map(({ line, col, endLine, endCol, severity }, id) => ({
+        id,
+        severity,
+        from: toOffset(document.state.doc, { line: line - 1, character: col - 1 }),
+        to: toOffset(document.state.doc, { line: endLine - 1, character: endCol - 1 }),
+      })),
+    );
+  }
+
+  function publishChanges(changedPaths: Iterable<string>): void {
+    for (const path of changedPaths) updateSquiggles(path);
     const paths = [...compilerDiagnosticsByPath.keys()].sort();
     const all = [
       ...buildDiagnostics,
@@ -51,20 +78,29 @@ export function createDiagnosticsStore(container: AppContainer): StoreApi<Diagno
   }
 
   function clearCompilerDiagnostics(): void {
+    const changedPaths = [...compilerDiagnosticsByPath.keys()];
     compilerDiagnosticsByPath.clear();
-    publishState();
+    publishChanges(changedPaths);
   }
 
   tooling.onStart(clearCompilerDiagnostics);
-  tooling.onNotification(publishDiagnosticsNotification, ({ uri, diagnostics }) => {
+  tooling.onNotification(publishDiagnosticsNotification, ({ uri, version, diagnostics }) => {
     const project = selectActiveProject(projectsStore.getState());
     const path = project && getProjectPath(project.rootPath, uri);
     if (!project || path === null) return;
+    const currentVersion = documentsStore.getState().getDocumentVersion(path);
+    if (version !== undefined && currentVersion !== undefined && version < currentVersion) return;
     compilerDiagnosticsByPath.set(
       path,
       diagnostics.map((diagnostic) => convertDiagnostic(project.id, path, diagnostic)),
     );
-    publishState();
+    publishChanges([path]);
+  });
+  documentsStore.subscribe(({ tabs }, previousState) => {
+    const knownDocuments = new Set(previousState.tabs.map(({ document }) => document));
+    for (const { path, document } of tabs) {
+      if (!knownDocuments.has(document)) updateSquiggles(path);
+    }
   });
   projectsStore.subscribe((state, previousState) => {
     if (state.activeProjectId === previousState.activeProjectId) return;

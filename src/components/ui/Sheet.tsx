@@ -20,6 +20,8 @@ interface SheetProps {
   label: string;
   /** In dp. A screen that is too short limits it. */
   height?: number;
+  /** When false, only the handle drags the sheet, and any scroll view works inside it. */
+  isContentDraggable?: boolean;
   onDismiss: () => void;
   /** Fills the sheet. Scroll it with `BottomSheetScrollView` or `useBottomSheetScrollableCreator`. */
   children: ReactNode;
@@ -30,6 +32,7 @@ export function Sheet({
   visible = true,
   label,
   height = 560,
+  isContentDraggable = true,
   onDismiss,
   children,
 }: SheetProps): ReactNode {
@@ -51,6 +54,7 @@ export function Sheet({
         topInset={insets.top}
         enableDynamicSizing={false}
         enablePanDownToClose
+        enableContentPanningGesture={isContentDraggable}
         keyboardBehavior="interactive"
         keyboardBlurBehavior="restore"
         animationConfigs={SHEET_SPRING}

@@ -1,1 +1,39 @@
-export const language = { errors: {} };
+export const language = {
+  suggestions: 'Suggestions',
+  documentation: 'Documentation',
+  goToDefinition: 'Go to definition',
+  findUsages: 'Find usages',
+  outline: 'File outline',
+  renameSymbol: 'Rename symbol',
+  format: 'Format code',
+  noSymbol: 'No documentation here. Choose a class, method, field or variable.',
+  nextOverload: 'Show the next overload, {{number}} of {{total}}',
+  overloadPosition: '{{number}}/{{total}}',
+  raiseLevel: 'Use Java {{languageLevel}}',
+  resolve: 'Resolve',
+  noProblems: { title: 'No problems', message: 'Errors and warnings appear here as you type.' },
+  problemLabels: {
+    error: 'Error: {{message}}, {{location}}',
+    warning: 'Warning: {{message}}, {{location}}',
+  },
+  usages: {
+    title: 'Usages of {{name}}',
+    count_one: '1 usage',
+    count_other: '{{count}} usages',
+    empty: 'No usages in this project',
+  },
+  outlineFilter: 'Filter by name',
+  outlineEmpty: 'No declarations found',
+  rename: {
+    title: 'Rename {{name}}',
+    message: 'Every use in the project changes too.',
+    label: 'New name',
+    done_one: 'Renamed in 1 file',
+    done_other: 'Renamed in {{count}} files',
+  },
+  requestFailed: 'That did not work',
+  errors: {
+    DOCUMENT_CHANGED: 'The file changed in the meantime. Try again.',
+    DEFINITION_NOT_FOUND: 'No definition found. Choose a name whose source code is available.',
+  },
+};

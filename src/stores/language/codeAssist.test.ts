@@ -1,0 +1,30 @@
+import { renderProgram } from '../../../test/support/programs';
+import { openMarkedSource } from '../../../test/support/sources';
+import { createCodeAssist } from './codeAssist';
+
+test('a quick fix imports the missing type', async () => {
+  const { container, document, getText } = await openMarkedSource(renderProgram('|Scanner in;'));
+  const { head } = document.state.selection.main;
+  const [fix] = await container.get(createCodeAssist).fetchQuickFixes(head, head);
+
+  fix.apply();
+
+  expect(getText()).toMatch(/^import java\.util\.Scanner;/);
+});
+
+test('formatting uses the tab width from the settings', async () => {
+  const { container, getText } = await openMarkedSource('|class Main{int count;}\n');
+
+  await container.get(createCodeAssist).formatDocument();
+
+  expect(getText()).toBe('class Main {\n    int count;\n}\n');
+});
+
+test('formatting is refused when the text changes before the response', async () => {
+  const { container, typeText } = await openMarkedSource('class Main{int count|;}\n');
+
+  const formatting = container.get(createCodeAssist).formatDocument();
+  typeText('s');
+
+  await expect(formatting).rejects.toMatchObject({ code: 'DOCUMENT_CHANGED' });
+});
