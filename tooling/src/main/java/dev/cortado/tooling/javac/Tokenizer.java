@@ -20,7 +20,7 @@ public final class Tokenizer {
   public static List<Token> scanTokens(String text) {
     Context context = new Context();
     context.put(DiagnosticListener.class, new DiagnosticCollector<>());
-    Log.instance(context).useSource(new TextFileObject(Path.of("/Source.java"), text));
+    Log.instance(context).useSource(new SourceFileObject(Path.of("/Source.java"), text));
     Scanner scanner = ScannerFactory.instance(context).newScanner(text, false);
     List<Token> tokens = new ArrayList<>();
     for (scanner.nextToken(); scanner.token().kind != TokenKind.EOF; scanner.nextToken()) {
