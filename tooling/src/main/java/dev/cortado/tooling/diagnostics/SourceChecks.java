@@ -7,6 +7,7 @@ import com.sun.source.tree.Tree;
 import dev.cortado.tooling.imports.UnusedImports;
 import dev.cortado.tooling.javac.AnalyzedFile;
 import dev.cortado.tooling.javac.SourceDiagnostic;
+import dev.cortado.tooling.javac.SourceDiagnostic.Argument;
 import dev.cortado.tooling.javac.SourceFile;
 import dev.cortado.tooling.javac.SourceLayout;
 import dev.cortado.tooling.lsp.LineIndex;
@@ -42,7 +43,7 @@ public final class SourceChecks {
               getRange(file, tree.getQualifiedIdentifier()),
               "cortado.warn.unused.import",
               "unused import: " + name,
-              name));
+              new Argument(name)));
     }
     return diagnostics;
   }
@@ -56,7 +57,7 @@ public final class SourceChecks {
         FILE_START,
         "cortado.err.compiler.failure",
         "the compiler failed: " + failure,
-        failure.toString());
+        new Argument(failure.toString()));
   }
 
   private static SourceDiagnostic createEncodingError(String text) {
@@ -70,8 +71,9 @@ public final class SourceChecks {
   private static Optional<SourceDiagnostic> checkPackage(
       SourceLayout layout, SourceFile source, AnalyzedFile file) {
     Path root = layout.findSourceRoot(file.path()).orElseThrow();
-    String expected = root.relativize(file.path().getParent()).toString().replace('/', '.');
-    String declared = source.header().packageName();
+    Argument expected =
+        describePackage(root.relativize(file.path().getParent()).toString().replace('/', '.'));
+    Argument declared = describePackage(source.header().packageName());
     if (declared.equals(expected) || source.header().types().isEmpty()) {
       return Optional.empty();
     }
@@ -81,13 +83,15 @@ public final class SourceChecks {
             name == null ? FILE_START : getRange(file, name),
             "cortado.warn.package.mismatch",
             "the file declares %s, but its folder corresponds to %s"
-                .formatted(describePackage(declared), describePackage(expected)),
+                .formatted(declared.text(), expected.text()),
             declared,
             expected));
   }
 
-  private static String describePackage(String name) {
-    return name.isEmpty() ? "no package" : "package " + name;
+  private static Argument describePackage(String name) {
+    return name.isEmpty()
+        ? new Argument("the default package", "cortado.misc.default.package", null)
+        : new Argument("package " + name, "cortado.misc.package", List.of(new Argument(name)));
   }
 
   private static Range getRange(AnalyzedFile file, Tree tree) {

@@ -1,7 +1,7 @@
 package dev.cortado.tooling.javac;
 
 import com.sun.tools.javac.api.DiagnosticFormatter;
-import com.sun.tools.javac.code.Kinds.KindName;
+import com.sun.tools.javac.api.Formattable;
 import com.sun.tools.javac.util.Context;
 import com.sun.tools.javac.util.JCDiagnostic;
 import com.sun.tools.javac.util.Log;
@@ -58,13 +58,13 @@ final class DiagnosticConverter {
       return new Argument(formatMessage(fragment), fragment.getCode(), convertArguments(fragment));
     }
     if (value == null) {
-      return new Argument("", null, null);
+      return new Argument("");
     }
     // The template of compiler.note.proc.messager is "{0}".
     JCDiagnostic wrapper =
         factory.create(JCDiagnostic.DiagnosticType.NOTE, null, null, "proc.messager", value);
     return new Argument(
-        formatMessage(wrapper), value instanceof KindName ? value.toString() : null, null);
+        formatMessage(wrapper), value instanceof Formattable ? value.toString() : null, null);
   }
 
   private String formatMessage(JCDiagnostic diagnostic) {

@@ -3,7 +3,6 @@ package dev.cortado.tooling.javac;
 import dev.cortado.tooling.lsp.Position;
 import dev.cortado.tooling.lsp.Range;
 import java.util.List;
-import java.util.stream.Stream;
 
 /** An error or a warning, in the shape of LSP's {@code Diagnostic}. */
 public record SourceDiagnostic(Range range, int severity, String code, String message, Data data) {
@@ -11,7 +10,11 @@ public record SourceDiagnostic(Range range, int severity, String code, String me
   public record Data(List<Argument> arguments, Integer requiredLanguageLevel) {}
 
   /** {@code code} and {@code arguments} are null unless {@code text} is itself translatable. */
-  public record Argument(String text, String code, List<Argument> arguments) {}
+  public record Argument(String text, String code, List<Argument> arguments) {
+    public Argument(String text) {
+      this(text, null, null);
+    }
+  }
 
   public static final Range FILE_START = new Range(new Position(0, 0), new Position(0, 1));
 
@@ -19,13 +22,13 @@ public record SourceDiagnostic(Range range, int severity, String code, String me
   static final int WARNING = 2;
 
   public static SourceDiagnostic createError(
-      Range range, String code, String message, String... arguments) {
-    return new SourceDiagnostic(range, ERROR, code, message, createData(arguments));
+      Range range, String code, String message, Argument... arguments) {
+    return new SourceDiagnostic(range, ERROR, code, message, new Data(List.of(arguments), null));
   }
 
   public static SourceDiagnostic createWarning(
-      Range range, String code, String message, String... arguments) {
-    return new SourceDiagnostic(range, WARNING, code, message, createData(arguments));
+      Range range, String code, String message, Argument... arguments) {
+    return new SourceDiagnostic(range, WARNING, code, message, new Data(List.of(arguments), null));
   }
 
   public boolean isError() {
@@ -34,10 +37,5 @@ public record SourceDiagnostic(Range range, int severity, String code, String me
 
   public SourceDiagnostic withRequiredLanguageLevel(int level) {
     return new SourceDiagnostic(range, severity, code, message, new Data(data.arguments, level));
-  }
-
-  private static Data createData(String[] arguments) {
-    return new Data(
-        Stream.of(arguments).map(text -> new Argument(text, null, null)).toList(), null);
   }
 }
