@@ -3,6 +3,7 @@ import { filesDidChangeNotification, refreshFilesRequest } from '@/api/tooling/f
 import { AppError, hasErrorCode, toAppError } from '@/lib/errors';
 import { joinPath } from '@/lib/paths';
 import type { Project } from '@/lib/projects/project';
+import { createBuildModelStore } from './buildModelStore';
 import type { AppContainer } from './container';
 import { getRecoveryDirectory } from './documents/RecoveryFiles';
 import { createTabStorage } from './documents/tabStorage';
@@ -15,8 +16,10 @@ import { createToolingClient } from './toolingClient';
 /** Opening and closing share one queue, whatever their project. */
 const TRANSITION_QUEUE_KEY = 'workspace';
 
+/** The end of a line that holds only indentation, as the body of a new project's `main` does. */
+const EMPTY_BODY_PATTERN = /(?<=^[ \t]+)$/m;
+
 export interface WorkspaceState {
-  status: 'closed' | 'opening' | 'open';
   /** Why the project cannot be shown, such as PROJECT_DIRECTORY_MISSING. */
   projectError: AppError | null;
   /** Why the tooling server is not running. Editing and saving work without it. */
@@ -38,29 +41,28 @@ export function createWorkspaceStore(container: AppContainer): StoreApi<Workspac
   const queue = container.get(createProjectQueue);
   const projectsStore = container.get(createProjectsStore);
   const documents = container.get(createDocumentsStore).getState();
+  // It configures the compiler for whichever project becomes active.
+  container.get(createBuildModelStore);
 
   const store = createStore<WorkspaceState>((set, get) => ({
-    status: 'closed',
     projectError: null,
     toolingError: null,
 
     openProject: (projectId) =>
       queue.enqueue(TRANSITION_QUEUE_KEY, async () => {
         if (isActive(projectId) && !get().projectError) return;
-        await closeActiveProject();
-        set({ status: 'opening' });
         await activateProject(projectId).catch(reportProjectError);
-        set({ status: 'open' });
       }),
 
     closeProject: (projectId) =>
       queue.enqueue(TRANSITION_QUEUE_KEY, async () => {
         if (projectId === undefined || isActive(projectId)) await closeActiveProject();
+        set({ projectError: null });
       }),
 
     async forgetProject(projectId) {
       await get().closeProject(projectId);
-      await createTabStorage(projectId).save(null);
+      await createTabStorage(projectId).remove();
       await fileSystem.deleteTree(getRecoveryDirectory(javaRuntime.directories.data, projectId));
     },
 
@@ -72,6 +74,7 @@ export function createWorkspaceStore(container: AppContainer): StoreApi<Workspac
     async rescanProject() {
       const project = selectActiveProject(projectsStore.getState());
       if (!project) return;
+      if (get().projectError) return get().openProject(project.id);
       await Promise.allSettled([
         assertDirectoryExists(project).catch(reportProjectError),
         documents.reloadFromDisk(),
@@ -101,6 +104,7 @@ export function createWorkspaceStore(container: AppContainer): StoreApi<Workspac
     const project = projects.find(({ id }) => id === projectId);
     if (!project) throw new AppError('PROJECT_NOT_FOUND', `No project has the id ${projectId}`);
     await assertDirectoryExists(project);
+    await closeActiveProject();
 
     void startTooling(project);
     if (!(await documents.openSession(project))) await openMainClass(project);
@@ -128,14 +132,18 @@ export function createWorkspaceStore(container: AppContainer): StoreApi<Workspac
   }: Project): Promise<void> {
     const sourceRoot = buildType === 'plain' ? 'src' : 'src/main/java';
     const path = `${joinPath(buildRoot, sourceRoot, ...(mainClass ?? 'Main').split('.'))}.java`;
-    if (await fileSystem.getFileEntry(joinPath(rootPath, path))) await documents.openFile(path);
+    if (!(await fileSystem.getFileEntry(joinPath(rootPath, path)))) return;
+    await documents.openFile(path);
+    const document = documents.getDocument(path);
+    const offset = document?.state.doc.toString().search(EMPTY_BODY_PATTERN) ?? -1;
+    if (offset >= 0) document?.revealRange(offset, offset);
   }
 
   async function closeActiveProject(): Promise<void> {
     await documents.closeSession();
     projectsStore.getState().setActiveProject(null);
     container.get(createPanelStore).getState().resetPanel();
-    store.setState({ status: 'closed', projectError: null, toolingError: null });
+    store.setState({ projectError: null, toolingError: null });
     void tooling.setProjectRoot(null);
   }
 

@@ -1,1 +1,33 @@
-export const find = { errors: {} };
+export const find = {
+  query: 'Find in project',
+  scope: 'Scope',
+  scopes: { classes: 'Classes', text: 'Text', files: 'Files' },
+  toggles: {
+    isCaseSensitive: 'Match case',
+    isWholeWord: 'Whole word',
+    isRegex: 'Regular expression',
+  },
+  fileMask: 'File mask',
+  fileMaskHint: 'For example *.java, !*Test.java',
+  prompt: {
+    title: 'Search the whole project',
+    classes: 'Type part of the name of a class, interface or enum.',
+    text: 'Unsaved changes are included. Narrow it down with a file mask such as *.java.',
+    files: 'Type part of a file name, or of a path with /.',
+  },
+  noResults: { title: 'No results', message: 'Try another scope, or turn off a filter.' },
+  summary: '{{results}} in {{files}}',
+  resultCount_one: '1 result',
+  resultCount_other: '{{count}} results',
+  fileCount_one: '1 file',
+  fileCount_other: '{{count}} files',
+  truncated: 'Showing the first 1,000 results. Narrow your search to see the rest.',
+  oversized_one: '{{name}} was skipped because it is over 16 MB.',
+  oversized_other: '{{count}} files were skipped because they are over 16 MB.',
+  matchLabel: 'Line {{line}}: {{text}}',
+  errors: {
+    INVALID_PATTERN: 'Invalid pattern',
+    INVALID_FILE_MASK: 'Invalid file mask. Use a form such as *.java, !*Test.java',
+    PATTERN_TOO_COMPLEX: 'This pattern takes too long to match. Try a simpler one.',
+  },
+};

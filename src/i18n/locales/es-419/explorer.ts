@@ -1,3 +1,48 @@
 import type { explorer as english } from '../en/explorer';
 
-export const explorer: typeof english = { errors: {} };
+export const explorer: typeof english = {
+  new: 'Nuevo',
+  collapseAll: 'Contraer todo',
+  copyPath: 'Copiar ruta',
+  pathCopied: 'Ruta copiada',
+  location: 'En {{location}}',
+  cannotList: 'No se pueden listar los archivos',
+  empty: { title: 'Aún no hay archivos', message: 'Toca + para crear tu primera clase.' },
+  create: {
+    class: 'Nueva clase',
+    interface: 'Nueva interfaz',
+    enum: 'Nuevo enum',
+    package: 'Nuevo paquete',
+    file: 'Nuevo archivo',
+    directory: 'Nueva carpeta',
+  },
+  examples: {
+    class: 'Alumno',
+    interface: 'Calificable',
+    enum: 'Nivel',
+    package: 'reportes.pdf',
+    file: 'datos.txt',
+    directory: 'docs',
+  },
+  name: 'Nombre',
+  renameTitle: 'Renombrar {{name}}',
+  deleteTitle: '¿Eliminar {{name}}?',
+  deleteFile: 'El archivo se borrará de este teléfono. No se puede deshacer.',
+  deleteDirectory: 'Todo su contenido se borrará de este teléfono. No se puede deshacer.',
+  deleteLink: 'Solo se borrará el enlace, no su destino.',
+  linkUnavailable: '{{name}} es un enlace a algo que no está en este proyecto.',
+  marks: {
+    mainClass: 'Clase principal',
+    excluded: 'Excluido de la compilación',
+    error: 'Tiene errores',
+    warning: 'Tiene advertencias',
+  },
+  errors: {
+    ENTRY_EXISTS: 'Aquí ya existe algo con este nombre.',
+    ENTRY_PARENT_IS_FILE: 'Una parte de esta ruta es un archivo, no una carpeta.',
+    FILE_NAME_INVALID: 'Usa un nombre como notas.txt o docs/notas.txt.',
+    FILE_NAME_RESERVED: 'El nombre .git está reservado para Git.',
+    FILE_NAME_TOO_LONG: 'Este nombre es demasiado largo.',
+    PATH_OUTSIDE_PROJECT: 'La ruta debe quedar dentro del proyecto.',
+  },
+};

@@ -1,0 +1,118 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import AddLine from 'react-native-remix-icon/src/icons/AddLine';
+import ArrowLeftSLine from 'react-native-remix-icon/src/icons/ArrowLeftSLine';
+import ContractUpDownLine from 'react-native-remix-icon/src/icons/ContractUpDownLine';
+import FolderWarningLine from 'react-native-remix-icon/src/icons/FolderWarningLine';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useContainer } from '@/hooks/useContainer';
+import { describeError } from '@/i18n/describeError';
+import type { ExplorerNode } from '@/lib/files/explorerTree';
+import type { Project } from '@/lib/projects/project';
+import { createFilesStore } from '@/stores/filesStore';
+import { EmptyState } from '../ui/EmptyState';
+import { playHaptic } from '../ui/haptics';
+import { HeaderBar } from '../ui/Header';
+import { IconButton } from '../ui/IconButton';
+import { navigateBack } from '../ui/navigateBack';
+import { Skeleton } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
+import { EntryDialog, type EntryPrompt } from './EntryDialog';
+import { EntryMenu, NewEntryMenu } from './EntryMenus';
+import { ExplorerTree } from './ExplorerTree';
+
+interface ExplorerProps {
+  project: Project;
+  isVisible: boolean;
+  /** Called when the user's attention moves to the editor or the panel. */
+  onLeave: () => void;
+}
+
+/** The package explorer: its header, its tree, and the menus and dialogs that they open. */
+export function Explorer({ project, isVisible, onLeave }: ExplorerProps): ReactNode {
+  const { t } = useTranslation();
+  const { collapseAll, loadFiles } = useContainer().get(createFilesStore).getState();
+  const files = useAppStore(createFilesStore, (state) => state.files);
+  const loadError = useAppStore(createFilesStore, (state) => state.loadError);
+  const [menu, setMenu] = useState<ExplorerNode | 'new' | null>(null);
+  const [prompt, setPrompt] = useState<EntryPrompt | null>(null);
+
+  const openEntryMenu = useCallback((node: ExplorerNode) => {
+    playHaptic('selection');
+    setMenu(node);
+  }, []);
+
+  function renderTree(): ReactNode {
+    if (files) {
+      return (
+        <ExplorerTree
+          files={files}
+          project={project}
+          isVisible={isVisible}
+          onOpenFile={onLeave}
+          onLongPress={openEntryMenu}
+        />
+      );
+    }
+    if (!loadError) return <Skeleton rowCount={6} />;
+    return (
+      <EmptyState
+        icon={FolderWarningLine}
+        title={t('explorer.cannotList')}
+        message={describeError(loadError)}
+        action={{ label: t('common.retry'), onPress: () => void loadFiles() }}
+      />
+    );
+  }
+
+  const menuProps = {
+    projectName: project.name,
+    onPrompt: setPrompt,
+    onDismiss: () => setMenu(null),
+  };
+  return (
+    <>
+      <HeaderBar>
+        <IconButton
+          icon={ArrowLeftSLine}
+          color="foreground"
+          label={t('workspace.backToProjects')}
+          onPress={navigateBack}
+        />
+        <View className="flex-1">
+          <Text role="heading" variant="header" numberOfLines={1}>
+            {project.name}
+          </Text>
+          <Text variant="badge" color="muted" numberOfLines={1} className="font-sans">
+            {[t(`projects.buildTypes.${project.buildType}`), project.currentRef]
+              .filter(Boolean)
+              .join(' · ')}
+          </Text>
+        </View>
+        <IconButton
+          icon={AddLine}
+          label={t('explorer.new')}
+          disabled={!files}
+          onPress={() => setMenu('new')}
+        />
+        <IconButton
+          icon={ContractUpDownLine}
+          label={t('explorer.collapseAll')}
+          onPress={collapseAll}
+        />
+      </HeaderBar>
+      <View className="flex-1 overflow-hidden">{renderTree()}</View>
+      {menu === 'new' && <NewEntryMenu {...menuProps} />}
+      {menu !== 'new' && menu && <EntryMenu node={menu} onRun={onLeave} {...menuProps} />}
+      {prompt && files && (
+        <EntryDialog
+          prompt={prompt}
+          files={files}
+          onOpenFile={onLeave}
+          onDismiss={() => setPrompt(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import FileCodeLine from 'react-native-remix-icon/src/icons/FileCodeLine';
+import FileForbidLine from 'react-native-remix-icon/src/icons/FileForbidLine';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useContainer } from '@/hooks/useContainer';
+import { describeError } from '@/i18n/describeError';
+import { createDocumentsStore, selectActiveTab } from '@/stores/documentsStore';
+import { createFindStore } from '@/stores/findStore';
+import { createPanelStore } from '@/stores/panelStore';
+import { CodeEditor } from '../editor/CodeEditor';
+import { EmptyState } from '../ui/EmptyState';
+import { Skeleton } from '../ui/Skeleton';
+import { showErrorToast } from '../ui/toast';
+
+interface EditorAreaProps {
+  onFocusChange: (isFocused: boolean) => void;
+  onOpenDrawer: () => void;
+}
+
+/** The active tab's editor, or the reason why there is none. */
+export function EditorArea({ onFocusChange, onOpenDrawer }: EditorAreaProps): ReactNode {
+  const { t } = useTranslation();
+  const container = useContainer();
+  const { closeTab, saveAll } = container.get(createDocumentsStore).getState();
+  const path = useAppStore(createDocumentsStore, (state) => state.activePath);
+  const document = useAppStore(createDocumentsStore, (state) => selectActiveTab(state)?.document);
+  const loadError = useAppStore(createDocumentsStore, (state) => selectActiveTab(state)?.loadError);
+
+  // An editor that unmounts while focused reports no blur.
+  useEffect(() => {
+    if (!document) onFocusChange(false);
+  }, [document, onFocusChange]);
+
+  function handleFocus(): void {
+    container.get(createPanelStore).getState().collapsePanel();
+    onFocusChange(true);
+  }
+
+  if (path === null) {
+    return (
+      <EmptyState
+        icon={FileCodeLine}
+        title={t('workspace.noOpenFile.title')}
+        message={t('workspace.noOpenFile.message')}
+        action={{ label: t('workspace.noOpenFile.action'), onPress: onOpenDrawer }}
+      />
+    );
+  }
+  if (loadError) {
+    return (
+      <EmptyState
+        icon={FileForbidLine}
+        title={t('workspace.cannotOpenFile')}
+        message={describeError(loadError)}
+        action={{
+          label: t('workspace.tabs.close'),
+          onPress: () => void closeTab(path).catch(showErrorToast),
+        }}
+      />
+    );
+  }
+  if (!document) return <Skeleton rowCount={8} />;
+  return (
+    <CodeEditor
+      document={document}
+      onSave={() => void saveAll().catch(showErrorToast)}
+      onFind={container.get(createFindStore).getState().openFind}
+      onFocus={handleFocus}
+      onBlur={() => onFocusChange(false)}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { useAppStore } from '@/hooks/useAppStore';
+import { describeError } from '@/i18n/describeError';
+import { getFileName } from '@/lib/paths';
+import { createDocumentsStore } from '@/stores/documentsStore';
+import { createWorkspaceStore } from '@/stores/workspaceStore';
+import { showToast } from '../ui/toast';
+import { DeletedFileNotice, FileNotice } from './FileNotices';
+import { Notice } from './Notice';
+
+/** The banners between the tabs and the editor. */
+export function WorkspaceNotices(): ReactNode {
+  useClosedTabToast();
+  return (
+    <ScrollView keyboardShouldPersistTaps="always" className="max-h-[60%] grow-0">
+      <DeletedFileNotice />
+      <FileNotice />
+      <ToolingNotice />
+    </ScrollView>
+  );
+}
+
+function ToolingNotice(): ReactNode {
+  const { t } = useTranslation();
+  const { toolingError, restartTooling } = useAppStore(createWorkspaceStore, (state) => state);
+  if (!toolingError) return null;
+  return (
+    <Notice
+      tone="error"
+      title={t('workspace.tooling.title')}
+      message={t('workspace.tooling.message', { cause: describeError(toolingError) })}
+      actions={[{ label: t('common.retry'), run: restartTooling }]}
+    />
+  );
+}
+
+function useClosedTabToast(): void {
+  const { t } = useTranslation();
+  const closedPaths = useAppStore(createDocumentsStore, (state) => state.closedPaths);
+  const acknowledgeClosedPaths = useAppStore(
+    createDocumentsStore,
+    (state) => state.acknowledgeClosedPaths,
+  );
+
+  useEffect(() => {
+    if (closedPaths.length === 0) return;
+    showToast(
+      t('workspace.deleted.closed', {
+        count: closedPaths.length,
+        name: getFileName(closedPaths[0]),
+      }),
+    );
+    acknowledgeClosedPaths();
+  }, [acknowledgeClosedPaths, closedPaths, t]);
+}
