@@ -1,3 +1,4 @@
+import { assertOnline } from '@/api/assertOnline';
 import type { GitCredential } from '@/api/credentialStore';
 import type { GitClient } from '@/api/gitClient';
 import { AppError, hasErrorCode } from '@/lib/errors';
@@ -16,17 +17,14 @@ export async function runTransfer<Result>(
   transfer: (savedCredential: GitCredential | null) => Promise<Result>,
 ): Promise<Result> {
   const { credentialStore, networkMonitor } = container.services;
-
-  async function checkOnline(): Promise<void> {
-    if (!(await networkMonitor.isOnline())) throw new AppError('OFFLINE', 'No network connection');
-  }
-
-  await checkOnline();
+  await assertOnline(networkMonitor);
   const remote = parseRemote(remoteUrl);
   try {
     return await transfer(remote && (await credentialStore.getCredential(remote.host)));
   } catch (error) {
-    if (hasErrorCode(error, 'GIT_HOST_UNREACHABLE', 'GIT_CONNECTION_LOST')) await checkOnline();
+    if (hasErrorCode(error, 'GIT_HOST_UNREACHABLE', 'GIT_CONNECTION_LOST')) {
+      await assertOnline(networkMonitor);
+    }
     if (hasErrorCode(error, 'GIT_AUTHENTICATION_FAILED') && !remote?.isConfidential) {
       throw new AppError('GIT_TOKEN_NEEDS_HTTPS', 'The remote requires a token over plain HTTP');
     }
