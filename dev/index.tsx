@@ -1,7 +1,9 @@
 import './preview.css';
 import './patchBrowserApis';
+import { createToolingGitClient } from '@/api/tooling/git';
 import { registerApp } from '@/registerApp';
 import { renderStandInPanel } from './panel/renderStandInPanel';
+import { browserFilePicker } from './services/browserFilePicker';
 import { createBrowserRuntime } from './services/browserRuntime';
 import { createStandIns } from './services/standIns';
 import { createBrowserTextInputCommands } from './services/textInputCommands';
@@ -12,5 +14,7 @@ renderStandInPanel(standIns);
 registerApp({
   ...standIns,
   ...createBrowserRuntime(),
+  filePicker: browserFilePicker,
+  createGitClient: createToolingGitClient,
   textInputCommands: createBrowserTextInputCommands(),
 });
