@@ -1,7 +1,8 @@
 import { router, type Href } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import PlayList2Line from 'react-native-remix-icon/src/icons/PlayList2Line';
 import PulseLine from 'react-native-remix-icon/src/icons/PulseLine';
 import StackLine from 'react-native-remix-icon/src/icons/StackLine';
 import TerminalBoxLine from 'react-native-remix-icon/src/icons/TerminalBoxLine';
@@ -9,6 +10,7 @@ import { useAppStore } from '@/hooks/useAppStore';
 import type { Project } from '@/lib/projects/project';
 import { createBuildModelStore } from '@/stores/buildModelStore';
 import { createProcessStore, selectRunningCount } from '@/stores/processStore';
+import { MavenGoalsDialog } from '../dependencies/MavenGoalsDialog';
 import { Badge } from '../ui/Badge';
 import { Icon, type IconComponent } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -29,6 +31,7 @@ export function DrawerLinks({ project, onLeave }: DrawerLinksProps): ReactNode {
     (state) => state.model?.dependencies.length ?? 0,
   );
   const runningCount = useAppStore(createProcessStore, (state) => selectRunningCount(state));
+  const [isChoosingGoal, setIsChoosingGoal] = useState(false);
 
   function openScreen(href: Href): void {
     onLeave();
@@ -51,6 +54,20 @@ export function DrawerLinks({ project, onLeave }: DrawerLinksProps): ReactNode {
             </Text>
           )}
         </DrawerLink>
+      )}
+      {project.buildType === 'maven' && (
+        <>
+          <DrawerLink
+            icon={PlayList2Line}
+            label={t('build.goals.title')}
+            onPress={() => setIsChoosingGoal(true)}
+          />
+          <MavenGoalsDialog
+            visible={isChoosingGoal}
+            onDismiss={() => setIsChoosingGoal(false)}
+            onStart={onLeave}
+          />
+        </>
       )}
       <DrawerLink
         icon={PulseLine}

@@ -8,7 +8,7 @@ import { describeError } from '@/i18n/describeError';
 import { createDocumentsStore, selectActiveTab } from '@/stores/documentsStore';
 import { createFindStore } from '@/stores/findStore';
 import { createPanelStore } from '@/stores/panelStore';
-import { CodeEditor } from '../editor/CodeEditor';
+import { LanguageEditor } from '../language/LanguageEditor';
 import { EmptyState } from '../ui/EmptyState';
 import { Skeleton } from '../ui/Skeleton';
 import { showErrorToast } from '../ui/toast';
@@ -62,7 +62,8 @@ export function EditorArea({ onFocusChange, onOpenDrawer }: EditorAreaProps): Re
   }
   if (!document) return <Skeleton rowCount={8} />;
   return (
-    <CodeEditor
+    <LanguageEditor
+      path={path}
       document={document}
       onSave={() => void saveAll().catch(showErrorToast)}
       onFind={container.get(createFindStore).getState().openFind}

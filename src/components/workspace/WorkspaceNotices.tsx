@@ -6,6 +6,7 @@ import { describeError } from '@/i18n/describeError';
 import { getFileName } from '@/lib/paths';
 import { createDocumentsStore } from '@/stores/documentsStore';
 import { createWorkspaceStore } from '@/stores/workspaceStore';
+import { BuildNotices } from '../dependencies/BuildNotices';
 import { showToast } from '../ui/toast';
 import { DeletedFileNotice, FileNotice } from './FileNotices';
 import { Notice } from './Notice';
@@ -18,6 +19,7 @@ export function WorkspaceNotices(): ReactNode {
       <DeletedFileNotice />
       <FileNotice />
       <ToolingNotice />
+      <BuildNotices />
     </ScrollView>
   );
 }
