@@ -5,6 +5,7 @@ export const compiler = {
       '“{{path}}” is a link or a file, so compiled classes can’t go there. Delete or rename it.',
     TEST_DEPENDENCIES_UNRESOLVED: 'Resolve the dependencies before running tests.',
     BUILD_DID_NOT_FINISH: 'The compiler could not finish {{fileName}}. Try building again.',
+    FILE_NOT_IN_BUILD: 'This works only in files that are part of the build.',
     SYMBOL_NOT_FOUND: 'Place the cursor on the name of a class, method or variable.',
     JDK_SOURCE_NOT_FOUND: 'This Java runtime does not include the source of {{name}}.',
     LIBRARY_SOURCE_NOT_FOUND: 'The source of {{name}} is not on this device.',

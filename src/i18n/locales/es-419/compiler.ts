@@ -7,6 +7,7 @@ export const compiler: typeof english = {
       '“{{path}}” es un enlace o un archivo, así que las clases compiladas no pueden ir ahí. Elimínalo o cámbiale el nombre.',
     TEST_DEPENDENCIES_UNRESOLVED: 'Resuelve las dependencias antes de ejecutar las pruebas.',
     BUILD_DID_NOT_FINISH: 'El compilador no pudo terminar {{fileName}}. Vuelve a compilar.',
+    FILE_NOT_IN_BUILD: 'Esto solo funciona en archivos que forman parte de la compilación.',
     SYMBOL_NOT_FOUND: 'Coloca el cursor sobre el nombre de una clase, un método o una variable.',
     JDK_SOURCE_NOT_FOUND: 'Este entorno de Java no incluye el código fuente de {{name}}.',
     LIBRARY_SOURCE_NOT_FOUND: 'El código fuente de {{name}} no está en este dispositivo.',

@@ -14,8 +14,9 @@ public final class BuildMethods {
   public static void registerHandlers(
       RpcServer rpc, Workspace workspace, CompilerService compiler) {
     Executor executor = compiler.getBackgroundExecutor();
-    IncrementalCompiler incrementalCompiler =
-        new IncrementalCompiler(compiler, new DiagnosticsPublisher(rpc));
+    DiagnosticsPublisher publisher = new DiagnosticsPublisher(rpc);
+    workspace.onClose(publisher::stopPublishing);
+    IncrementalCompiler incrementalCompiler = new IncrementalCompiler(compiler, publisher);
     new BackgroundCompiler(workspace, incrementalCompiler, executor).observeWorkspace();
     ProjectBuilder builder =
         new ProjectBuilder(workspace, compiler.getCompiledSources(), incrementalCompiler);

@@ -23,14 +23,14 @@ public final class DiagnosticsPublisher {
 
   private final RpcServer rpc;
   private final Map<Path, Published> publishedByPath = new HashMap<>();
+  private volatile boolean isStopped;
 
   public DiagnosticsPublisher(RpcServer rpc) {
     this.rpc = rpc;
   }
 
   public void publishDiagnostics(SourceFile file, List<SourceDiagnostic> diagnostics) {
-    Integer version = file.isOpen() ? file.document().version() : null;
-    sendIfChanged(file.path(), new Published(version, diagnostics));
+    sendIfChanged(file.path(), new Published(file.getVersion(), diagnostics));
   }
 
   public void clearAllExcept(Set<Path> retainedPaths) {
@@ -44,13 +44,24 @@ public final class DiagnosticsPublisher {
 
   public void logAnalysis(int fileCount, Duration duration) {
     String message = "Analyzed " + fileCount + " file(s) in " + duration.toMillis() + " ms";
-    rpc.sendNotification("window/logMessage", Map.of("type", LOG_MESSAGE_TYPE, "message", message));
+    sendNotification("window/logMessage", Map.of("type", LOG_MESSAGE_TYPE, "message", message));
+  }
+
+  /** Drops the notifications of a batch that outlasts the connection. */
+  public void stopPublishing() {
+    isStopped = true;
+  }
+
+  private void sendNotification(String method, Object params) {
+    if (!isStopped) {
+      rpc.sendNotification(method, params);
+    }
   }
 
   private void sendIfChanged(Path path, Published published) {
     if (!published.equals(publishedByPath.getOrDefault(path, NOTHING))) {
       publishedByPath.put(path, published);
-      rpc.sendNotification(
+      sendNotification(
           "textDocument/publishDiagnostics",
           new PublishParams(FileUris.toUri(path), published.version, published.diagnostics));
     }

@@ -83,10 +83,7 @@ public final class CompilerService {
 
   /** Returns the project file, visible from {@code path}, that declares a top-level type. */
   public Optional<Path> findSourceFile(Path path, String qualifiedName) {
-    return listVisibleSources(path).stream()
-        .filter(file -> file.header().declaresType(qualifiedName))
-        .map(SourceFile::path)
-        .findFirst();
+    return getSources().findDeclaringFile(getSourceSet(path), qualifiedName).map(SourceFile::path);
   }
 
   /** Parses {@code text} at the runtime's language level. Any thread may call it. */
@@ -101,7 +98,7 @@ public final class CompilerService {
 
   /**
    * Attributes {@code text} as the content of {@code path} and returns what {@code action} computes
-   * from it. Call it on the interactive executor, and not from another {@code action}.
+   * from it. Calls run one at a time, and an {@code action} must not make another.
    */
   public <R> R analyzeFile(Path path, String text, Function<AnalyzedFile, R> action) {
     return runAnalysis(path, text, compilation -> {}, action);

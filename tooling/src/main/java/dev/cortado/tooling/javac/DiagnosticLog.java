@@ -32,10 +32,11 @@ final class DiagnosticLog implements DiagnosticListener<JavaFileObject> {
     hasMissingClasses |= isMissingClass;
     hasMissingModules |= diagnostic.getCode().equals("compiler.err.module.not.found");
     if (!(diagnostic.getSource() instanceof SourceFileObject file)) {
-      if (isError) {
+      // Once a module is missing, javac also reports that it cannot access the descriptor.
+      if (isError && !(isMissingClass && hasMissingModules)) {
         globalErrors.add(diagnostic);
       }
-    } else if (file.isDependency() || (isMissingClass && hasMissingModules)) {
+    } else if (file.isDependency()) {
       hasDependencyErrors |= isError;
     } else if (diagnostic.getKind() != Diagnostic.Kind.NOTE) {
       diagnosticsByPath.computeIfAbsent(file.getPath(), path -> new ArrayList<>()).add(diagnostic);

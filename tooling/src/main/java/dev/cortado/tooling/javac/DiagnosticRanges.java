@@ -52,20 +52,9 @@ final class DiagnosticRanges {
 
   /** Returns the word that contains {@code offset}, or else the character there. */
   private Range getTokenRange(int offset) {
-    int startOffset = offset;
-    int endOffset = text.offsetByCodePoints(offset, 1);
-    if (isWordCharacter(offset)) {
-      while (startOffset > 0 && isWordCharacter(startOffset - 1)) {
-        startOffset--;
-      }
-      while (endOffset < text.length() && isWordCharacter(endOffset)) {
-        endOffset++;
-      }
-    }
-    return lineIndex.getRange(startOffset, endOffset);
-  }
-
-  private boolean isWordCharacter(int offset) {
-    return Character.isJavaIdentifierPart(text.charAt(offset));
+    int endOffset = TreeNames.getWordEnd(text, offset);
+    return endOffset > offset
+        ? lineIndex.getRange(TreeNames.getWordStart(text, offset), endOffset)
+        : lineIndex.getRange(offset, text.offsetByCodePoints(offset, 1));
   }
 }

@@ -54,7 +54,7 @@ final class HeaderScanner {
     return String.join(".", segments);
   }
 
-  /** Returns the words, dots and at signs outside all braces and parentheses. */
+  /** Returns the words and punctuation outside all braces and parentheses. */
   private static List<String> listTopLevelTokens(String text) {
     List<String> tokens = new ArrayList<>();
     int braceDepth = 0;
@@ -72,7 +72,7 @@ final class HeaderScanner {
         case ')' -> parenthesisDepth = Math.max(0, parenthesisDepth - (braceDepth == 0 ? 1 : 0));
         default -> {
           if (braceDepth == 0 && parenthesisDepth == 0 && !Character.isWhitespace(character)) {
-            endOffset = Math.max(endOffset, skipWord(text, offset));
+            endOffset = Math.max(endOffset, TreeNames.getWordEnd(text, offset));
             tokens.add(text.substring(offset, endOffset));
           }
         }
@@ -80,13 +80,6 @@ final class HeaderScanner {
       offset = endOffset;
     }
     return tokens;
-  }
-
-  private static int skipWord(String text, int offset) {
-    while (offset < text.length() && Character.isJavaIdentifierPart(text.codePointAt(offset))) {
-      offset = text.offsetByCodePoints(offset, 1);
-    }
-    return offset;
   }
 
   private static int skipComment(String text, int offset) {

@@ -6,6 +6,12 @@ import com.sun.source.util.DocTrees;
 
 /** A syntax tree with positions and doc comments, and without symbols or types. */
 public record ParsedFile(String text, CompilationUnitTree unit, DocTrees trees) {
+  /** Returns an empty string for a tree that the compiler generated. */
+  public String getText(Tree tree) {
+    int endOffset = getEndOffset(tree);
+    return endOffset < 0 ? "" : text.substring(getStartOffset(tree), endOffset);
+  }
+
   public int getStartOffset(Tree tree) {
     return (int) trees.getSourcePositions().getStartPosition(unit, tree);
   }

@@ -1,5 +1,6 @@
 package dev.cortado.tooling.javac;
 
+import dev.cortado.tooling.workspace.OpenDocument;
 import java.nio.file.Path;
 import java.util.ArrayList;
 import java.util.Collection;
@@ -13,6 +14,7 @@ import java.util.stream.Stream;
 /** An immutable snapshot of the project's source files. */
 public final class ProjectSources {
   private final SourceLayout layout;
+  private final Map<String, Long> settingsHashes;
   private final Map<Path, SourceFile> filesByPath = new LinkedHashMap<>();
   private final Map<String, List<SourceFile>> filesBySourceSetId = new HashMap<>();
   private final Map<String, SourceFile> descriptorsBySourceSetId = new HashMap<>();
@@ -21,6 +23,7 @@ public final class ProjectSources {
   ProjectSources(
       SourceLayout layout, Collection<SourceFile> files, Map<String, Long> settingsHashes) {
     this.layout = layout;
+    this.settingsHashes = settingsHashes;
     for (SourceFile file : files) {
       filesByPath.put(file.path(), file);
       filesBySourceSetId
@@ -52,6 +55,22 @@ public final class ProjectSources {
     return listVisibleSourceSets(sourceSet).stream()
         .flatMap(visibleSet -> findModuleDescriptor(visibleSet).stream())
         .toList();
+  }
+
+  /** Returns the sources as they would be if some files had the given texts. */
+  public ProjectSources withTexts(Map<Path, String> texts) {
+    Map<Path, SourceFile> files = new LinkedHashMap<>(filesByPath);
+    texts.forEach(
+        (path, text) ->
+            files.put(path, files.get(path).withDocument(new OpenDocument(path, 0, text))));
+    return new ProjectSources(layout, files.values(), settingsHashes);
+  }
+
+  /** Returns the file, visible from {@code sourceSet}, that declares a top-level type. */
+  public Optional<SourceFile> findDeclaringFile(SourceSet sourceSet, String qualifiedName) {
+    return listVisibleFiles(sourceSet).stream()
+        .filter(file -> file.header().declaresType(qualifiedName))
+        .findFirst();
   }
 
   public SourceLayout getLayout() {

@@ -57,6 +57,10 @@ public record SourceFile(
     return text.startsWith(BYTE_ORDER_MARK) ? " " + text.substring(1) : text;
   }
 
+  SourceFile withDocument(OpenDocument buffer) {
+    return scanText(path, sourceSet, getBufferText(buffer), isValidUtf8, buffer);
+  }
+
   public String readText() {
     return isOpen() ? getBufferText(document) : readSavedText(path);
   }
@@ -68,6 +72,11 @@ public record SourceFile(
 
   public boolean isOpen() {
     return document != null;
+  }
+
+  /** Returns the buffer's version, or null when the file is closed. */
+  public Integer getVersion() {
+    return isOpen() ? document.version() : null;
   }
 
   public boolean isModuleDescriptor() {

@@ -1,7 +1,6 @@
 package dev.cortado.tooling.javac;
 
 import dev.cortado.tooling.rpc.ToolingException;
-import dev.cortado.tooling.workspace.OpenDocument;
 import dev.cortado.tooling.workspace.ProjectModel;
 import dev.cortado.tooling.workspace.Workspace;
 import java.io.IOException;
@@ -126,12 +125,8 @@ final class SourceIndex {
 
   private void applyBuffer(Path path) {
     SourceFile file = savedFiles.get(path);
-    OpenDocument document = workspace.getDocuments().findDocument(path).orElse(null);
-    if (document != null) {
-      String text = SourceFile.getBufferText(document);
-      file = SourceFile.scanText(path, file.sourceSet(), text, file.isValidUtf8(), document);
-    }
-    currentFiles.put(path, file);
+    currentFiles.put(
+        path, workspace.getDocuments().findDocument(path).map(file::withDocument).orElse(file));
     sources = null;
   }
 }

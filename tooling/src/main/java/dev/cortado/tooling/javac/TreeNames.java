@@ -60,14 +60,27 @@ public final class TreeNames {
     return offset;
   }
 
+  /** Returns the start of the word that contains or ends at {@code offset}. */
+  public static int getWordStart(String text, int offset) {
+    while (offset > 0 && Character.isJavaIdentifierPart(text.codePointBefore(offset))) {
+      offset = text.offsetByCodePoints(offset, -1);
+    }
+    return offset;
+  }
+
+  public static int getWordEnd(String text, int offset) {
+    while (offset < text.length() && Character.isJavaIdentifierPart(text.codePointAt(offset))) {
+      offset = text.offsetByCodePoints(offset, 1);
+    }
+    return offset;
+  }
+
   private static int verifyName(String text, CharSequence name, int offset) {
-    int endOffset = offset + name.length();
     boolean isWord =
         !name.isEmpty()
             && text.startsWith(name.toString(), offset)
-            && (offset == 0 || !Character.isJavaIdentifierPart(text.charAt(offset - 1)))
-            && (endOffset == text.length()
-                || !Character.isJavaIdentifierPart(text.charAt(endOffset)));
+            && getWordStart(text, offset) == offset
+            && getWordEnd(text, offset) == offset + name.length();
     return isWord ? offset : -1;
   }
 }

@@ -1,0 +1,95 @@
+package dev.cortado.tooling.navigation;
+
+import dev.cortado.tooling.javac.CompileRequest;
+import dev.cortado.tooling.javac.JavacRunner;
+import dev.cortado.tooling.javac.ProjectSources;
+import dev.cortado.tooling.javac.SourceDiagnostic;
+import dev.cortado.tooling.javac.SourceFile;
+import dev.cortado.tooling.javac.SourceSet;
+import dev.cortado.tooling.javac.TreeNames;
+import dev.cortado.tooling.rpc.RequestContext;
+import java.nio.file.Path;
+import java.util.ArrayList;
+import java.util.Comparator;
+import java.util.LinkedHashMap;
+import java.util.List;
+import java.util.Map;
+import java.util.Set;
+import java.util.function.Predicate;
+
+/** Resolves names across the project. It attributes only the methods that contain one of them. */
+record SymbolSearch(JavacRunner runner, RequestContext request) {
+  /** A file is searched if {@code isCandidate} accepts it and it has one of {@code fileWords}. */
+  record Query(
+      Set<String> names,
+      Set<String> fileWords,
+      Predicate<SourceFile> isCandidate,
+      boolean includesJavadoc) {}
+
+  record FileResult(
+      SourceFile file, String text, List<Occurrence> occurrences, List<SourceDiagnostic> errors) {}
+
+  /** Bounds the memory of the syntax trees that exist at one time. */
+  private static final int MAX_BATCH_LENGTH = 4_000_000;
+
+  List<FileResult> searchFiles(ProjectSources sources, Query query) {
+    List<FileResult> results = new ArrayList<>();
+    for (SourceSet sourceSet : sources.getLayout().getSourceSets()) {
+      Map<Path, String> batch = new LinkedHashMap<>();
+      int batchLength = 0;
+      for (SourceFile file : sources.listFiles(sourceSet)) {
+        String text = query.isCandidate.test(file) ? file.readText() : "";
+        if (!containsWord(text, query.fileWords)) {
+          continue;
+        }
+        if (file.isModuleDescriptor()) {
+          results.addAll(
+              searchBatch(
+                  new CompileRequest(sources, sourceSet, Map.of(file.path(), text), Set.of(), true),
+                  query));
+          continue;
+        }
+        batch.put(file.path(), text);
+        batchLength += text.length();
+        if (batchLength > MAX_BATCH_LENGTH) {
+          results.addAll(searchBatch(new CompileRequest(sources, sourceSet, batch), query));
+          batch.clear();
+          batchLength = 0;
+        }
+      }
+      if (!batch.isEmpty()) {
+        results.addAll(searchBatch(new CompileRequest(sources, sourceSet, batch), query));
+      }
+    }
+    results.sort(Comparator.comparing(result -> result.file.path()));
+    return results;
+  }
+
+  private List<FileResult> searchBatch(CompileRequest batch, Query query) {
+    request.throwIfCancelled();
+    return runner.runCompilation(
+        batch,
+        compilation -> {
+          compilation.pruneBodies(
+              (file, method) -> containsWord(file.getText(method.getBody()), query.fileWords));
+          compilation.analyzeAll();
+          List<FileResult> results = new ArrayList<>();
+          for (Path path : batch.texts().keySet()) {
+            results.add(
+                new FileResult(
+                    batch.sources().findFile(path).orElseThrow(),
+                    batch.texts().get(path),
+                    OccurrenceScanner.collectOccurrences(
+                        batch.sources(), compilation.getAnalyzedFile(path), query),
+                    compilation.listDiagnostics(path).stream()
+                        .filter(SourceDiagnostic::isError)
+                        .toList()));
+          }
+          return results;
+        });
+  }
+
+  private static boolean containsWord(String text, Set<String> words) {
+    return words.stream().anyMatch(word -> TreeNames.findWord(text, word, 0) >= 0);
+  }
+}
