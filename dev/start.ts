@@ -4,6 +4,7 @@ import { realpathSync } from 'node:fs';
 import { createServer } from 'node:net';
 import path from 'node:path';
 import { REPOSITORY_ROOT, runScript } from '../scripts/support/commands';
+import { startSampleRepository } from './git/sampleRepository';
 import { buildOutdatedJars } from './javaBuild';
 import { checkPrerequisites } from './prerequisites';
 import { startDevServer } from './server/devServer';
@@ -13,9 +14,11 @@ const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
 
 async function runPreview(): Promise<void> {
   const previewPort = Number(process.env.PORT || 8081);
+  const gitPort = previewPort + 2;
   const dataDirectory = path.resolve(process.env.DEV_DATA_DIR || '.dev-data');
   checkPrerequisites();
   await checkPortIsFree(previewPort);
+  await checkPortIsFree(gitPort);
   buildOutdatedJars();
 
   const host = await startHostProcess(dataDirectory, path.join(dataDirectory, 'cds'));
@@ -25,7 +28,11 @@ async function runPreview(): Promise<void> {
     dataDirectory: realpathSync(dataDirectory),
     previewPort,
   });
-  console.log(`Projects are in ${host.directories.projects}`);
+  const sampleRepository = await startSampleRepository({
+    directory: path.join(dataDirectory, 'git'),
+    port: gitPort,
+  });
+  console.log(`Projects are in ${host.directories.projects}\n${sampleRepository.description}`);
 
   const metro = startMetro(previewPort, { url: devServer.url, directories: host.directories });
   const metroExit = once(metro, 'exit');
@@ -36,7 +43,7 @@ async function runPreview(): Promise<void> {
 
   metro.kill();
   devServer.close();
-  await Promise.all([metroExit, host.stop()]);
+  await Promise.all([metroExit, host.stop(), sampleRepository.close()]);
   process.exitCode = metro.exitCode ?? 0;
 }
 
@@ -46,7 +53,9 @@ async function checkPortIsFree(port: number): Promise<void> {
   try {
     await once(probe.listen(port, 'localhost'), 'listening');
   } catch {
-    throw new Error(`Port ${process.env.PORT || port} is not available. Set PORT to a free port.`);
+    throw new Error(
+      `Port ${port} is not available. The preview uses PORT (8081 by default) and PORT + 2.`,
+    );
   }
   await once(probe.close(), 'close');
 }

@@ -23,6 +23,8 @@ function getAccessedPaths(method: string, params: unknown[]): string[] {
     case 'getFileHash':
     case 'createDirectory':
     case 'readTextFile':
+    case 'readBase64File':
+    case 'writeBase64File':
       return [resolveTarget(params[0])];
     case 'replaceWithStagedText':
       return [resolveTarget(params[1])];

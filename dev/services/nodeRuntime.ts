@@ -20,13 +20,16 @@ export interface NodeRuntime extends HostServices {
   dispose(): Promise<void>;
 }
 
-/** Shared by every runtime, so that archives are created once per build of the tooling jar. */
-const CDS_DIRECTORY = path.join(path.dirname(HOST_JAR), 'cds');
+/** The archives for the workstation's JDK are created once per build of the tooling jar. */
+const SHARED_CDS_DIRECTORY = path.join(path.dirname(HOST_JAR), 'cds');
 
 /** Starts the real supervisor for a test or a benchmark, by default in a temporary directory. */
 export async function startNodeRuntime(options: NodeRuntimeOptions = {}): Promise<NodeRuntime> {
   const dataDirectory = options.dataDirectory ?? (await mkdtemp(path.join(tmpdir(), 'cortado-')));
-  const host = await startHostProcess(dataDirectory, CDS_DIRECTORY, options.packageDirectory);
+  const cdsDirectory = options.packageDirectory
+    ? path.join(dataDirectory, 'cds')
+    : SHARED_CDS_DIRECTORY;
+  const host = await startHostProcess(dataDirectory, cdsDirectory, options.packageDirectory);
   return {
     ...createHostServices(host.client, host.directories),
     hostPid: host.pid,

@@ -10,6 +10,8 @@ import dev.cortado.runtime.programs.ProgramRequest;
 import dev.cortado.runtime.programs.ProgramSupervisor;
 import dev.cortado.runtime.servers.ServerSupervisor;
 import java.nio.file.Files;
+import java.nio.file.StandardOpenOption;
+import java.util.Base64;
 import java.util.List;
 import java.util.concurrent.Executor;
 import java.util.concurrent.Executors;
@@ -107,7 +109,7 @@ final class HostMethods {
                 params.getString(0), params.getPath(1), params.getString(2)));
   }
 
-  /** On a phone, expo-file-system provides these two. */
+  /** On a phone, expo-file-system provides these. */
   private static void registerExpoFileSystemMethods(JsonLinesServer rpc) {
     rpc.addProcedure(
         "createDirectory", BLOCKING, params -> Files.createDirectories(params.getPath(0)));
@@ -116,5 +118,17 @@ final class HostMethods {
         BLOCKING,
         params ->
             Files.isRegularFile(params.getPath(0)) ? Hashes.hashFile(params.getPath(0)) : null);
+    rpc.addFunction(
+        "readBase64File",
+        BLOCKING,
+        params -> Base64.getEncoder().encodeToString(Files.readAllBytes(params.getPath(0))));
+    rpc.addProcedure(
+        "writeBase64File",
+        BLOCKING,
+        params ->
+            Files.write(
+                params.getPath(0),
+                Base64.getDecoder().decode(params.getString(1)),
+                StandardOpenOption.CREATE_NEW));
   }
 }
