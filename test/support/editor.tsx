@@ -59,9 +59,7 @@ export function querySquiggles(severity: Squiggle['severity']) {
 /** Does what Android does between frames: runs view commands and reports their events. */
 export async function flushEditor() {
   const field = getSimulatedTextField();
-  do {
-    await act(async () => field.flush());
-  } while (!field.isIdle);
+  while (field && !field.isIdle) await act(async () => field.flush());
 
   const { vertical, options } = getEditorViewport();
   if (vertical.request === null) return;
@@ -89,8 +87,8 @@ async function fireSurfaceGesture(testId: string, { line, col }: TextPosition) {
 
 async function getFocusedField() {
   const field = getSimulatedTextField();
-  if (!field.isIdle) await flushEditor();
-  if (!field.isFocused) throw new Error('The editor is not focused: call tapEditor first');
+  if (!field?.isIdle) await flushEditor();
+  if (!field?.isFocused) throw new Error('The editor is not focused: call tapEditor first');
   return field;
 }
 

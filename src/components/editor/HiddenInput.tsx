@@ -8,7 +8,7 @@ import type { EditorDocument } from '@/lib/editor/EditorDocument';
 import { InputSynchronizer } from '@/lib/editor/input/InputSynchronizer';
 import { createSettingsStore } from '@/stores/settingsStore';
 import { codeFont } from './codeFont';
-import { useViewportValue } from './editorContext';
+import { useEditor, useViewportValue } from './editorContext';
 
 interface HiddenInputProps {
   document: EditorDocument;
@@ -31,6 +31,7 @@ export const HiddenInput = memo(function HiddenInput({
 }: HiddenInputProps): ReactNode {
   const commands = useContainer().services.textInputCommands;
   const keyboardType = useAppStore(createSettingsStore, (state) => state.settings.keyboardType);
+  const { isFocused } = useEditor();
   const isReadOnly = useViewportValue((viewport) => viewport.document.state.readOnly);
   const synchronizer = useMemo(
     () => input && new InputSynchronizer((update) => commands.setTextAndSelection(input, update)),
@@ -39,18 +40,19 @@ export const HiddenInput = memo(function HiddenInput({
 
   useLayoutEffect(() => synchronizer?.attach(document), [synchronizer, document]);
 
+  // Effects run before Android has created the view, which exists by the time it has the focus.
   useEffect(() => {
-    if (input === null) return;
+    if (input === null || !isFocused) return;
     const shortcuts = shortcutNames.map(parseShortcut);
     return commands.captureShortcuts(input, shortcuts, (index) => onKey(shortcutNames[index]));
-  }, [commands, input, shortcutNames, onKey]);
+  }, [commands, input, isFocused, shortcutNames, onKey]);
 
   // A field that is removed while focused reports no blur.
   useEffect(() => (input ? () => onFocusChange(false) : undefined), [input, onFocusChange]);
 
-  function handleFocusChange(isFocused: boolean): void {
-    synchronizer?.setFocused(isFocused);
-    onFocusChange(isFocused);
+  function handleFocusChange(hasFocus: boolean): void {
+    synchronizer?.setFocused(hasFocus);
+    onFocusChange(hasFocus);
   }
 
   return (

@@ -1,7 +1,7 @@
 import { deleteBracketPair, insertBracket } from '@codemirror/autocomplete';
 import { deleteCharBackward, indentMore, insertNewlineAndIndent } from '@codemirror/commands';
 import { indentUnit } from '@codemirror/language';
-import type { StateCommand } from '@codemirror/state';
+import { findClusterBreak, type EditorState, type StateCommand } from '@codemirror/state';
 import type { EditorDocument } from '../EditorDocument';
 import type { RelativeEdit } from '../input/inputWindow';
 
@@ -14,14 +14,25 @@ export function toStateCommand(command: typeof deleteCharBackward): StateCommand
 
 /** Inserts one typed character, closing or stepping over brackets and quotes. */
 export function typeCharacter(document: EditorDocument, character: string): void {
-  if (document.state.readOnly) return;
-  const transaction = insertBracket(document.state, character);
-  if (transaction) document.dispatch(transaction);
+  const { state, dispatch } = document;
+  if (state.readOnly) return;
+  const { from } = state.selection.main;
+  if (character === ')' && isBeforeBalancedParenthesis(state)) {
+    dispatch({ selection: { anchor: from + 1 }, scrollIntoView: true, userEvent: 'select' });
+    return;
+  }
+  const isEscaped = /^[^\\]\\$/.test(state.sliceDoc(from - 2, from));
+  const transaction = isEscaped ? null : insertBracket(state, character);
+  if (transaction) dispatch(transaction);
   else replaceSelection(document, character, 'input.type');
 }
 
-export function replaceSelection(document: EditorDocument, text: string, userEvent: string): void {
-  replaceAroundSelection(document, { deleteBefore: 0, deleteAfter: 0, insert: text }, userEvent);
+export function replaceSelection(
+  document: EditorDocument,
+  insert: string,
+  userEvent: string,
+): void {
+  replaceAroundSelection(document, { deletedBefore: '', deletedAfter: '', insert }, userEvent);
 }
 
 /** Applies a keyboard's edit. Enter and Backspace go to `pressKey`, like any other named key. */
@@ -30,16 +41,17 @@ export function applyKeyboardEdit(
   edit: RelativeEdit,
   pressKey: (keyName: string) => void,
 ): void {
-  const { deleteBefore, deleteAfter, insert } = edit;
-  const isInsertion = deleteBefore === 0 && deleteAfter === 0;
+  const { deletedBefore, deletedAfter, insert } = edit;
+  const isInsertion = deletedBefore === '' && deletedAfter === '';
+  const deletesOneCluster = findClusterBreak(deletedBefore, 0) === deletedBefore.length;
   if (isInsertion && insert === '\n') {
     pressKey('Enter');
   } else if (isInsertion && insert.length === 1) {
     typeCharacter(document, insert);
-  } else if (deleteBefore === 1 && deleteAfter === 0 && insert === '') {
+  } else if (deletesOneCluster && deletedAfter === '' && insert === '') {
     pressKey('Backspace');
   } else if (insert === '') {
-    replaceAroundSelection(document, edit, deleteAfter > 0 ? 'delete.forward' : 'delete.backward');
+    replaceAroundSelection(document, edit, deletedAfter ? 'delete.forward' : 'delete.backward');
   } else {
     replaceAroundSelection(document, edit, 'input.type');
   }
@@ -95,14 +107,27 @@ export function deleteCaretLine({ state, dispatch }: EditorDocument): void {
   });
 }
 
+/** Completion inserts parentheses that CodeMirror's `insertBracket` does not know as a pair. */
+function isBeforeBalancedParenthesis({ doc, selection: { main } }: EditorState): boolean {
+  const { text, from } = doc.lineAt(main.head);
+  return (
+    main.empty && text[main.head - from] === ')' && text.split('(').length <= text.split(')').length
+  );
+}
+
 function replaceAroundSelection(
   { state, dispatch }: EditorDocument,
   edit: RelativeEdit,
   userEvent: string,
 ): void {
   if (state.readOnly) return;
-  const from = Math.max(state.selection.main.from - edit.deleteBefore, 0);
-  const to = Math.min(state.selection.main.to + edit.deleteAfter, state.doc.length);
+  // The field may have held other text than the document does, so code points are counted.
+  const { deletedBefore, deletedAfter } = edit;
+  const { main } = state.selection;
+  const before = [...state.sliceDoc(Math.max(main.from - 2 * deletedBefore.length, 0), main.from)];
+  const after = [...state.sliceDoc(main.to, main.to + 2 * deletedAfter.length)];
+  const from = main.from - before.slice(-[...deletedBefore].length).join('').length;
+  const to = main.to + after.slice(0, [...deletedAfter].length).join('').length;
   // `toText` turns CRLF into one line break, so its length can differ from the string's.
   const insert = state.toText(edit.insert);
   dispatch({

@@ -78,7 +78,7 @@ export class InputSynchronizer {
       }
 
       const edit = diffContent(field, change);
-      const caret = field.selection.start - edit.deleteBefore + edit.insert.length;
+      const caret = field.selection.start - edit.deletedBefore.length + edit.insert.length;
       this.field = { ...field, text: change.text, selection: { start: caret, end: caret } };
       applyEdit(this.restoreCollapsedSelection(edit));
       // A selection event follows every change, except one that leaves the caret where it was.
@@ -181,14 +181,14 @@ export class InputSynchronizer {
       collapsed !== null &&
       collapsed.text === document?.state.doc &&
       collapsed.selection.main.to === document.state.selection.main.from &&
-      edit.deleteBefore > WINDOW_LENGTH / 2;
+      edit.deletedBefore.length > WINDOW_LENGTH / 2;
     if (!deletesSelection) return edit;
 
     // What the diff took for an unchanged start of the selection is a part of the typed text.
     const { from } = collapsed.selection.main;
-    const prefix = document.state.sliceDoc(from, from + WINDOW_LENGTH - edit.deleteBefore);
+    const prefix = document.state.sliceDoc(from, from + WINDOW_LENGTH - edit.deletedBefore.length);
     document.dispatch({ selection: collapsed.selection });
-    return { ...edit, deleteBefore: 0, insert: prefix + edit.insert };
+    return { ...edit, deletedBefore: '', insert: prefix + edit.insert };
   }
 }
 

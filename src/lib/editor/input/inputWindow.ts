@@ -1,10 +1,10 @@
 import type { EditorState } from '@codemirror/state';
 import type { FieldContent, FieldSelection } from './textField';
 
-/** Replaces the selection and the given number of UTF-16 code units on either side of it. */
+/** Replaces the selection and the text that the field held on either side of it. */
 export interface RelativeEdit {
-  deleteBefore: number;
-  deleteAfter: number;
+  deletedBefore: string;
+  deletedAfter: string;
   insert: string;
 }
 
@@ -16,7 +16,10 @@ const CONTEXT_LENGTH = 64;
 export const MIN_SELECTION_SHIFT = 32;
 const MAX_FIELD_LENGTH = 4096;
 
+/** White space that source files do not contain, so it is never taken for the document's own. */
+const END_PADDING = '\u2003';
 const REVISION_TAG = /\n#(\d+)#$/;
+const LOW_SURROGATE = /[\udc00-\udfff]/;
 const SURROGATE_PAIR_OR_INVALID_UNIT = /[\ud800-\udbff][\udc00-\udfff]|[\0\ud800-\udfff]/g;
 
 /** Returns the field's content for `state`, with its selection far from `currentSelection`. */
@@ -76,14 +79,20 @@ export function diffContent(previous: FieldContent, current: FieldContent): Rela
     newEnd--;
   }
 
+  // Two different emoji can share either half of their surrogate pairs.
+  if (LOW_SURROGATE.test(oldText.charAt(prefixLength))) prefixLength--;
+  if (LOW_SURROGATE.test(oldText.charAt(oldEnd))) {
+    oldEnd++;
+    newEnd++;
+  }
   return {
-    deleteBefore: selection.start - prefixLength,
-    deleteAfter: oldEnd - selection.end,
+    deletedBefore: oldText.slice(prefixLength, selection.start),
+    deletedAfter: oldText.slice(selection.end, oldEnd),
     insert: newText.slice(prefixLength, newEnd),
   };
 }
 
-/** Line breaks pad the document's ends, so that Backspace always has something to delete. */
+/** The document's ends are padded, so that a deletion there still changes the field. */
 function sliceAroundSelection(state: EditorState): Record<'before' | 'selected' | 'after', string> {
   const { from, to } = state.selection.main;
   const slice = (start: number, end: number): string =>
@@ -91,7 +100,7 @@ function sliceAroundSelection(state: EditorState): Record<'before' | 'selected' 
   return {
     before: slice(from - WINDOW_LENGTH, from).padStart(WINDOW_LENGTH, '\n'),
     selected: slice(from, Math.min(to, from + WINDOW_LENGTH)),
-    after: slice(to, to + WINDOW_LENGTH).padEnd(WINDOW_LENGTH, '\n'),
+    after: slice(to, to + WINDOW_LENGTH).padEnd(WINDOW_LENGTH, END_PADDING),
   };
 }
 
