@@ -22,7 +22,7 @@ export function createJShellStorage(): PersistedValue<JShellTranscript> {
     defaultValue: { entries: [], history: [] },
   });
   return {
-    load: storage.load,
+    ...storage,
     save: ({ entries, history }) =>
       storage.save({ entries: takeRecentItems(entries), history: takeRecentItems(history) }),
   };
