@@ -22,6 +22,10 @@ interface Refactorings {
   renameSelectedSymbol(newName: string): Promise<number>;
   /** Renames the file and, across the project, the type that it is named after. */
   renameJavaFile(path: string, newTypeName: string): Promise<void>;
+  /** Moves a file or directory. The project's main class and excluded files follow it. */
+  renamePath(oldPath: string, newPath: string): Promise<void>;
+  /** Applies the result of `fetchEdit`, and resolves with the number of files that changed. */
+  applyRefactoring(fetchEdit: () => Promise<WorkspaceEdit>): Promise<number>;
 }
 
 export function createRefactorings(container: AppContainer): Refactorings {
@@ -69,26 +73,28 @@ export function createRefactorings(container: AppContainer): Refactorings {
     return originalTexts.size;
   }
 
-  async function renameSymbol(
-    params: TextDocumentPositionParams,
-    newName: string,
-  ): Promise<number> {
+  async function applyRefactoring(fetchEdit: () => Promise<WorkspaceEdit>): Promise<number> {
     // The edits' positions are valid only while no buffer changes.
     documents.setReadOnly(true);
     try {
       await documents.saveAll();
-      return await applyWorkspaceEdit(await tooling.request(renameRequest, { ...params, newName }));
+      return await applyWorkspaceEdit(await fetchEdit());
     } finally {
       documents.setReadOnly(false);
     }
   }
 
+  function renameSymbol(params: TextDocumentPositionParams, newName: string): Promise<number> {
+    return applyRefactoring(() => tooling.request(renameRequest, { ...params, newName }));
+  }
+
   return {
+    renamePath,
+    applyRefactoring,
+
     async fetchSelectedSymbolName() {
-      const { placeholder } = await tooling.request(
-        prepareRenameRequest,
-        getSelectionParams(getActiveSource(container)),
-      );
+      const params = getSelectionParams(getActiveSource(container));
+      const { placeholder } = await tooling.request(prepareRenameRequest, params);
       return placeholder;
     },
 
