@@ -64,6 +64,10 @@ export function createBuildModelStore(container: AppContainer): StoreApi<BuildMo
     return selectActiveProject(projectsStore.getState());
   }
 
+  function isCurrentBuild(project: Project): boolean {
+    return getBuildKey(findProject()) === getBuildKey(project);
+  }
+
   /** Refreshes run one at a time. Calls made before the next one starts share it. */
   function enqueueRefresh(): Promise<BuildModel> {
     queuedRefresh ??= Promise.allSettled([runningRefresh]).then(() => {
@@ -84,7 +88,7 @@ export function createBuildModelStore(container: AppContainer): StoreApi<BuildMo
       return await loadModel(project);
     } catch (error) {
       loadedFingerprint = null;
-      if (findProject()?.id === project.id) store.setState({ loadError: toAppError(error) });
+      if (isCurrentBuild(project)) store.setState({ loadError: toAppError(error) });
       throw error;
     }
   }
@@ -96,8 +100,8 @@ export function createBuildModelStore(container: AppContainer): StoreApi<BuildMo
 
   async function loadModel(project: Project): Promise<BuildModel> {
     const build = await loadBuildModel(container, project, 'offline');
-    if (findProject()?.id !== project.id) {
-      throw new AppError('CANCELLED', `Project ${project.id} was closed while its model loaded`);
+    if (!isCurrentBuild(project)) {
+      throw new AppError('CANCELLED', `Project ${project.id} closed or changed its build root`);
     }
     const model = keepValidModules(store.getState().model, build.model);
     inputPaths = build.inputPaths;

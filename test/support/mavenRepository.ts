@@ -8,7 +8,7 @@ import path from 'node:path';
 import { registerCleanup } from './cleanup';
 import { writeFiles } from './files';
 
-const LOCAL_REPOSITORY = path.join(homedir(), '.m2/repository');
+export const LOCAL_REPOSITORY = path.join(homedir(), '.m2/repository');
 const TOOLING_POM = readFileSync(path.join(__dirname, '../../tooling/pom.xml'), 'utf8');
 
 /** Building the tooling server puts these versions in the workstation's local repository. */

@@ -1,4 +1,4 @@
-import axios, { AxiosError, isAxiosError, isCancel } from 'axios';
+import { AxiosError, create, isAxiosError, isCancel } from 'axios';
 import { z } from 'zod';
 import { parseCoordinates } from '@/lib/build/coordinates';
 import { AppError } from '@/lib/errors';
@@ -21,7 +21,7 @@ const responseSchema = z.object({
 });
 
 /** Searches Maven Central through its Solr API. */
-export function createMavenCentralIndex(http = axios.create()): ArtifactIndex {
+export function createMavenCentralIndex(http = create()): ArtifactIndex {
   return {
     async searchArtifacts(query, signal) {
       const solrQuery = buildSolrQuery(query);

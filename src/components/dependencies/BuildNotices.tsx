@@ -8,7 +8,7 @@ import { Banner } from '../ui/Banner';
 import { ProjectSettingNotice } from './ProjectSettingNotice';
 import { ResolveNotice } from './ResolveNotice';
 
-const NOTICE_CLASSES = 'mx-2 mt-2';
+const NOTICE_CLASSES = 'mx-2 my-1';
 
 /** The steps that the open project needs before it builds. */
 export function BuildNotices(): ReactNode {

@@ -67,6 +67,8 @@ export interface MissingArtifact extends BuildFileLocation {
 export interface BuildSettings {
   /** The build file of each module, the root's first. Empty for a plain project. */
   buildFilePaths: string[];
+  /** True for a plain project that has build files nevertheless. */
+  hasUnusedBuildFiles?: boolean;
   declaredLanguageLevel?: number;
   mainClass?: string;
   /** Source files that a build file leaves out. */

@@ -43,6 +43,7 @@ export function createPlainModel(rootPath: string, layout: ProjectLayout): Build
     processorJars: layout.processorJars.map((jar) => joinPath(rootPath, jar)),
     dependencies: [],
     buildFilePaths: [],
+    hasUnusedBuildFiles: layout.buildRoots.length > 0,
     excludedPaths: [],
     missingArtifacts: [],
     problems: [],

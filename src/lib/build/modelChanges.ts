@@ -8,8 +8,8 @@ const BUILD_INPUT_PATTERN =
 
 /** Returns whether creating, changing or deleting the project-relative `path` can alter `model`. */
 export function canAffectModel(buildType: BuildType, model: BuildModel, path: string): boolean {
-  if (path.toLowerCase().endsWith('.jar')) return true;
-  if (buildType !== 'plain') return BUILD_INPUT_PATTERN.test(path);
+  if (path.toLowerCase().endsWith('.jar') || BUILD_INPUT_PATTERN.test(path)) return true;
+  if (buildType !== 'plain') return false;
 
   const roots = model.modules.flatMap((module) => [
     ...module.sourceRoots,

@@ -1,5 +1,12 @@
 import { getParentPath, isWithinDirectory } from '../paths';
+import type { Project } from '../projects/project';
 import type { BuildModel } from './buildModel';
+
+/** Returns whether the project could be built in another way than it is. */
+export function canChangeBuildRoot(project: Project, model: BuildModel | null): boolean {
+  if (project.buildRoot !== '' || model?.hasUnusedBuildFiles) return true;
+  return model?.problems.some(({ code }) => code === 'MISSING_BUILD_FILE') ?? false;
+}
 
 export function isTestSource({ modules }: BuildModel, path: string): boolean {
   return modules.some(({ testSourceRoots }) =>

@@ -67,7 +67,7 @@ export function createGradleEditor(dsl: Dsl): BuildFileEditor {
         const to = argument[argument.length - 1].end;
         if (isNotationOf(argument[0], dependency)) {
           const { text: literal, start } = argument[0];
-          const suffix = /^[^:]*:[^:@]*(?::[^:@]*)?([:@][\w.@-]*)['"]$/.exec(literal)?.[1] ?? '';
+          const suffix = literal.slice(1, -1).replace(/^[^:]*:[^:@]*(:[^:@]*)?/, '');
           return {
             from: start,
             to,

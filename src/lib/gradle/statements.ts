@@ -2,6 +2,7 @@ import {
   matchGroup,
   parseChain,
   parseNodes,
+  splitNodes,
   type Group,
   type Segment,
   type SyntaxNode,
@@ -66,7 +67,8 @@ function parseStatement(nodes: SyntaxNode[]): Statement {
   return {
     segments,
     operator,
-    rest: operator ? rest.slice(1) : rest,
+    // A chained assignment, a = b = value, assigns its last part.
+    rest: operator ? (splitNodes(rest.slice(1), '=').at(-1) ?? []) : rest,
     block,
     start: first.start,
     end: last.end,

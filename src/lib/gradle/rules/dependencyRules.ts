@@ -52,9 +52,9 @@ async function readDependency(
 ): Promise<boolean> {
   const { project, statement } = declaration;
   const scope = SCOPES_BY_CONFIGURATION.get(configuration);
-  const values = flattenValues(declaration.getValues());
+  const values = listNotations(declaration);
   const hasUnreadNodes = statement.segments.at(-1)?.argumentNodes && statement.rest.length > 0;
-  if (!scope || values.length === 0 || hasUnreadNodes) return false;
+  if (!scope || hasUnreadNodes) return false;
 
   function getTargetList(value: Value): DeclaredDependency[] {
     if (isPlatform(value))
@@ -77,6 +77,13 @@ async function readDependency(
     }
   }
   return isUnderstood;
+}
+
+/** Kotlin also takes the parts of one notation as separate arguments: `api("group", "name", "1.0")`. */
+function listNotations(declaration: Declaration): Value[] {
+  const values = flattenValues(declaration.getValues());
+  const parts = matchStrings(values);
+  return parts?.every((part) => !part.includes(':')) ? [parts.join(':')] : values;
 }
 
 function isPlatform(value: Value): value is Call {

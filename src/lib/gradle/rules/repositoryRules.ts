@@ -15,15 +15,18 @@ export const repositoryRules: Rule[] = [
   },
   {
     pattern: /^repositories\.maven(\.url|\.setUrl)?$/,
-    read: (declaration) => addRepository(declaration, declaration.getString()),
+    read(declaration) {
+      const [value] = declaration.getValues();
+      const location = value instanceof Map ? value.get('url') : value;
+      return typeof location === 'string' && addRepository(declaration, location);
+    },
   },
   createBlockRule(/^repositories(\.maven)?$/),
 ];
 
 /** Returns false if `location` is unusable, or if the declaration has a block that is still unread. */
-function addRepository(declaration: Declaration, location: string | null): boolean {
-  const url =
-    location === null || /^\w+:/.test(location) ? location : getDirectoryUrl(declaration, location);
+function addRepository(declaration: Declaration, location: string): boolean {
+  const url = /^\w+:/.test(location) ? location : getDirectoryUrl(declaration, location);
   if (url !== null) declaration.project.repositoryUrls.add(url);
   return url !== null && !declaration.statement.block;
 }

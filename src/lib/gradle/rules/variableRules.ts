@@ -4,7 +4,7 @@ import { parseChain, splitNodes } from '../syntaxTree';
 
 export const variableRules: Rule[] = [
   createBlockRule(/^(project\.)?ext$/),
-  { pattern: /^(def|val|var|final|String)$/, read: readLocalVariable },
+  { pattern: /(^|\.)(def|val|var|final|String)$/, read: readLocalVariable },
   {
     pattern: /^(?:project\.|rootProject\.)?(?:ext|extra)\.(.+)$/,
     read: (declaration, [, name]) =>

@@ -28,15 +28,20 @@ final class DownloadMonitor extends AbstractTransferListener {
   private static final String NO_SPACE_MESSAGE = "No space left on device";
 
   private final RequestContext request;
+  private final Runnable closeConnections;
   private final Set<String> downloadedResources = new HashSet<>();
   private final Map<String, ToolingException> failuresByResource = new LinkedHashMap<>();
   private final Map<String, ToolingException> timeoutsByRepository = new HashMap<>();
   private String phase = "descriptors";
   private int completedCount;
   private int totalCount;
+  private volatile boolean isStorageLow;
 
-  DownloadMonitor(RequestContext request) {
+  /** Without {@code closeConnections}, the HTTP client reads an aborted response to its end. */
+  DownloadMonitor(RequestContext request, Runnable closeConnections) {
     this.request = request;
+    this.closeConnections = closeConnections;
+    request.onCancel(closeConnections);
   }
 
   synchronized void startPhase(String name, int fileCount) {
@@ -49,6 +54,10 @@ final class DownloadMonitor extends AbstractTransferListener {
   /** Throws for the first file that failed and that no other repository then provided. */
   synchronized void throwIfFailed() {
     request.throwIfCancelled();
+    if (isStorageLow) {
+      throw new ToolingException(
+          "LOW_STORAGE", "A download would leave less than " + RESERVED_BYTES + " bytes free");
+    }
     failuresByResource.keySet().removeAll(downloadedResources);
     if (!failuresByResource.isEmpty()) {
       throw failuresByResource.values().iterator().next();
@@ -59,6 +68,7 @@ final class DownloadMonitor extends AbstractTransferListener {
   public synchronized void transferInitiated(TransferEvent event)
       throws TransferCancelledException {
     if (request.isCancelled()
+        || isStorageLow
         || timeoutsByRepository.containsKey(event.getResource().getRepositoryUrl())) {
       throw new TransferCancelledException();
     }
@@ -69,13 +79,8 @@ final class DownloadMonitor extends AbstractTransferListener {
     TransferResource resource = event.getResource();
     long usableBytes = resource.getPath().getParent().toFile().getUsableSpace();
     if (resource.getContentLength() > usableBytes - RESERVED_BYTES) {
-      throw new TransferCancelledException(NO_SPACE_MESSAGE);
-    }
-  }
-
-  @Override
-  public void transferProgressed(TransferEvent event) throws TransferCancelledException {
-    if (request.isCancelled()) {
+      isStorageLow = true;
+      closeConnections.run();
       throw new TransferCancelledException();
     }
   }

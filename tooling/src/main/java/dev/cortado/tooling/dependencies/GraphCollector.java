@@ -5,6 +5,7 @@ import java.util.ArrayList;
 import java.util.Collection;
 import java.util.List;
 import java.util.Optional;
+import java.util.concurrent.ExecutionException;
 import java.util.stream.Stream;
 import org.eclipse.aether.DefaultRepositorySystemSession;
 import org.eclipse.aether.RepositorySystem;
@@ -64,7 +65,8 @@ final class GraphCollector {
         module.managedDependencies().stream().map(this::convertDeclaration).toList());
 
     CollectResult result = collectDependencies(request);
-    for (Exception exception : result.getExceptions()) {
+    for (Exception failure : result.getExceptions()) {
+      Throwable exception = failure instanceof ExecutionException ? failure.getCause() : failure;
       if (exception instanceof VersionRangeResolutionException emptyRange) {
         Artifact artifact = emptyRange.getResult().getRequest().getArtifact();
         entries.add(createUnavailableEntry(artifact, getOrigin(declarations, Stream.of(artifact))));

@@ -22,14 +22,6 @@ import org.eclipse.aether.repository.MirrorSelector;
 import org.eclipse.aether.repository.RemoteRepository;
 import org.eclipse.aether.repository.RepositoryPolicy;
 import org.eclipse.aether.supplier.SessionBuilderSupplier;
-import org.eclipse.aether.util.graph.transformer.ConfigurableVersionSelector;
-import org.eclipse.aether.util.graph.transformer.ConfigurableVersionSelector.Highest;
-import org.eclipse.aether.util.graph.transformer.ConfigurableVersionSelector.Nearest;
-import org.eclipse.aether.util.graph.transformer.ConflictResolver;
-import org.eclipse.aether.util.graph.transformer.JavaScopeDeriver;
-import org.eclipse.aether.util.graph.transformer.JavaScopeSelector;
-import org.eclipse.aether.util.graph.transformer.SimpleOptionalitySelector;
-import org.eclipse.aether.util.graph.version.HighestVersionFilter;
 import org.eclipse.aether.util.repository.DefaultMirrorSelector;
 
 /** One request's access to the local cache and, if it allows downloads, to remote repositories. */
@@ -50,7 +42,7 @@ public final class RepositorySession implements AutoCloseable {
 
   public RepositorySession(Options options, RequestContext request) {
     this.options = options;
-    monitor = new DownloadMonitor(request);
+    monitor = new DownloadMonitor(request, cache::closeConnections);
     Path mavenDirectory = Path.of(options.homeDirectory(), ".m2");
     Settings settings = readSettings(mavenDirectory.resolve("settings.xml"));
     cacheDirectory =
@@ -59,7 +51,6 @@ public final class RepositorySession implements AutoCloseable {
             : Path.of(settings.getLocalRepository());
     prepareCacheDirectory();
     session = createSession(settings);
-    request.onCancel(cache::closeConnections);
   }
 
   public RepositorySystem getSystem() {
@@ -125,8 +116,9 @@ public final class RepositorySession implements AutoCloseable {
   }
 
   private CloseableSession createSession(Settings settings) {
-    return new SessionBuilderSupplier(getSystem())
-        .get()
+    return options
+        .mediation()
+        .configureSession(new SessionBuilderSupplier(getSystem()).get())
         // The default manager disregards a cached file once its repository or mirror changes.
         .withLocalRepositories(new LocalRepository(cacheDirectory, "simple"))
         .setOffline(!options.allowDownloads())
@@ -137,21 +129,9 @@ public final class RepositorySession implements AutoCloseable {
         .setConfigProperty(ConfigurationProperties.REQUEST_TIMEOUT, SOCKET_TIMEOUT_MILLIS)
         .setMetadataUpdatePolicy(RepositoryPolicy.UPDATE_POLICY_ALWAYS)
         .setMirrorSelector(createMirrorSelector(settings))
-        .setDependencyGraphTransformer(createConflictResolver())
-        .setVersionFilter(
-            options.mediation() == Mediation.HIGHEST ? new HighestVersionFilter() : null)
         .setTransferListener(monitor)
         .setCache(cache)
         .build();
-  }
-
-  private ConflictResolver createConflictResolver() {
-    return new ConflictResolver(
-        new ConfigurableVersionSelector(
-            options.mediation() == Mediation.NEAREST ? new Nearest() : new Highest()),
-        new JavaScopeSelector(),
-        new SimpleOptionalitySelector(),
-        new JavaScopeDeriver());
   }
 
   /** Blocks plain HTTP to any host but loopback, as the settings that ship with Maven do. */
