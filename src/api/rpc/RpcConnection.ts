@@ -18,6 +18,8 @@ interface RpcConnectionOptions {
   onNotification: (method: string, params: unknown) => void;
 }
 
+const REQUEST_CANCELLED = -32800;
+
 const cancelNotification = defineNotification<{ id: number }>('$/cancelRequest');
 
 /** The client side of JSON-RPC, with LSP's cancellation and progress, over any message channel. */
@@ -79,6 +81,7 @@ export class RpcConnection {
 }
 
 function convertResponseError(error: JSONRPCError): AppError {
+  if (error.code === REQUEST_CANCELLED) return new AppError('CANCELLED', error.message);
   const data: { code?: string; details?: ErrorDetails } = error.data ?? {};
   return new AppError(data.code ?? 'INTERNAL_ERROR', error.message, data.details);
 }

@@ -2,7 +2,6 @@ package dev.cortado.tooling.rpc;
 
 import java.util.Locale;
 import java.util.Map;
-import java.util.concurrent.CancellationException;
 import java.util.concurrent.CompletionException;
 import java.util.concurrent.ExecutionException;
 import org.eclipse.lsp4j.jsonrpc.ResponseErrorException;
@@ -26,10 +25,6 @@ public final class ResponseErrors {
           failure.getCode(),
           failure.getMessage(),
           failure.getDetails());
-    }
-    if (exception instanceof CancellationException) {
-      return createError(
-          ResponseErrorCode.RequestCancelled, "CANCELLED", "The request was cancelled", Map.of());
     }
     if (isStorageFull(exception)) {
       return createError(
