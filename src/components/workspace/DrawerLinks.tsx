@@ -2,14 +2,17 @@ import { router, type Href } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import FolderSettingsLine from 'react-native-remix-icon/src/icons/FolderSettingsLine';
 import PlayList2Line from 'react-native-remix-icon/src/icons/PlayList2Line';
 import PulseLine from 'react-native-remix-icon/src/icons/PulseLine';
 import StackLine from 'react-native-remix-icon/src/icons/StackLine';
 import TerminalBoxLine from 'react-native-remix-icon/src/icons/TerminalBoxLine';
 import { useAppStore } from '@/hooks/useAppStore';
+import { canChangeBuildRoot } from '@/lib/build/modelQueries';
 import type { Project } from '@/lib/projects/project';
 import { createBuildModelStore } from '@/stores/buildModelStore';
 import { createProcessStore, selectRunningCount } from '@/stores/processStore';
+import { ChangeBuildRootDialog } from '../dependencies/ChangeBuildRootDialog';
 import { MavenGoalsDialog } from '../dependencies/MavenGoalsDialog';
 import { Badge } from '../ui/Badge';
 import { Icon, type IconComponent } from '../ui/Icon';
@@ -26,12 +29,11 @@ interface DrawerLinksProps {
 /** The rows below the explorer, which lead to the project's other tools. */
 export function DrawerLinks({ project, onLeave }: DrawerLinksProps): ReactNode {
   const { t } = useTranslation();
-  const dependencyCount = useAppStore(
-    createBuildModelStore,
-    (state) => state.model?.dependencies.length ?? 0,
-  );
+  const model = useAppStore(createBuildModelStore, (state) => state.model);
+  const dependencyCount = model?.dependencies.length ?? 0;
   const runningCount = useAppStore(createProcessStore, (state) => selectRunningCount(state));
   const [isChoosingGoal, setIsChoosingGoal] = useState(false);
+  const [isChoosingBuildRoot, setIsChoosingBuildRoot] = useState(false);
 
   function openScreen(href: Href): void {
     onLeave();
@@ -68,6 +70,20 @@ export function DrawerLinks({ project, onLeave }: DrawerLinksProps): ReactNode {
             onStart={onLeave}
           />
         </>
+      )}
+      {model && canChangeBuildRoot(project, model) && (
+        <DrawerLink
+          icon={FolderSettingsLine}
+          label={t('build.root.change')}
+          onPress={() => setIsChoosingBuildRoot(true)}
+        >
+          <Text variant="codeCaption" color="muted" numberOfLines={1} className="max-w-24">
+            {project.buildRoot}
+          </Text>
+        </DrawerLink>
+      )}
+      {isChoosingBuildRoot && (
+        <ChangeBuildRootDialog project={project} onDismiss={() => setIsChoosingBuildRoot(false)} />
       )}
       <DrawerLink
         icon={PulseLine}

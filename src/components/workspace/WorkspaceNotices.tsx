@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useAppStore } from '@/hooks/useAppStore';
 import { describeError } from '@/i18n/describeError';
 import { getFileName } from '@/lib/paths';
@@ -15,7 +15,7 @@ import { Notice } from './Notice';
 export function WorkspaceNotices(): ReactNode {
   useClosedTabToast();
   return (
-    <ScrollView keyboardShouldPersistTaps="always" className="max-h-[60%] grow-0">
+    <ScrollView keyboardShouldPersistTaps="always" style={styles.list}>
       <DeletedFileNotice />
       <FileNotice />
       <ToolingNotice />
@@ -57,3 +57,5 @@ function useClosedTabToast(): void {
     acknowledgeClosedPaths();
   }, [acknowledgeClosedPaths, closedPaths, t]);
 }
+
+const styles = StyleSheet.create({ list: { flexGrow: 0, maxHeight: '60%' } });
