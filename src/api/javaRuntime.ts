@@ -50,6 +50,8 @@ export interface OutputChunk {
 export interface OutputQuery {
   /** 0, or the previous page's `nextCursor`. */
   cursor: number;
+  /** Reads as if the log ended here. With `skipToTail`, this pages backwards. */
+  untilCursor?: number;
   maxBytes: number;
   /** When more than `maxBytes` follow `cursor`, skips to the newest lines that fit. */
   skipToTail?: boolean;

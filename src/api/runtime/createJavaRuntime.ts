@@ -44,8 +44,10 @@ export function createJavaRuntime(module: ProcessModule): JavaRuntime {
     stopProgram: (processId) => convertRejection(module.stopProgram(processId)),
     writeInput: (processId, text) => convertRejection(module.writeInput(processId, text)),
     closeInput: (processId) => convertRejection(module.closeInput(processId)),
-    readOutput: (processId, { cursor, maxBytes, skipToTail = false }) =>
-      convertRejection(module.readOutput(processId, cursor, maxBytes, skipToTail)),
+    readOutput: (
+      processId,
+      { cursor, untilCursor = Number.MAX_SAFE_INTEGER, maxBytes, skipToTail = false },
+    ) => convertRejection(module.readOutput(processId, cursor, untilCursor, maxBytes, skipToTail)),
     listProcesses: async () =>
       (await convertRejection(module.listProcesses())).map(getNewestRecord),
     removeProcess: (processId) => convertRejection(module.removeProcess(processId)),

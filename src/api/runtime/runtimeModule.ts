@@ -38,6 +38,7 @@ export interface ProcessModule {
   readOutput(
     processId: string,
     cursor: number,
+    untilCursor: number,
     maxBytes: number,
     skipToTail: boolean,
   ): Promise<OutputPage>;

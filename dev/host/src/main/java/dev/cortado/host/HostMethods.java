@@ -71,8 +71,9 @@ final class HostMethods {
                 .readOutput(
                     params.getString(0),
                     params.getValue(1, Long.class),
-                    params.getValue(2, Integer.class),
-                    params.getValue(3, Boolean.class))
+                    params.getValue(2, Long.class),
+                    params.getValue(3, Integer.class),
+                    params.getValue(4, Boolean.class))
                 .toMap());
     rpc.addFunction(
         "listProcesses",
