@@ -24,8 +24,14 @@ public final class IgnoredPaths {
       case ".git", ".gradle" -> true;
       case "target" -> hasSibling(path, MAVEN_FILE_NAMES);
       case "build" -> hasSibling(path, GRADLE_FILE_NAMES);
-      default -> COMPILER_OUTPUT_PATHS.contains(relativePath);
+      default -> isCompilerOutput(path, relativePath);
     };
+  }
+
+  private static boolean isCompilerOutput(Path path, String relativePath) {
+    int parentStart = relativePath.lastIndexOf('/', relativePath.lastIndexOf('/') - 1) + 1;
+    return COMPILER_OUTPUT_PATHS.contains(relativePath.substring(parentStart))
+        && (parentStart == 0 || hasSibling(path.getParent(), MAVEN_FILE_NAMES));
   }
 
   private static boolean hasSibling(Path path, List<String> fileNames) {

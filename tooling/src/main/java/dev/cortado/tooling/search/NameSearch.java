@@ -3,7 +3,6 @@ package dev.cortado.tooling.search;
 import dev.cortado.tooling.lsp.Position;
 import dev.cortado.tooling.search.FindResult.Match;
 import dev.cortado.tooling.search.FindResult.Preview;
-import dev.cortado.tooling.search.TypeParser.TypeDeclaration;
 import java.util.ArrayList;
 import java.util.Comparator;
 import java.util.List;

@@ -5,8 +5,9 @@ import dev.cortado.tooling.rpc.RpcServer;
 import dev.cortado.tooling.rpc.Workers;
 import dev.cortado.tooling.workspace.Workspace;
 import java.util.Set;
+import java.util.concurrent.Executor;
 
-/** Serves {@code search/find}, and {@code search/typeKinds} for the explorer's icons. */
+/** Serves {@code search/find}, and the explorer's queries on parse trees. */
 public final class SearchMethods {
   record TypeKindsParams(Set<String> paths) {}
 
@@ -19,10 +20,18 @@ public final class SearchMethods {
         FindParams.class,
         Workers.createSerialExecutor("search"),
         provider::findMatches);
+    Executor explorerExecutor = Workers.createSerialExecutor("explorer");
     rpc.onRequest(
         "search/typeKinds",
         TypeKindsParams.class,
-        Workers.createSerialExecutor("type-kinds"),
+        explorerExecutor,
         (params, request) -> provider.getTypeKinds(params.paths(), request));
+    rpc.onRequest(
+        "search/packageReferences",
+        PackageReferences.Params.class,
+        explorerExecutor,
+        (params, request) ->
+            PackageReferences.findReferences(
+                provider.listSourceFiles(path -> true), params, request));
   }
 }

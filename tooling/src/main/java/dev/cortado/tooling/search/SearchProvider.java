@@ -50,11 +50,13 @@ final class SearchProvider {
   }
 
   Map<String, TypeKind> getTypeKinds(Set<String> paths, RequestContext request) {
-    List<SearchableFile> sourceFiles =
-        listFiles(paths::contains, Map.of()).stream()
-            .filter(file -> file.isJavaSource() && !file.isOversized())
-            .toList();
-    return typeIndex.getPrimaryKinds(sourceFiles, request);
+    return typeIndex.getPrimaryKinds(listSourceFiles(paths::contains), request);
+  }
+
+  List<SearchableFile> listSourceFiles(Predicate<String> pathFilter) {
+    return listFiles(pathFilter, Map.of()).stream()
+        .filter(file -> file.isJavaSource() && !file.isOversized())
+        .toList();
   }
 
   private List<SearchableFile> listFiles(

@@ -1,7 +1,6 @@
 package dev.cortado.tooling.search;
 
 import dev.cortado.tooling.rpc.RequestContext;
-import dev.cortado.tooling.search.TypeParser.TypeDeclaration;
 import dev.cortado.tooling.workspace.Workspace;
 import java.util.ArrayList;
 import java.util.HashMap;
@@ -10,9 +9,6 @@ import java.util.Map;
 
 /** The types that source files declare. A saved file is parsed once for each content hash. */
 final class TypeIndex {
-  /** A javac task keeps all its trees, so this bounds the memory of a first search. */
-  private static final long MAX_BATCH_SIZE_BYTES = 1024 * 1024;
-
   private final ContentCache<List<TypeDeclaration>> cache;
 
   TypeIndex(Workspace workspace) {
@@ -31,14 +27,14 @@ final class TypeIndex {
               declarations -> declarationsByPath.put(file.getPath(), declarations),
               () -> unparsedFiles.add(file));
     }
-    for (List<SearchableFile> batch : splitIntoBatches(unparsedFiles)) {
-      request.throwIfCancelled();
-      List<List<TypeDeclaration>> declarationsPerFile = TypeParser.parseFiles(batch);
-      for (int index = 0; index < batch.size(); index++) {
-        cache.putValue(batch.get(index), declarationsPerFile.get(index));
-        declarationsByPath.put(batch.get(index).getPath(), declarationsPerFile.get(index));
-      }
-    }
+    ParsedSource.parseFiles(
+        unparsedFiles,
+        request,
+        source -> {
+          List<TypeDeclaration> declarations = TypeDeclaration.listDeclarations(source);
+          cache.putValue(source.file(), declarations);
+          declarationsByPath.put(source.file().getPath(), declarations);
+        });
     return declarationsByPath;
   }
 
@@ -53,20 +49,5 @@ final class TypeIndex {
           .ifPresent(declaration -> kindsByPath.put(file.getPath(), declaration.kind()));
     }
     return kindsByPath;
-  }
-
-  private static List<List<SearchableFile>> splitIntoBatches(List<SearchableFile> files) {
-    List<List<SearchableFile>> batches = new ArrayList<>();
-    int batchStart = 0;
-    long batchSizeBytes = 0;
-    for (int index = 0; index < files.size(); index++) {
-      batchSizeBytes += files.get(index).node().size();
-      if (batchSizeBytes >= MAX_BATCH_SIZE_BYTES || index == files.size() - 1) {
-        batches.add(files.subList(batchStart, index + 1));
-        batchStart = index + 1;
-        batchSizeBytes = 0;
-      }
-    }
-    return batches;
   }
 }

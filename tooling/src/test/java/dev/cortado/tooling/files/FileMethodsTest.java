@@ -62,6 +62,14 @@ class FileMethodsTest {
   }
 
   @Test
+  void omitsTheClassesOfAMavenModule() {
+    writeFile(root, "core/pom.xml", "");
+    writeFile(root, "core/build/classes/A.class", "");
+
+    assertThat(rescanPaths()).noneMatch(path -> path.startsWith("core/build/"));
+  }
+
+  @Test
   void keepsPackagesNamedLikeBuildOutput() {
     writeFile(root, "src/build/A.java", "");
     writeFile(root, "src/target/B.java", "");
