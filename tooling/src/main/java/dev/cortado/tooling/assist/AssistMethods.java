@@ -8,9 +8,10 @@ import dev.cortado.tooling.quickfix.QuickFixMethods;
 import dev.cortado.tooling.rpc.RpcServer;
 import dev.cortado.tooling.signature.SignatureMethods;
 import dev.cortado.tooling.sources.OutlineCache;
+import dev.cortado.tooling.syntax.TokenCache;
 import dev.cortado.tooling.workspace.Workspace;
 
-/** Registers the code-assist features, which share one class index and one outline cache. */
+/** Registers the code-assist features, which share their caches on the interactive executor. */
 public final class AssistMethods {
   private AssistMethods() {}
 
@@ -18,9 +19,10 @@ public final class AssistMethods {
       RpcServer rpc, Workspace workspace, CompilerService compiler) {
     ClassIndex classIndex = new ClassIndex(workspace, compiler);
     OutlineCache outlines = new OutlineCache(compiler);
-    CompletionMethods.registerHandlers(rpc, compiler, classIndex, outlines);
-    DocumentationMethods.registerHandlers(rpc, compiler, outlines);
-    SignatureMethods.registerHandlers(rpc, compiler, outlines);
+    TokenCache tokens = new TokenCache();
+    CompletionMethods.registerHandlers(rpc, compiler, tokens, classIndex, outlines);
+    DocumentationMethods.registerHandlers(rpc, compiler, tokens, outlines);
+    SignatureMethods.registerHandlers(rpc, compiler, tokens, outlines);
     QuickFixMethods.registerHandlers(rpc, compiler, classIndex, outlines);
   }
 }

@@ -14,11 +14,6 @@ import dev.cortado.tooling.syntax.TokenCursor;
 record Caret(TokenCursor cursor, LineIndex lineIndex, int offset) {
   static final String MARKER = "$caret$";
 
-  static Caret insertMarker(String text, LineIndex lineIndex, int offset, String suffix) {
-    String markedText = text.substring(0, offset) + MARKER + suffix + text.substring(offset);
-    return new Caret(TokenCursor.createBefore(markedText, offset + 1), lineIndex, offset);
-  }
-
   /** Returns false in a comment or a literal. */
   boolean isInName() {
     Token token = cursor.getToken();

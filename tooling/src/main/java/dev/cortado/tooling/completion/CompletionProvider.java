@@ -7,6 +7,7 @@ import dev.cortado.tooling.lsp.Position;
 import dev.cortado.tooling.lsp.TextEdit;
 import dev.cortado.tooling.sources.OutlineCache;
 import dev.cortado.tooling.syntax.FocusedSource;
+import dev.cortado.tooling.syntax.TokenCache;
 import java.nio.file.Path;
 import java.util.ArrayList;
 import java.util.List;
@@ -16,26 +17,22 @@ import java.util.Optional;
  * Completes the name at the caret. It inserts a marker there, repairs the statement, and lets javac
  * attribute the result.
  */
-final class CompletionProvider {
+record CompletionProvider(
+    CompilerService compiler, TokenCache tokens, ClassIndex classIndex, OutlineCache outlines) {
   /** A lambda's parameters have no types until its call has enough arguments to be resolved. */
   private static final int MAX_MISSING_ARGUMENT_COUNT = 2;
-
-  private final CompilerService compiler;
-  private final ClassIndex classIndex;
-  private final OutlineCache outlines;
-
-  CompletionProvider(CompilerService compiler, ClassIndex classIndex, OutlineCache outlines) {
-    this.compiler = compiler;
-    this.classIndex = classIndex;
-    this.outlines = outlines;
-  }
 
   CompletionList listCompletions(Path path, Position position) {
     String text = compiler.readText(path);
     LineIndex lineIndex = new LineIndex(text);
     int offset = lineIndex.getOffset(position);
     for (int count = 0; count <= MAX_MISSING_ARGUMENT_COUNT; count++) {
-      Caret caret = Caret.insertMarker(text, lineIndex, offset, ", null".repeat(count));
+      String markedText =
+          text.substring(0, offset)
+              + Caret.MARKER
+              + ", null".repeat(count)
+              + text.substring(offset);
+      Caret caret = new Caret(tokens.createCursor(markedText, offset + 1), lineIndex, offset);
       if (!caret.isInName()) {
         break;
       }

@@ -22,14 +22,14 @@ final class NameUsage {
 
   private final Map<String, Usage> usagesByName = new HashMap<>();
 
-  NameUsage(TokenCursor caret, NameMatcher matcher) {
-    for (TokenCursor cursor = caret.moveBy(-caret.index());
-        !cursor.isAtEnd();
-        cursor = cursor.moveBy(1)) {
-      Token token = cursor.getToken();
-      if (token.isWord() && matcher.test(token.text())) {
-        int distance = Math.abs(cursor.index() - caret.index());
-        Usage usage = new Usage(1, hasSameContext(cursor, caret) ? 1 : 0, distance);
+  /** Counts only the names that start with the same letter as {@code prefix}. */
+  NameUsage(TokenCursor caret, String prefix) {
+    int initialLength = Math.min(prefix.length(), 1);
+    for (int index = 0; index < caret.tokens().size(); index++) {
+      Token token = caret.tokens().get(index);
+      if (token.isWord() && token.text().regionMatches(true, 0, prefix, 0, initialLength)) {
+        int sameContextCount = hasSameContext(caret.moveTo(index), caret) ? 1 : 0;
+        Usage usage = new Usage(1, sameContextCount, Math.abs(index - caret.index()));
         usagesByName.merge(token.text(), usage, Usage::add);
       }
     }

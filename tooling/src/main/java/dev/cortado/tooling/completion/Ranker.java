@@ -43,7 +43,7 @@ final class Ranker {
 
   Ranker(CompletionSite site) {
     this.site = site;
-    usage = new NameUsage(site.caret().cursor(), site.matcher());
+    usage = new NameUsage(site.caret().cursor(), site.matcher().prefix());
   }
 
   /**

@@ -5,6 +5,7 @@ import dev.cortado.tooling.lsp.TextDocumentIdentifier;
 import dev.cortado.tooling.lsp.TextDocumentPositionParams;
 import dev.cortado.tooling.rpc.RpcServer;
 import dev.cortado.tooling.sources.OutlineCache;
+import dev.cortado.tooling.syntax.TokenCache;
 
 /** Serves {@code textDocument/hover} and the links in its result. */
 public final class DocumentationMethods {
@@ -13,8 +14,8 @@ public final class DocumentationMethods {
   private DocumentationMethods() {}
 
   public static void registerHandlers(
-      RpcServer rpc, CompilerService compiler, OutlineCache outlines) {
-    DocumentationProvider provider = new DocumentationProvider(compiler, outlines);
+      RpcServer rpc, CompilerService compiler, TokenCache tokens, OutlineCache outlines) {
+    DocumentationProvider provider = new DocumentationProvider(compiler, tokens, outlines);
     rpc.onRequest(
         "textDocument/hover",
         TextDocumentPositionParams.class,

@@ -1,5 +1,6 @@
 package dev.cortado.tooling.documentation;
 
+import com.sun.source.tree.ImportTree;
 import com.sun.source.tree.NewClassTree;
 import com.sun.source.tree.ParameterizedTypeTree;
 import com.sun.source.tree.Tree;
@@ -11,8 +12,11 @@ import dev.cortado.tooling.lsp.LineIndex;
 import dev.cortado.tooling.lsp.Position;
 import dev.cortado.tooling.lsp.Range;
 import dev.cortado.tooling.sources.OutlineCache;
+import dev.cortado.tooling.symbols.Member;
+import dev.cortado.tooling.symbols.MemberFinder;
 import dev.cortado.tooling.symbols.Symbols;
 import dev.cortado.tooling.syntax.FocusedSource;
+import dev.cortado.tooling.syntax.TokenCache;
 import dev.cortado.tooling.syntax.TokenCursor;
 import dev.cortado.tooling.syntax.TreePaths;
 import java.nio.file.Path;
@@ -23,7 +27,7 @@ import javax.lang.model.element.ModuleElement;
 import javax.lang.model.element.PackageElement;
 
 /** Finds the symbol at a position or behind a link, and describes it. */
-record DocumentationProvider(CompilerService compiler, OutlineCache outlines) {
+record DocumentationProvider(CompilerService compiler, TokenCache tokens, OutlineCache outlines) {
   Optional<Hover> findHover(Path path, Position position) {
     String text = compiler.readText(path);
     LineIndex lineIndex = new LineIndex(text);
@@ -37,7 +41,7 @@ record DocumentationProvider(CompilerService compiler, OutlineCache outlines) {
   }
 
   Optional<SymbolDocumentation> resolveLink(Path path, String link) {
-    TokenCursor start = TokenCursor.createBefore(compiler.readText(path), 0);
+    TokenCursor start = tokens.createCursor(compiler.readText(path), 0);
     return compiler.analyzeFileAt(
         path,
         FocusedSource.create(start).getText(),
@@ -61,8 +65,8 @@ record DocumentationProvider(CompilerService compiler, OutlineCache outlines) {
   }
 
   /** Returns the identifier that contains {@code offset} or ends at it. */
-  private static Optional<TokenCursor> findWord(String text, int offset) {
-    TokenCursor cursor = TokenCursor.createBefore(text, offset + 1);
+  private Optional<TokenCursor> findWord(String text, int offset) {
+    TokenCursor cursor = tokens.createCursor(text, offset + 1);
     return Stream.of(cursor, cursor.moveBy(-1))
         .filter(word -> word.getToken().isIdentifier() && word.getToken().endOffset() >= offset)
         .findFirst();
@@ -74,9 +78,21 @@ record DocumentationProvider(CompilerService compiler, OutlineCache outlines) {
         .map(file.trees()::getElement)
         .filter(constructor -> Javadoc.findJavadoc(file, outlines, constructor).isPresent())
         .or(() -> Optional.ofNullable(file.trees().getElement(path)))
+        .or(() -> findImportedMember(file, path))
         .filter(element -> Symbols.isResolved(element.asType()))
         .filter(
             element -> !(element instanceof PackageElement || element instanceof ModuleElement));
+  }
+
+  /** A static import has no element, because it can name several members. */
+  private static Optional<Element> findImportedMember(AnalyzedFile file, TreePath path) {
+    return TreePaths.findAncestor(path, ImportTree.class::isInstance).stream()
+        .map(importPath -> new MemberFinder(file, importPath))
+        .flatMap(
+            finder ->
+                finder.listImportedMembers(TreePaths.getName(path.getLeaf())::equals).stream())
+        .map(Member::element)
+        .findFirst();
   }
 
   private static Optional<TreePath> findCreation(TreePath path) {

@@ -18,11 +18,15 @@ import com.sun.source.doctree.UnknownInlineTagTree;
 import com.sun.source.doctree.ValueTree;
 import java.util.List;
 import java.util.function.Supplier;
+import java.util.regex.Pattern;
 import javax.lang.model.element.Element;
 import javax.lang.model.element.VariableElement;
 
 /** Converts the trees of a doc comment to Markdown. */
 final class JavadocRenderer {
+  private static final Pattern SNIPPET_MARKUP =
+      Pattern.compile("\\s*// *@(link|highlight|replace|start|end)\\b.*");
+
   private final MarkdownWriter writer = new MarkdownWriter();
   private final Element documentedElement;
   private final Supplier<String> inheritedMarkdown;
@@ -70,8 +74,9 @@ final class JavadocRenderer {
     String source = tree.toString();
     if (tree instanceof InlineTagTree tag && tag.getTagName().equals("snippet")) {
       int bodyIndex = source.indexOf('\n');
+      String body = bodyIndex < 0 ? "" : source.substring(bodyIndex, source.length() - 1);
       writer.startCodeBlock();
-      writer.writeText(bodyIndex < 0 ? "" : source.substring(bodyIndex, source.length() - 1));
+      writer.writeText(SNIPPET_MARKUP.matcher(body).replaceAll(""));
       writer.endCodeBlock();
     } else if (tree instanceof UnknownInlineTagTree tag) {
       tag.getContent().forEach(this::renderTree);

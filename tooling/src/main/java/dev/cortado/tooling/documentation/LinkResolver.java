@@ -2,6 +2,7 @@ package dev.cortado.tooling.documentation;
 
 import dev.cortado.tooling.imports.ClassName;
 import dev.cortado.tooling.javac.AnalyzedFile;
+import dev.cortado.tooling.javac.Tokenizer;
 import dev.cortado.tooling.sources.OutlineCache;
 import dev.cortado.tooling.symbols.Member;
 import dev.cortado.tooling.symbols.Symbols;
@@ -90,7 +91,7 @@ record LinkResolver(AnalyzedFile file, OutlineCache outlines) {
   /** Removes qualifiers and parameter names, and writes {@code ...} as an array. */
   private static String normalizeParameters(String parameterList) {
     StringBuilder normalized = new StringBuilder();
-    TokenCursor cursor = TokenCursor.createBefore(parameterList, 0).moveBy(1);
+    TokenCursor cursor = new TokenCursor(parameterList, Tokenizer.scanTokens(parameterList), 0);
     for (; !cursor.isAtEnd(); cursor = cursor.moveBy(1)) {
       boolean isQualifier = cursor.isAt(".") || cursor.moveBy(1).isAt(".");
       boolean isName = cursor.getToken().isIdentifier() && !cursor.moveBy(-1).isAt("", ",", ".");

@@ -1,6 +1,6 @@
 package dev.cortado.tooling.javac;
 
-/** A token of Java source. {@code text} is as written, and {@code endOffset} is exclusive. */
+/** A token of Java source. {@code endOffset} is exclusive. */
 public record Token(Kind kind, String text, int startOffset, int endOffset) {
   public enum Kind {
     IDENTIFIER,
@@ -20,5 +20,9 @@ public record Token(Kind kind, String text, int startOffset, int endOffset) {
 
   public boolean isWord() {
     return kind == Kind.IDENTIFIER || kind == Kind.KEYWORD;
+  }
+
+  public Token shiftBy(int distance) {
+    return new Token(kind, text, startOffset + distance, endOffset + distance);
   }
 }

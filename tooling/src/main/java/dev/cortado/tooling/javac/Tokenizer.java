@@ -26,7 +26,8 @@ public final class Tokenizer {
     for (scanner.nextToken(); scanner.token().kind != TokenKind.EOF; scanner.nextToken()) {
       Tokens.Token token = scanner.token();
       int endOffset = Math.min(token.endPos, text.length());
-      String tokenText = text.substring(token.pos, endOffset);
+      String tokenText =
+          token.kind.name == null ? text.substring(token.pos, endOffset) : token.kind.name;
       tokens.add(new Token(convertKind(token.kind), tokenText, token.pos, endOffset));
     }
     return tokens;

@@ -9,11 +9,12 @@ import com.sun.source.tree.TryTree;
 import com.sun.source.util.TreePath;
 import dev.cortado.tooling.javac.AnalyzedFile;
 import dev.cortado.tooling.javac.DiagnosticSubjects;
+import dev.cortado.tooling.javac.Token;
+import dev.cortado.tooling.javac.Tokenizer;
 import dev.cortado.tooling.lsp.TextEdit;
 import dev.cortado.tooling.symbols.MemberFinder;
 import dev.cortado.tooling.symbols.Symbols;
 import dev.cortado.tooling.symbols.TypeNames;
-import dev.cortado.tooling.syntax.TokenCursor;
 import dev.cortado.tooling.syntax.TreePaths;
 import java.util.ArrayList;
 import java.util.List;
@@ -60,10 +61,11 @@ record ExceptionFixes(FixContext context) {
 
   private QuickFix addThrows(MethodTree method, List<TypeMirror> exceptions) {
     AnalyzedFile file = context.file();
-    int headerEndOffset =
-        TokenCursor.createBefore(file.text(), file.getStartOffset(method.getBody()))
-            .getToken()
-            .endOffset();
+    int startOffset = file.getStartOffset(method);
+    List<Token> header =
+        Tokenizer.scanTokens(
+            file.text().substring(startOffset, file.getStartOffset(method.getBody())));
+    int headerEndOffset = startOffset + header.get(header.size() - 1).endOffset();
     String text =
         (method.getThrows().isEmpty() ? " throws " : ", ")
             + context.getTypeNames().joinTypes(exceptions, ", ");

@@ -13,6 +13,7 @@ import dev.cortado.tooling.symbols.Member;
 import dev.cortado.tooling.symbols.MemberFinder;
 import dev.cortado.tooling.symbols.TypeNames;
 import dev.cortado.tooling.syntax.FocusedSource;
+import dev.cortado.tooling.syntax.TokenCache;
 import dev.cortado.tooling.syntax.TokenCursor;
 import dev.cortado.tooling.syntax.TreePaths;
 import java.nio.file.Path;
@@ -24,10 +25,10 @@ import java.util.Optional;
 import javax.lang.model.element.Element;
 
 /** Lists the overloads of the innermost call whose arguments contain the caret. */
-record SignatureProvider(CompilerService compiler, OutlineCache outlines) {
+record SignatureProvider(CompilerService compiler, TokenCache tokens, OutlineCache outlines) {
   Optional<SignatureHelp> findSignatures(Path path, Position position) {
     String text = compiler.readText(path);
-    TokenCursor caret = TokenCursor.createBefore(text, new LineIndex(text).getOffset(position));
+    TokenCursor caret = tokens.createCursor(text, new LineIndex(text).getOffset(position));
     List<TokenCursor> parentheses =
         caret.listOpenBrackets().stream()
             .takeWhile(bracket -> !bracket.isAt("{") || bracket.opensArrayInitializer())

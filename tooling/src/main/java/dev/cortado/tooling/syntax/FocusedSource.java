@@ -17,7 +17,7 @@ public final class FocusedSource {
     tokenOffsets = new int[focus.tokens().size()];
     Deque<Boolean> isTypeBodyByDepth = new ArrayDeque<>();
     boolean isInHeader = true;
-    TokenCursor cursor = focus.moveBy(-focus.index());
+    TokenCursor cursor = focus.moveTo(0);
     while (!cursor.isAtEnd()) {
       appendToken(cursor, isInHeader);
       if (cursor.index() == repair.tokenIndex()) {

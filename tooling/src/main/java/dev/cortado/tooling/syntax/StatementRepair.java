@@ -3,6 +3,7 @@ package dev.cortado.tooling.syntax;
 import dev.cortado.tooling.javac.Token;
 import java.util.ArrayDeque;
 import java.util.Deque;
+import java.util.List;
 import java.util.stream.Collectors;
 
 /**
@@ -15,8 +16,10 @@ record StatementRepair(int tokenIndex, String text) {
   static final StatementRepair NONE = new StatementRepair(-1, "");
 
   static StatementRepair findRepair(TokenCursor caret) {
+    Deque<TokenCursor> openBrackets = caret.listOpenBrackets();
+    List<TokenCursor> braces = openBrackets.stream().filter(open -> open.isAt("{")).toList();
     Deque<TokenCursor> brackets =
-        caret.listOpenBrackets().stream()
+        openBrackets.stream()
             .takeWhile(bracket -> !bracket.isAt("{"))
             .collect(Collectors.toCollection(ArrayDeque::new));
     TokenCursor head = brackets.isEmpty() ? caret : brackets.getLast().moveBy(-1);
@@ -32,24 +35,23 @@ record StatementRepair(int tokenIndex, String text) {
     }
     String closingBrackets =
         brackets.stream().map(open -> open.isAt("(") ? ")" : "]").collect(Collectors.joining());
-    String closingBraces = "}".repeat(countUnclosedBlocks(caret, next));
-    return new StatementRepair(
-        next.index() - 1, closingBrackets + getTerminator(head, next) + closingBraces);
+    boolean isInArray = !braces.isEmpty() && braces.get(0).opensArrayInitializer();
+    String terminator = isInArray ? "" : getTerminator(head, next);
+    String closingBraces = "}".repeat(countUnclosedBlocks(braces, next));
+    return new StatementRepair(next.index() - 1, closingBrackets + terminator + closingBraces);
   }
 
   /**
    * If the file lacks closing braces, the indentation of {@code next} shows which blocks it left.
    */
-  private static int countUnclosedBlocks(TokenCursor caret, TokenCursor next) {
+  private static int countUnclosedBlocks(List<TokenCursor> braces, TokenCursor next) {
     if (next.isAtEnd() || !next.isFirstOnLine()) {
       return 0;
     }
     int indentation = next.getIndentation() + (next.isAt("}") ? 1 : 0);
     long leftBlockCount =
-        caret.listOpenBrackets().stream()
-            .filter(bracket -> bracket.isAt("{") && bracket.getIndentation() >= indentation)
-            .count();
-    TokenCursor endOfFile = caret.moveBy(caret.tokens().size() - caret.index());
+        braces.stream().filter(brace -> brace.getIndentation() >= indentation).count();
+    TokenCursor endOfFile = next.moveTo(next.tokens().size() - 1);
     return leftBlockCount == 0
         ? 0
         : (int) Math.min(leftBlockCount, endOfFile.listOpenBrackets().size());
@@ -85,8 +87,7 @@ record StatementRepair(int tokenIndex, String text) {
 
   /** {@code head} precedes the statement's outermost open bracket, or else is the caret. */
   private static String getTerminator(TokenCursor head, TokenCursor next) {
-    if (next.isAt(";", "{")
-        || head.findEnclosingBrace().filter(TokenCursor::opensArrayInitializer).isPresent()) {
+    if (next.isAt(";", "{")) {
       return "";
     }
     if (head.moveBy(-1).isAt("@")) {

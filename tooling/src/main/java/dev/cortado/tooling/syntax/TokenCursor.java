@@ -1,11 +1,9 @@
 package dev.cortado.tooling.syntax;
 
 import dev.cortado.tooling.javac.Token;
-import dev.cortado.tooling.javac.Tokenizer;
 import java.util.ArrayDeque;
 import java.util.Deque;
 import java.util.List;
-import java.util.Optional;
 import java.util.Set;
 
 /** A position in the tokens of {@code text}, with what they tell of code that may not parse. */
@@ -14,23 +12,17 @@ public record TokenCursor(String text, List<Token> tokens, int index) {
   private static final Set<String> STATEMENT_BOUNDARIES = Set.of("", ";", "{", "}");
   private static final Set<String> TYPE_KEYWORDS = Set.of("class", "interface", "enum");
 
-  /** Returns a cursor at the last token that starts before {@code offset}, or at index -1. */
-  public static TokenCursor createBefore(String text, int offset) {
-    List<Token> tokens = Tokenizer.scanTokens(text);
-    int index = tokens.size() - 1;
-    while (index >= 0 && tokens.get(index).startOffset() >= offset) {
-      index--;
-    }
-    return new TokenCursor(text, tokens, index);
-  }
-
   /** Returns the current token, which has empty text outside the file. */
   public Token getToken() {
     return index >= 0 && index < tokens.size() ? tokens.get(index) : OUT_OF_RANGE;
   }
 
+  public TokenCursor moveTo(int newIndex) {
+    return new TokenCursor(text, tokens, newIndex);
+  }
+
   public TokenCursor moveBy(int distance) {
-    return new TokenCursor(text, tokens, index + distance);
+    return moveTo(index + distance);
   }
 
   public boolean isAt(String... tokenTexts) {
@@ -87,14 +79,12 @@ public record TokenCursor(String text, List<Token> tokens, int index) {
   /** Returns the brackets that are open after the current token, innermost first. */
   public Deque<TokenCursor> listOpenBrackets() {
     Deque<TokenCursor> brackets = new ArrayDeque<>();
-    for (TokenCursor cursor = moveBy(-index); cursor.index <= index; cursor = cursor.moveBy(1)) {
-      cursor.updateOpenBrackets(brackets);
+    for (int position = 0; position <= index; position++) {
+      if (tokens.get(position).kind() == Token.Kind.PUNCTUATION) {
+        moveTo(position).updateOpenBrackets(brackets);
+      }
     }
     return brackets;
-  }
-
-  public Optional<TokenCursor> findEnclosingBrace() {
-    return listOpenBrackets().stream().filter(bracket -> bracket.isAt("{")).findFirst();
   }
 
   /** Returns the brace that closes the current one, or the end of the file. */

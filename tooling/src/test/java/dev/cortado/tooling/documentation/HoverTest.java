@@ -90,6 +90,12 @@ class HoverTest extends EditorTestCase {
   }
 
   @Test
+  void showsAStaticallyImportedMember() {
+    assertThat(getDocumentation("import static java.lang.Math.P‸I; class Main {}").container())
+        .isEqualTo("java.lang.Math");
+  }
+
+  @Test
   void describesAParameterByItsTag() {
     String source = "class Main { /** @param count how many */ void run(int count) { cou‸nt++; } }";
 
