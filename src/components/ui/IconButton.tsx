@@ -43,7 +43,7 @@ export function IconButton({
   }
 
   return (
-    <View>
+    <View className={disabled && !loading ? 'opacity-40' : undefined}>
       {backgroundColor && (
         <View
           className="absolute inset-1 rounded-lg"
