@@ -44,10 +44,12 @@ export function EditorPopup({
 
   // The spacer shrinks until the card fits, so nothing needs to be measured.
   return (
-    <View style={[styles.row, chosenSide === 'below' ? { top } : { bottom: height - y + ROW_GAP }]}>
+    <View
+      testID="editor-popup"
+      style={[styles.row, chosenSide === 'below' ? { top } : { bottom: height - y + ROW_GAP }]}
+    >
       {!isFullWidth && <View style={[styles.spacer, { width: Math.max(x - LEADING_INSET, 0) }]} />}
       <View
-        testID="editor-popup"
         className="max-w-full overflow-hidden rounded-xl border border-border bg-popover"
         style={[
           styles.card,

@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { tv } from 'tailwind-variants';
 import { playHaptic } from '../ui/haptics';
 import { Icon, type IconComponent } from '../ui/Icon';
@@ -24,6 +24,9 @@ interface KeyRowProps {
 
 /** The symbols that phone keyboards hide behind a mode switch, by their frequency in Java. */
 const SYMBOLS = [...'{}();"=.,<>[]+-*/!&|:?\'_@\\%#$^~'];
+const KEYS_PER_SCREEN = 9;
+const MAX_KEY_WIDTH = 48;
+const ROW_PADDING = 8;
 const REPEAT_DELAY_MS = 350;
 const REPEAT_INTERVAL_MS = 50;
 
@@ -38,9 +41,11 @@ export function createSymbolKeys(onInsert: (symbol: string) => void): Key[] {
 
 /** A row of keys above the keyboard. Pressing one leaves the focus where it is. */
 export function KeyRow({ keys, isScrollable = false }: KeyRowProps): ReactNode {
-  const buttons = keys.map((key) => (
-    <KeyButton key={key.label} {...key} className={isScrollable ? 'w-11' : 'flex-1'} />
-  ));
+  const rowWidth = useWindowDimensions().width - ROW_PADDING;
+  const style = isScrollable
+    ? { width: Math.min(rowWidth / KEYS_PER_SCREEN, MAX_KEY_WIDTH) }
+    : { flex: 1 };
+  const buttons = keys.map((key) => <KeyButton key={key.label} {...key} style={style} />);
   if (!isScrollable) return <View className="flex-row bg-card px-1">{buttons}</View>;
   return (
     <ScrollView
@@ -63,8 +68,8 @@ function KeyButton({
   onPress,
   isRepeating = false,
   disabled = false,
-  className,
-}: Key & { className: string }): ReactNode {
+  style,
+}: Key & { style: ViewStyle }): ReactNode {
   const repeatTimer = useRef<ReturnType<typeof setInterval>>(undefined);
   const stopRepeating = (): void => clearInterval(repeatTimer.current);
   useEffect(() => stopRepeating, []);
@@ -85,7 +90,8 @@ function KeyButton({
       aria-label={label}
       disabled={disabled}
       delayLongPress={REPEAT_DELAY_MS}
-      className={`h-11 p-[3px] ${className}`}
+      className="h-11 p-[3px]"
+      style={style}
       onPress={handlePress}
       onLongPress={isRepeating ? startRepeating : undefined}
       onPressOut={stopRepeating}

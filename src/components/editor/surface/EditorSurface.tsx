@@ -1,8 +1,7 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { memo, useCallback, useMemo, useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { memo, useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
+import { Animated, View, type NativeScrollEvent, type ScrollView } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
 import type { EditorViewport } from '@/lib/editor/viewport/EditorViewport';
 import type { Point } from '@/lib/editor/viewport/Geometry';
 import { TILE_SIZE } from '@/lib/editor/viewport/ScrollAxis';
@@ -37,13 +36,24 @@ export const EditorSurface = memo(function EditorSurface({
   const listIndexes = useMemo(() => [...Array(tileCount).keys()], [tileCount]);
 
   const listRef = useRef<FlashListRef<number>>(null);
-  const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollX = useScrollOffset(scrollViewRef);
+  const scrollViewRef = useRef<ScrollView>(null);
   useScrollRequests(viewport.vertical, (offset) =>
     listRef.current?.scrollToOffset({ offset, animated: false }),
   );
   useScrollRequests(viewport.horizontal, (x) =>
     scrollViewRef.current?.scrollTo({ x, animated: false }),
+  );
+
+  // The native driver moves the gutter in the same frame as the text, as it does sticky headers.
+  const [scrollX] = useState(() => new Animated.Value(0));
+  const handleHorizontalScroll = useMemo(
+    () =>
+      Animated.event<NativeScrollEvent>([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
+        useNativeDriver: true,
+        listener: ({ nativeEvent }) =>
+          viewport.handleNativeScroll(viewport.horizontal, nativeEvent.contentOffset.x),
+      }),
+    [scrollX, viewport],
   );
 
   const renderTile = useCallback<ListRenderItem<number>>(
@@ -68,9 +78,7 @@ export const EditorSurface = memo(function EditorSurface({
           keyboardShouldPersistTaps="always"
           overScrollMode="never"
           showsHorizontalScrollIndicator={false}
-          onScroll={({ nativeEvent }) =>
-            viewport.handleNativeScroll(viewport.horizontal, nativeEvent.contentOffset.x)
-          }
+          onScroll={handleHorizontalScroll}
         >
           <View style={{ width }}>
             <FlashList

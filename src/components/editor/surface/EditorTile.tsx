@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { Animated, StyleSheet, View } from 'react-native';
 import { TILE_SIZE } from '@/lib/editor/viewport/ScrollAxis';
 import { useViewportValue } from '../editorContext';
 import { AccessibleLines } from './AccessibleLines';
@@ -10,7 +9,7 @@ import { TextRows } from './TextRows';
 
 interface EditorTileProps {
   listIndex: number;
-  scrollX: SharedValue<number>;
+  scrollX: Animated.Value;
   /** Present while a screen reader is on. */
   onEditLine?: (lineNumber: number) => void;
 }
@@ -26,7 +25,6 @@ export function EditorTile({ listIndex, scrollX, onEditLine }: EditorTileProps):
       originX: viewport.horizontal.origin,
     };
   });
-  const pinnedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollX.value }] }));
   const top = geometry.getRowTop(tile.firstRowIndex) - tileIndex * TILE_SIZE;
   const height = tile.texts.length * geometry.rowHeight;
 
@@ -36,7 +34,7 @@ export function EditorTile({ listIndex, scrollX, onEditLine }: EditorTileProps):
         <Decorations decorations={tile.decorations} geometry={geometry} originX={originX} />
         <TextRows texts={tile.texts} geometry={geometry} originX={originX} />
       </View>
-      <Animated.View style={[styles.layer, { top, height }, pinnedStyle]}>
+      <Animated.View style={[styles.layer, { top, height, transform: [{ translateX: scrollX }] }]}>
         <Gutter labels={tile.labels} geometry={geometry} />
         {onEditLine && <AccessibleLines labels={tile.labels} onEditLine={onEditLine} />}
       </Animated.View>

@@ -11,7 +11,8 @@ import { TileCache } from './TileCache';
 
 /** Rows are drawn from one step before the visible columns to one step after them. */
 const COLUMN_STEP = 64;
-const CARET_MARGIN_COLUMNS = 2;
+/** The space that the caret needs at the right edge. */
+const CARET_MARGIN = 4;
 const SCROLL_IDLE_MS = 150;
 
 /** What the editor shows of a document: the scroll position, the geometry and the tiles. */
@@ -142,6 +143,7 @@ export class EditorViewport {
   }
 
   private publish(): void {
+    this.tiles.trim();
     this.updateDrawnColumns();
     const { position } = this.vertical;
     const endIndex = (position + this.options.height) / TILE_SIZE;
@@ -157,7 +159,7 @@ export class EditorViewport {
     const { geometry } = this;
     const textHeight = geometry.getRowTop(geometry.layout.countRows(this.document.state.doc));
     this.vertical.resize(roundUpToTile(textHeight + TILE_SIZE / 2), height);
-    const textWidth = geometry.getColumnLeft(this.columnCount + CARET_MARGIN_COLUMNS);
+    const textWidth = geometry.getColumnLeft(this.columnCount) + CARET_MARGIN;
     const fitsWidth = wordWrap || textWidth <= width;
     this.horizontal.resize(fitsWidth ? width : roundUpToTile(textWidth + TILE_SIZE / 2), width);
   }
@@ -202,7 +204,7 @@ export class EditorViewport {
 
     // Jumping by a third of the width spares a scroll on each of the next keystrokes.
     this.growContentWidth(Math.round((x - gutterWidth) / characterWidth));
-    const maxX = width - CARET_MARGIN_COLUMNS * characterWidth;
+    const maxX = width - CARET_MARGIN;
     const visibleX = x - this.horizontal.position;
     if (visibleX < gutterWidth || visibleX > maxX) {
       this.horizontal.scrollTo(x <= maxX ? 0 : x - (width * 2) / 3);

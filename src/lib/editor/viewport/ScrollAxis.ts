@@ -47,7 +47,8 @@ export class ScrollAxis {
   scrollTo(position: number): void {
     const newPosition = clamp(position, 0, this.maxPosition);
     const newOrigin = this.chooseOrigin(newPosition);
-    if (newPosition === this.position && newOrigin === this.origin) return;
+    const isSamePixel = Math.abs(newPosition - this.position) < OFFSET_TOLERANCE / 4;
+    if (isSamePixel && newOrigin === this.origin) return;
     this.position = newPosition;
     this.origin = newOrigin;
     this.request = { id: (this.request?.id ?? 0) + 1, offset: newPosition - newOrigin };

@@ -5,22 +5,29 @@ import type { Range } from './rowText';
 import { buildTile, reuseUnchangedParts, type Tile } from './tile';
 
 /** Several times the number of tiles that the list keeps mounted. */
-const MAX_TILE_COUNT = 64;
+const MAX_TILE_COUNT = 128;
 
 /** Builds each tile at most once between two calls of `invalidate`. */
 export class TileCache {
-  private readonly entries = new Map<number, { tile: Tile; version: number }>();
-  private version = 0;
+  private tiles = new Map<number, Tile>();
+  private previousTiles = new Map<number, Tile>();
   private bracketOffsets: number[] | null = null;
 
   invalidate(): void {
-    this.version++;
     this.bracketOffsets = null;
+    if (this.tiles.size === 0) return;
+    this.previousTiles = this.tiles;
+    this.tiles = new Map();
+  }
+
+  /** Lets go of the tiles that a long scroll has passed. */
+  trim(): void {
+    if (this.tiles.size > MAX_TILE_COUNT) this.invalidate();
   }
 
   getTile(index: number, document: EditorDocument, columns: Range, getRows: () => Row[]): Tile {
-    const entry = this.entries.get(index);
-    if (entry?.version === this.version) return entry.tile;
+    const cachedTile = this.tiles.get(index);
+    if (cachedTile) return cachedTile;
 
     const { state, highlighter } = document;
     const { empty, head } = state.selection.main;
@@ -30,14 +37,9 @@ export class TileCache {
       columns,
       bracketOffsets: this.bracketOffsets,
     });
-    const tile = entry ? reuseUnchangedParts(entry.tile, newTile) : newTile;
-
-    this.entries.delete(index);
-    this.entries.set(index, { tile, version: this.version });
-    if (this.entries.size > MAX_TILE_COUNT) {
-      const [oldestIndex] = this.entries.keys();
-      this.entries.delete(oldestIndex);
-    }
+    const previousTile = this.previousTiles.get(index);
+    const tile = previousTile ? reuseUnchangedParts(previousTile, newTile) : newTile;
+    this.tiles.set(index, tile);
     return tile;
   }
 }
