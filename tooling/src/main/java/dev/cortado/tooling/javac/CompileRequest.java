@@ -1,6 +1,7 @@
 package dev.cortado.tooling.javac;
 
 import java.nio.file.Path;
+import java.util.LinkedHashMap;
 import java.util.Map;
 import java.util.Set;
 
@@ -20,6 +21,12 @@ public record CompileRequest(
   /** Creates a request that resolves names and types, and needs no exact errors. */
   public CompileRequest(ProjectSources sources, SourceSet sourceSet, Map<Path, String> texts) {
     this(sources, sourceSet, texts, Set.of(), false);
+  }
+
+  public CompileRequest withoutDocComments() {
+    Map<Path, String> blankedTexts = new LinkedHashMap<>(texts);
+    blankedTexts.replaceAll((path, text) -> SourceText.blankDocComments(text));
+    return new CompileRequest(sources, sourceSet, blankedTexts, ignoredOutputs, enforcesModules);
   }
 
   public CompileRequest withLanguageLevel(int level) {

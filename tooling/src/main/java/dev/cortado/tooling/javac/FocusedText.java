@@ -1,6 +1,7 @@
 package dev.cortado.tooling.javac;
 
 import com.sun.source.tree.MethodTree;
+import com.sun.source.tree.Tree;
 import com.sun.tools.javac.tree.JCTree;
 import com.sun.tools.javac.tree.JCTree.JCClassDecl;
 import com.sun.tools.javac.tree.JCTree.JCCompilationUnit;
@@ -17,22 +18,18 @@ record FocusedText(String prefix, String suffix, String blankedPrefix, String bl
   static Optional<FocusedText> createAround(
       ParsedFile file, int focusOffset, List<? extends Diagnostic<?>> syntaxErrors) {
     String text = file.text();
-    char[] characters = text.toCharArray();
+    char[] characters = SourceText.blankDocComments(text).toCharArray();
     JCTree focusedMember = null;
     for (JCClassDecl tree : ClassSymbols.listClasses((JCCompilationUnit) file.unit())) {
-      int previousEndOffset = -1;
       for (JCTree member : tree.defs) {
-        int startOffset = file.getStartOffset(member);
-        if (previousEndOffset >= 0 && previousEndOffset < startOffset) {
-          blankComment(characters, text, previousEndOffset, startOffset);
-        }
         if (MethodBodies.isPrunable(member)) {
-          blankBody(characters, file, (MethodTree) member);
+          Tree body = ((MethodTree) member).getBody();
+          SourceText.blankRange(
+              characters, file.getStartOffset(body) + 1, file.getEndOffset(body) - 1);
         }
-        previousEndOffset = file.getEndOffset(member);
         if (!(member instanceof JCClassDecl)
-            && startOffset <= focusOffset
-            && focusOffset < previousEndOffset) {
+            && file.getStartOffset(member) <= focusOffset
+            && focusOffset < file.getEndOffset(member)) {
           focusedMember = member;
         }
       }
@@ -62,29 +59,5 @@ record FocusedText(String prefix, String suffix, String blankedPrefix, String bl
       return Optional.empty();
     }
     return Optional.of(blankedPrefix + text.substring(prefix.length(), endOffset) + blankedSuffix);
-  }
-
-  /** Blanks the text between two members if it is one comment that javac ignores. */
-  private static void blankComment(char[] characters, String text, int startOffset, int endOffset) {
-    String gap = text.substring(startOffset, endOffset).strip();
-    boolean isOneComment = gap.startsWith("/*") && gap.indexOf("*/", 2) == gap.length() - 2;
-    if (isOneComment && !gap.contains("@deprecated")) {
-      blankRange(characters, startOffset, endOffset);
-    }
-  }
-
-  private static void blankBody(char[] characters, ParsedFile file, MethodTree method) {
-    blankRange(
-        characters,
-        file.getStartOffset(method.getBody()) + 1,
-        file.getEndOffset(method.getBody()) - 1);
-  }
-
-  private static void blankRange(char[] characters, int startOffset, int endOffset) {
-    for (int offset = startOffset; offset < endOffset; offset++) {
-      if (characters[offset] != '\n') {
-        characters[offset] = ' ';
-      }
-    }
   }
 }

@@ -12,7 +12,6 @@ import javax.lang.model.element.ElementKind;
  * for a name. It runs on every file when a project opens, where javac's parser would take seconds.
  */
 final class HeaderScanner {
-  private static final String TEXT_BLOCK_DELIMITER = "\"\"\"";
   private static final Map<String, ElementKind> KINDS_BY_KEYWORD =
       Map.of(
           "class", ElementKind.CLASS,
@@ -64,8 +63,8 @@ final class HeaderScanner {
       char character = text.charAt(offset);
       int endOffset = offset + 1;
       switch (character) {
-        case '/' -> endOffset = skipComment(text, offset);
-        case '"', '\'' -> endOffset = skipLiteral(text, offset);
+        case '/' -> endOffset = SourceText.skipComment(text, offset);
+        case '"', '\'' -> endOffset = SourceText.skipLiteral(text, offset);
         case '{' -> braceDepth++;
         case '}' -> braceDepth = Math.max(0, braceDepth - 1);
         case '(' -> parenthesisDepth += braceDepth == 0 ? 1 : 0;
@@ -80,29 +79,5 @@ final class HeaderScanner {
       offset = endOffset;
     }
     return tokens;
-  }
-
-  private static int skipComment(String text, int offset) {
-    boolean isBlockComment = text.startsWith("/*", offset);
-    if (!isBlockComment && !text.startsWith("//", offset)) {
-      return offset + 1;
-    }
-    String terminator = isBlockComment ? "*/" : "\n";
-    int terminatorOffset = text.indexOf(terminator, offset + 2);
-    return terminatorOffset < 0 ? text.length() : terminatorOffset + terminator.length();
-  }
-
-  private static int skipLiteral(String text, int startOffset) {
-    boolean isTextBlock = text.startsWith(TEXT_BLOCK_DELIMITER, startOffset);
-    String delimiter =
-        isTextBlock ? TEXT_BLOCK_DELIMITER : text.substring(startOffset, startOffset + 1);
-    int offset = startOffset + delimiter.length();
-    while (offset < text.length() && !text.startsWith(delimiter, offset)) {
-      if (!isTextBlock && text.charAt(offset) == '\n') {
-        return offset;
-      }
-      offset += text.charAt(offset) == '\\' ? 2 : 1;
-    }
-    return offset + delimiter.length();
   }
 }

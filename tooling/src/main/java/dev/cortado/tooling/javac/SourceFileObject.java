@@ -19,7 +19,7 @@ final class SourceFileObject extends SimpleJavaFileObject {
 
   /** Creates a dependency, which javac reads only if a target needs {@code binaryName}. */
   SourceFileObject(SourceFile file, String binaryName) {
-    this(file.path(), binaryName, file::readText);
+    this(file.path(), binaryName, () -> SourceText.blankDocComments(file.readText()));
   }
 
   private SourceFileObject(Path path, String binaryName, Supplier<String> textSupplier) {

@@ -6,6 +6,7 @@ import dev.cortado.tooling.javac.ProjectSources;
 import dev.cortado.tooling.javac.SourceDiagnostic;
 import dev.cortado.tooling.javac.SourceFile;
 import dev.cortado.tooling.javac.SourceSet;
+import dev.cortado.tooling.javac.SourceText;
 import dev.cortado.tooling.javac.TreeNames;
 import dev.cortado.tooling.rpc.RequestContext;
 import java.nio.file.Path;
@@ -24,7 +25,12 @@ record SymbolSearch(JavacRunner runner, RequestContext request) {
       Set<String> names,
       Set<String> fileWords,
       Predicate<SourceFile> isCandidate,
-      boolean includesJavadoc) {}
+      boolean includesJavadoc) {
+    boolean matchesText(String text) {
+      return containsWord(text, fileWords)
+          && (includesJavadoc || containsWord(SourceText.blankDocComments(text), fileWords));
+    }
+  }
 
   record FileResult(
       SourceFile file, String text, List<Occurrence> occurrences, List<SourceDiagnostic> errors) {}
@@ -39,7 +45,7 @@ record SymbolSearch(JavacRunner runner, RequestContext request) {
       int batchLength = 0;
       for (SourceFile file : sources.listFiles(sourceSet)) {
         String text = query.isCandidate.test(file) ? file.readText() : "";
-        if (!containsWord(text, query.fileWords)) {
+        if (!query.matchesText(text)) {
           continue;
         }
         if (file.isModuleDescriptor()) {
@@ -68,7 +74,7 @@ record SymbolSearch(JavacRunner runner, RequestContext request) {
   private List<FileResult> searchBatch(CompileRequest batch, Query query) {
     request.throwIfCancelled();
     return runner.runCompilation(
-        batch,
+        query.includesJavadoc ? batch : batch.withoutDocComments(),
         compilation -> {
           compilation.pruneBodies(
               (file, method) -> containsWord(file.getText(method.getBody()), query.fileWords));
