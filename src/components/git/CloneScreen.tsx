@@ -13,6 +13,7 @@ import { cloneFormSchema, type CloneRequest } from '@/lib/git/forms';
 import { cloneProject } from '@/stores/cloneProject';
 import { BuildRootDialog } from '../dependencies/BuildRootDialog';
 import { Button } from '../ui/Button';
+import { DoubleTapGuard } from '../ui/DoubleTapGuard';
 import { FormScreen } from '../ui/FormScreen';
 import { playHaptic } from '../ui/haptics';
 import { CloneFields, moveUserInfoToFields } from './CloneFields';
@@ -54,10 +55,14 @@ export function CloneScreen(): ReactNode {
   return (
     <FormScreen
       title={t('git.clone.title')}
+      isDirty={form.formState.isDirty}
       scrollViewRef={scrollViewRef}
       footer={
         clone.isPending ? (
-          <Button variant="outline" label={t('common.cancel')} onPress={clone.cancel} />
+          <>
+            <Button variant="outline" label={t('common.cancel')} onPress={clone.cancel} />
+            <DoubleTapGuard />
+          </>
         ) : (
           <Button label={t('git.clone.submit')} onPress={submitForm} />
         )

@@ -118,7 +118,7 @@ export const git = {
   pushToNewBranch: {
     title: 'Push to a new branch',
     message:
-      'Your commits move to the new branch, which you can merge on the server. {{name}} then follows the server again.',
+      'Your commits move to the new branch, which you can merge on the server. The branch {{name}} then follows the server again.',
     confirm: 'Push',
   },
   remote: {
@@ -153,7 +153,7 @@ export const git = {
     GIT_ACCESS_DENIED:
       'Authentication failed: {{host}} denied access. Use a token that has permission for this repository.',
     GIT_AUTHENTICATION_FAILED:
-      'Authentication failed. Check the URL, and enter a valid username and token for {{host}}.',
+      'Authentication failed. Enter a valid token for {{host}}, or check the URL.',
     GIT_AUTHOR_INVALID: 'A name cannot contain < or >.',
     GIT_BRANCH_DIVERGED:
       'This branch has diverged: you and the server both have new commits. Nothing was changed.',

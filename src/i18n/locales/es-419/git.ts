@@ -121,7 +121,7 @@ export const git: typeof english = {
   pushToNewBranch: {
     title: 'Subir a una rama nueva',
     message:
-      'Tus commits pasan a la rama nueva, que podrás fusionar en el servidor. {{name}} vuelve a seguir al servidor.',
+      'Tus commits pasan a la rama nueva, que podrás fusionar en el servidor. La rama {{name}} vuelve a seguir al servidor.',
     confirm: 'Hacer push',
   },
   remote: {
@@ -156,7 +156,7 @@ export const git: typeof english = {
     GIT_ACCESS_DENIED:
       'Falló la autenticación: {{host}} negó el acceso. Usa un token con permiso para este repositorio.',
     GIT_AUTHENTICATION_FAILED:
-      'Falló la autenticación. Revisa la URL e ingresa un usuario y un token válidos para {{host}}.',
+      'Falló la autenticación. Ingresa un token válido para {{host}} o revisa la URL.',
     GIT_AUTHOR_INVALID: 'El nombre no puede contener < ni >.',
     GIT_BRANCH_DIVERGED:
       'Esta rama divergió: tanto tú como el servidor tienen commits nuevos. No se cambió nada.',
