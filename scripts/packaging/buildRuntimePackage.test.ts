@@ -1,13 +1,10 @@
 import { lstatSync, readdirSync, realpathSync } from 'node:fs';
 import path from 'node:path';
-import { defineRequest } from '@/api/rpc/protocol';
-import { RpcConnection } from '@/api/rpc/RpcConnection';
-import { compileRequest } from '@/api/tooling/build';
-import { buildJvmArguments } from '@/lib/jvm/buildJvmArguments';
 import { startNodeRuntime } from '../../dev/services/nodeRuntime';
 import { createDeb, startAptRepository } from '../../test/packaging/aptRepository';
 import { createTemporaryDirectory, writeFiles } from '../../test/support/files';
 import { runProgram, runSourceProgram } from '../../test/support/testRuntime';
+import { compileWithNewServer } from '../../test/support/toolingProcess';
 import { getJdkCommand, runCommand } from '../support/commands';
 import { buildRuntimePackage } from './buildRuntimePackage';
 import { copyResolvingLinks, createZip } from './fileTrees';
@@ -106,22 +103,8 @@ describeOnLinux("a package of the workstation's JDK", () => {
       'src/Main.java':
         'class Main { public static void main(String[] args) { System.out.print(ProcessHandle.current().info().command().get()); } }',
     });
-    const connection = new RpcConnection({
-      sendMessage: (json) => server.send(json),
-      onNotification: jest.fn(),
-    });
-    const server = await javaRuntime.startServer('tooling', {
-      arguments: [
-        ...buildJvmArguments(runtime, { kind: 'tooling', locale: 'en' }),
-        '-jar',
-        runtime.toolingJar,
-      ],
-      onMessage: (json) => connection.receiveMessage(json),
-      onExit: (exitCode) => connection.close(new Error(`The server exited with code ${exitCode}`)),
-    });
 
-    await connection.request(defineRequest('initialize'), { rootUri: `file://${project}` });
-    await connection.request(compileRequest, {});
+    await compileWithNewServer(javaRuntime, project);
 
     expect(await runProgram(javaRuntime, ['-cp', `${project}/build/classes`, 'Main'])).toMatch(
       /\/jniLibs\/arm64-v8a\/libjavalauncher\.so$/,

@@ -3,7 +3,6 @@ import { buildJvmArguments } from '@/lib/jvm/buildJvmArguments';
 import { startNodeRuntime } from '../../dev/services/nodeRuntime';
 import { registerCleanup } from './cleanup';
 import { writeFiles } from './files';
-import { waitUntil } from './waitUntil';
 
 /** Starts the runtime services alone, without the app's stores. */
 export async function startTestRuntime(...options: Parameters<typeof startNodeRuntime>) {
@@ -24,15 +23,14 @@ export async function runProgram(
     heapMb: 128,
     ...jvmOptions,
   });
+  const exit = waitForNextExit(javaRuntime);
   const { id } = await javaRuntime.startProgram({
     projectId: null,
     mainClass: 'Main',
     arguments: [...flags, ...javaArguments],
     workingDirectory: javaRuntime.directories.temporary,
   });
-  await waitUntil(async () =>
-    (await javaRuntime.listProcesses()).every((record) => record.endedAt),
-  );
+  await exit;
   const { chunks } = await javaRuntime.readOutput(id, { cursor: 0, maxBytes: 100_000 });
   return chunks.map((chunk) => chunk.text).join('');
 }
@@ -41,4 +39,14 @@ export function runSourceProgram(javaRuntime: JavaRuntime, statements: string, j
   const source = `class Main { public static void main(String[] args) throws Exception { ${statements} } }`;
   writeFiles(javaRuntime.directories.temporary, { 'Main.java': source });
   return runProgram(javaRuntime, ['-XX:TieredStopAtLevel=1', 'Main.java'], jvmOptions);
+}
+
+function waitForNextExit(javaRuntime: JavaRuntime) {
+  return new Promise<void>((resolve) => {
+    const unsubscribe = javaRuntime.subscribe((event) => {
+      if (event.type !== 'changed' || event.record.endedAt === null) return;
+      unsubscribe();
+      resolve();
+    });
+  });
 }
