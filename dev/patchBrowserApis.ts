@@ -1,4 +1,4 @@
-import { BackHandler, TextInput, type NativeEventSubscription } from 'react-native';
+import { Animated, BackHandler, TextInput, type NativeEventSubscription } from 'react-native';
 
 type BackListener = () => boolean | null | undefined;
 
@@ -22,3 +22,19 @@ window.addEventListener(
 
 // Bottom sheets call this function, which react-native-web has under its former name.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+
+// Bottom sheets look a text input's node up through this method, and warn when it is missing.
+for (const { prototype } of [HTMLInputElement, HTMLTextAreaElement]) {
+  Object.assign(prototype, {
+    getScrollableNode(): unknown {
+      return this;
+    },
+  });
+}
+
+// Paper requests the native animation driver, which a browser lacks.
+const { timing } = Animated;
+Object.assign(Animated, {
+  timing: (value: Animated.Value, config: Animated.TimingAnimationConfig) =>
+    timing(value, { ...config, useNativeDriver: false }),
+});

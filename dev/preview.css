@@ -1,6 +1,7 @@
-/* Android draws no focus outline on a text field, and its scrollbars take no space. */
+/* Android draws no focus outline or resize handle on a text field, and its scrollbars take no space. */
 #root :is(input, textarea) {
   outline: none;
+  resize: none;
 }
 
 #root * {

@@ -9,13 +9,13 @@ const LONG_PRESS_MS = 700;
 export const dataDirectory = path.resolve(process.env.DEV_DATA_DIR!);
 export const projectsDirectory = path.join(dataDirectory, 'projects');
 
-/** Fails on any uncaught exception or console error, and deletes the projects that it created. */
+/** Fails on any uncaught exception or console warning, and deletes the projects that it created. */
 export const test = baseTest.extend({
   page: async ({ page }, runTest) => {
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(String(error.stack)));
     page.on('console', (message) => {
-      if (message.type() === 'error') errors.push(message.text());
+      if (['error', 'warning'].includes(message.type())) errors.push(message.text());
     });
     const existingNames = readdirSync(projectsDirectory);
 

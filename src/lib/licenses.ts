@@ -33,6 +33,12 @@ export const BUNDLED_COMPONENTS: BundledComponent[] = [
   },
   { name: 'GNU libiconv', authors: 'Free Software Foundation', license: 'LGPL-2.1' },
   { name: 'zlib', authors: 'Jean-loup Gailly and Mark Adler', license: 'Zlib' },
+  {
+    name: 'libjpeg-turbo',
+    authors: 'The libjpeg-turbo Project, based in part on the work of the Independent JPEG Group',
+    license: 'BSD-3-Clause',
+  },
+  { name: 'Little CMS', authors: 'Marti Maria Saguer', license: 'MIT' },
   { name: 'libandroid-shmem', authors: 'Termux contributors', license: 'BSD-3-Clause' },
   {
     name: 'JGit, LSP4J',

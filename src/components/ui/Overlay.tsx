@@ -7,6 +7,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FADE_DURATION_MS, radii } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 interface OverlayProps {
   alignment: 'center' | 'flex-end';
@@ -39,6 +40,7 @@ export function Overlay({ alignment, onDismiss, children }: OverlayProps): React
         >
           {children}
         </Modal>
+        <DoubleTapGuard />
       </Animated.View>
     </Portal>
   );
