@@ -15,6 +15,8 @@ const TOOLING_POM = readFileSync(path.join(__dirname, '../../tooling/pom.xml'), 
 export const GSON_VERSION = getToolingDependencyVersion('gson');
 export const JUNIT_VERSION = getToolingDependencyVersion('junit-jupiter');
 
+export const GSON_METADATA_PATH = 'com/google/code/gson/gson/maven-metadata.xml';
+
 type Responder = (response: ServerResponse) => void;
 
 export interface MavenRepository {

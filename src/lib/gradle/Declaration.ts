@@ -137,7 +137,7 @@ export async function readScript(
   rules: Rule[],
 ): Promise<boolean> {
   if (project.appliedScripts.has(path)) return true;
-  const source = await build.files.readText(path);
+  const source = await build.readSource(path);
   if (source === null) return false;
   project.appliedScripts.add(path);
   try {

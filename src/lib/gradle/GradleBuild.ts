@@ -1,4 +1,6 @@
 import type { BuildProblem } from '../build/buildModel';
+import { isSameLibrary } from '../build/coordinates';
+import type { DeclaredDependency } from '../build/declaredModule';
 import { joinPath } from '../paths';
 import { GradleProject } from './GradleProject';
 
@@ -28,6 +30,11 @@ export class GradleBuild {
     this.pluginDirectories = [joinPath(buildRoot, 'buildSrc')];
   }
 
+  /** Returns the file's text with `\n` line breaks, or null if there is no such file. */
+  async readSource(path: string): Promise<string | null> {
+    return (await this.files.readText(path))?.replace(/\r\n?/g, '\n') ?? null;
+  }
+
   findProject(projectPath: string): GradleProject | undefined {
     const path = splitProjectPath(projectPath)
       .map((name) => `:${name}`)
@@ -44,6 +51,29 @@ export class GradleBuild {
       parent = existing ?? new GradleProject(path, joinPath(parent.directory, name), parent);
       if (!existing) this.projects.push(parent);
     }
+  }
+
+  /** Gives each project the platforms and constraints of the projects that it depends on. */
+  propagateVersionConstraints(): void {
+    const findTarget = (dependency: DeclaredDependency): GradleProject | undefined =>
+      this.projects.find((project) => isSameLibrary(project.getLibrary(), dependency));
+    const visitedProjects = new Set<GradleProject>();
+
+    function visitProject(project: GradleProject): void {
+      if (visitedProjects.has(project)) return;
+      visitedProjects.add(project);
+      const targets = [...project.dependencies, ...project.platforms].flatMap(
+        (dependency) => findTarget(dependency) ?? [],
+      );
+      targets.forEach(visitProject);
+      const sources = [project, ...targets];
+      project.constraints = [...new Set(sources.flatMap(({ constraints }) => constraints))];
+      project.platforms = [...new Set(sources.flatMap(({ platforms }) => platforms))].filter(
+        (platform) => !findTarget(platform),
+      );
+    }
+
+    this.projects.forEach(visitProject);
   }
 
   /** A statement that applies to several projects reports its problem once. */

@@ -1,7 +1,11 @@
 import type { ModuleRoots } from '../build/buildModel';
+import { formatLibrary, type Library } from '../build/coordinates';
 import type { DeclaredDependency, DeclaredModule } from '../build/declaredModule';
 import { joinPath } from '../paths';
 import type { Value } from './expressions';
+
+/** The version that a project or a local jar has in the dependency graph. */
+export const LOCAL_VERSION = 'local';
 
 /** What the scripts of a build have declared so far about one of its projects. */
 export class GradleProject {
@@ -13,8 +17,6 @@ export class GradleProject {
   readonly appliedPlugins = new Set<string>();
   readonly appliedScripts = new Set<string>();
   readonly dependencies: DeclaredDependency[] = [];
-  readonly constraints: DeclaredDependency[] = [];
-  readonly platforms: DeclaredDependency[] = [];
   readonly enforcedPlatforms: DeclaredDependency[] = [];
   readonly processors: DeclaredDependency[] = [];
   /** Applied to every dependency. */
@@ -22,6 +24,8 @@ export class GradleProject {
   readonly repositoryUrls = new Set<string>();
   /** Only the roots that a script has changed. */
   readonly customRoots: Partial<ModuleRoots> = {};
+  constraints: DeclaredDependency[] = [];
+  platforms: DeclaredDependency[] = [];
   /** Relative to the directory of the Cortado project. */
   directory: string;
   buildFilePath: string | null = null;
@@ -54,15 +58,15 @@ export class GradleProject {
   }
 
   /** Returns the coordinates that stand for this project in the dependency graph. */
-  getCoordinates(): string {
-    return `gradle.project:root${this.path.replaceAll(':', '.')}:0`;
+  getLibrary(): Library {
+    return { groupId: 'gradle.project', artifactId: `root${this.path.replaceAll(':', '.')}` };
   }
 
   toDeclaredModule(buildFilePath: string, roots: ModuleRoots): DeclaredModule {
     return {
       directory: this.directory,
       buildFilePath,
-      coordinates: this.getCoordinates(),
+      coordinates: `${formatLibrary(this.getLibrary())}:${LOCAL_VERSION}`,
       roots,
       dependencies: this.dependencies.map((dependency) => ({
         ...dependency,

@@ -3,8 +3,9 @@ import type { DeclaredDependency } from '../build/declaredModule';
 import { getFileName, joinPath } from '../paths';
 import type { Declaration } from './Declaration';
 import { Call, matchStrings, type Value } from './expressions';
+import { LOCAL_VERSION } from './GradleProject';
 
-const STRING_NOTATION = /^([\w.-]+):([\w.-]+)(?::([^:@/\\]*)(?::([\w.-]*))?)?(?:@(\w+))?$/;
+const STRING_NOTATION = /^([\w.-]+):([\w.-]+)(?::([\w.+!,()[\]-]*)(?::([\w.-]*))?)?(?:@(\w+))?$/;
 const ALL_JARS_PATTERN = /^(\*\*\/)?\*\.jar$/;
 
 /** Returns the dependencies that `value` denotes, or null if it is not understood. */
@@ -29,7 +30,7 @@ export function parseCoordinateNotation(
   scope: DependencyScope,
 ): DeclaredDependency | null {
   const notation = value instanceof Map ? formatMapNotation(value) : value;
-  const match = typeof notation === 'string' && STRING_NOTATION.exec(notation.trim());
+  const match = typeof notation === 'string' && STRING_NOTATION.exec(notation.replace(/\s/g, ''));
   if (!match) return null;
   const [, groupId, artifactId, version = '', classifier = '', type] = match;
   return {
@@ -79,7 +80,7 @@ function parseProjectNotation(
     declaration.reportProblem('error', 'UNKNOWN_MODULE', projectPath);
     return [];
   }
-  const [groupId, artifactId] = target.getCoordinates().split(':');
+  const { groupId, artifactId } = target.getLibrary();
   return [createLocalDependency(declaration, groupId, artifactId, scope)];
 }
 
@@ -131,7 +132,6 @@ function createJarDependency(
   };
 }
 
-/** Returns a dependency on something in the project, which has no version of its own. */
 function createLocalDependency(
   { location }: Declaration,
   groupId: string,
@@ -141,7 +141,7 @@ function createLocalDependency(
   return {
     groupId,
     artifactId,
-    version: '0',
+    version: LOCAL_VERSION,
     classifier: '',
     type: 'jar',
     scope,

@@ -1,4 +1,4 @@
-const LINE_CONTINUATION = /\\\r?\n\s*/g;
+const LINE_CONTINUATION = /\\\n\s*/g;
 const ENTRY = /^[^\S\n]*([^\s#!=:][^\s=:]*)[^\S\n]*[=:]?(.*)/gm;
 
 /** Parses the entries of a `gradle.properties` file. */

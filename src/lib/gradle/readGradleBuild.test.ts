@@ -84,6 +84,19 @@ describe('several projects', () => {
     },
   );
 
+  test.each([`project(':json-core')`, `platform(project(':json-core'))`])(
+    'inherits platforms through %s',
+    async (notation) => {
+      const { lastModule } = await readGradleFiles({
+        ...settings,
+        'json-core/build.gradle': `dependencies { api platform('g:bom:1') }`,
+        'app/build.gradle': `dependencies { api ${notation} }`,
+      });
+
+      expect(listCoordinates(lastModule.platforms)).toEqual(['g:bom:1']);
+    },
+  );
+
   test('gives no source root to a root project that only aggregates', async () => {
     const { modules } = await readGradleFiles(settings);
 

@@ -54,6 +54,7 @@ export async function readGradleBuild(
   for (const project of projects) {
     project.buildFilePath = await readEitherDsl(build, project, 'build', BUILD_RULES);
   }
+  build.propagateVersionConstraints();
 
   const rootScriptPath = rootProject.buildFilePath ?? settingsPath ?? reportMissingScript(build);
   const levels = projects.flatMap(
@@ -76,8 +77,8 @@ export async function readGradleBuild(
   };
 }
 
-async function readProperties({ files }: GradleBuild, project: GradleProject): Promise<void> {
-  const source = await files.readText(joinPath(project.directory, 'gradle.properties'));
+async function readProperties(build: GradleBuild, project: GradleProject): Promise<void> {
+  const source = await build.readSource(joinPath(project.directory, 'gradle.properties'));
   parseProperties(source ?? '').forEach((value, name) => project.variables.set(name, value));
 }
 

@@ -28,7 +28,7 @@ export class UnbalancedDelimiterError extends Error {
   }
 }
 
-const IGNORED = /[^\S\n]+|\\\r?\n|\/\/[^\n]*|#![^\n]*/y;
+const IGNORED = /[^\S\n]+|\\\n|\/\/[^\n]*|#![^\n]*/y;
 const QUOTE = /"""|'''|"|'/y;
 const SLASHY_STRING = /\/(\\.|[^\\/\n])+\//y;
 const SIMPLE_TOKENS = [

@@ -23,6 +23,7 @@ test.each([
     'build.gradle',
     `\uFEFFdependencies {\r\n\t// api 'x:y:2'\r\n\tapi\u00A0'g:a:1' /* } */\r\n}\r\n`,
   ],
+  ['build.gradle', `// comment\rdependencies { api 'g:a:1' }`],
   ['build.gradle.kts', `dependencies { implementation(group = "g", name = "a", version = "1") }`],
   ['build.gradle.kts', `dependencies { implementation("g", "a", "1") }`],
   ['build.gradle.kts', `dependencies { "implementation"("g:a:1") /* a /* nested */ comment */ }`],
@@ -125,6 +126,7 @@ test.each([
 test.each([
   `api "g:a:$undefinedVersion"`,
   `api group: 'g', name: 'a', version: computeVersion()`,
+  `api 'g:a:"1"'`,
   `api libs.unknown`,
   `api gradleApi()`,
   `api files('../outside.jar')`,
@@ -135,6 +137,12 @@ test.each([
 
   expect(problems).toMatchObject([{ code: 'UNSUPPORTED_DECLARATION', detail: statement, line: 2 }]);
   expect(lastModule.dependencies).toEqual([]);
+});
+
+test('reports a platform without a version', async () => {
+  const { problems } = await readGroovyDependencies(`api platform('g:bom')`);
+
+  expect(problems).toMatchObject([{ code: 'MISSING_VERSION', detail: 'g:bom', line: 2 }]);
 });
 
 test('reports a dependency on a project that is not included', async () => {

@@ -1,4 +1,5 @@
 import type { DependencyScope } from '../../build/buildModel';
+import { formatLibrary } from '../../build/coordinates';
 import type { DeclaredDependency } from '../../build/declaredModule';
 import { createBlockRule, type Declaration, type Rule } from '../Declaration';
 import { Call, flattenValues, matchStrings, type Value } from '../expressions';
@@ -73,7 +74,11 @@ async function readDependency(
     isUnderstood &&= dependencies !== null;
     for (const dependency of dependencies ?? []) {
       applyOptions(declaration, dependency);
-      getTargetList(value).push(dependency);
+      if (isPlatform(value) && dependency.version === '') {
+        declaration.reportProblem('error', 'MISSING_VERSION', formatLibrary(dependency));
+      } else {
+        getTargetList(value).push(dependency);
+      }
     }
   }
   return isUnderstood;

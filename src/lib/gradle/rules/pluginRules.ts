@@ -14,6 +14,7 @@ const SUPPORTED_PLUGINS = [
   'base',
   'eclipse',
   'idea',
+  'java-platform',
   'org.gradle.toolchains.foojay-resolver-convention',
   SPRING_BOOT,
   SPRING_DEPENDENCY_MANAGEMENT,

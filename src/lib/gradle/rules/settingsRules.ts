@@ -56,7 +56,7 @@ export async function readVersionCatalog(
   name: string,
   path: string,
 ): Promise<boolean> {
-  const source = await build.files.readText(path);
+  const source = await build.readSource(path);
   if (source === null) return false;
   try {
     for (const [accessor, value] of parseVersionCatalog(source)) {

@@ -1,10 +1,10 @@
 import type { Declaration, Rule } from '../Declaration';
 
-/** Reports the tasks that `javaRules` did not read. */
+/** Reports every task but those for compiling, running and testing. */
 export const taskRules: Rule[] = [
   {
     pattern:
-      /^(?:tasks\.([^.]+)|(jar|war|shadowJar|bootJar|javadoc|wrapper|clean|processResources)\b)/,
+      /^(?:tasks\.(?!(?:[tT]est|run|compileJava|JavaCompile)\b)([^.]+)|(jar|war|shadowJar|bootJar|javadoc|wrapper|clean|processResources)\b)/,
     read: (declaration, [, registeredName, builtInName]) =>
       reportTask(declaration, registeredName ?? builtInName),
   },
