@@ -6,10 +6,10 @@ const mockNativeModule = { addListener: jest.fn(), captureShortcuts: jest.fn() }
 const mockViewCommands = { focus: jest.fn(), setTextAndSelection: jest.fn() };
 
 jest.mock('expo', () => ({ requireNativeModule: () => mockNativeModule }));
-jest.mock('react-native', () => ({
-  codegenNativeCommands: () => mockViewCommands,
-  findNodeHandle: ({ viewTag }) => viewTag,
-}));
+
+const reactNative = jest.requireActual('react-native');
+jest.spyOn(reactNative, 'codegenNativeCommands', 'get').mockReturnValue(() => mockViewCommands);
+jest.spyOn(reactNative, 'findNodeHandle', 'get').mockReturnValue(({ viewTag }) => viewTag);
 
 const input = { viewTag: 7 };
 const update = { text: 'abc', selection: { start: 1, end: 2 }, eventCount: 4 };

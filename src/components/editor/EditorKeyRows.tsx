@@ -28,15 +28,14 @@ const MIN_SINGLE_ROW_WIDTH = 600;
 export const EditorKeyRows = memo(function EditorKeyRows(props: EditorKeyRowsProps): ReactNode {
   const isSingleRow = useWindowDimensions().width >= MIN_SINGLE_ROW_WIDTH;
   const isReadOnly = useViewportValue(({ document }) => document.state.readOnly);
-  const rowClassName = isSingleRow ? 'flex-1' : undefined;
   return (
     <View className={`border-t border-border bg-card py-0.5 ${isSingleRow ? 'flex-row' : ''}`}>
       {!isReadOnly && (
-        <View className={rowClassName}>
+        <View className={isSingleRow ? 'flex-1 border-r border-border' : undefined}>
           <SymbolKeys onKey={props.onKey} />
         </View>
       )}
-      <View className={rowClassName}>
+      <View className={isSingleRow ? 'w-96' : undefined}>
         <CommandKeys {...props} />
       </View>
     </View>

@@ -24,6 +24,8 @@ interface LineMemo {
 const BLOCK_LINE_COUNT = 32;
 /** A block further than this from the last checkpoint starts from a guessed state. */
 const LOOKBACK_BLOCK_COUNT = 6;
+/** 20,000 lines take seconds to parse. A greater distance is not worth the battery. */
+const MAX_CORRECTION_BLOCK_COUNT = 625;
 const MAX_CACHED_BLOCKS = 32;
 const MAX_COMPARISON_DEPTH = 32;
 
@@ -59,8 +61,11 @@ export class Highlighter {
     }
   }
 
-  isProvisional(lineNumber: number): boolean {
-    return this.getBlock(getBlockIndex(lineNumber)).isProvisional;
+  /** Returns whether the line's tokens are provisional and close enough to be made exact. */
+  needsCorrection(lineNumber: number): boolean {
+    const index = getBlockIndex(lineNumber);
+    const distance = index - this.checkpoints.length;
+    return distance <= MAX_CORRECTION_BLOCK_COUNT && this.getBlock(index).isProvisional;
   }
 
   /** Parses one block past the last checkpoint, as a step towards replacing provisional tokens. */

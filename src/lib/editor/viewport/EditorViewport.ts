@@ -237,10 +237,10 @@ export class EditorViewport {
     if (this.isScrolling) return;
     const { highlighter, state } = this.document;
     const { line } = this.geometry.getRowAtHeight(state.doc, this.vertical.position);
-    if (!highlighter.isProvisional(line.number)) return;
+    if (!highlighter.needsCorrection(line.number)) return;
     this.highlightTimer = setTimeout(() => {
       highlighter.advanceCheckpoint();
-      if (highlighter.isProvisional(line.number)) this.scheduleHighlighting();
+      if (highlighter.needsCorrection(line.number)) this.scheduleHighlighting();
       else this.update(() => {});
     });
   }
