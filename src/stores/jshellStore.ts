@@ -162,7 +162,7 @@ export function createJShellStore(container: AppContainer): StoreApi<JShellState
 
   container.onDispose(() => {
     clearTimeout(closeTimer);
-    void killSession();
+    return killSession();
   });
   return store;
 }

@@ -56,7 +56,7 @@ export function createRunStore(container: AppContainer): StoreApi<RunState> {
     store.setState({ pendingAction: action });
     const slowBuildTimer = setTimeout(() => {
       store.setState({ isBuildSlow: true });
-      showPanel('run');
+      if (action === 'run') showPanel('run');
     }, SLOW_BUILD_MS);
     try {
       await task(getActiveProject(container));

@@ -5,9 +5,8 @@ import { createDocumentsStore } from '@/stores/documentsStore';
 import { readOutputText } from '@/stores/processOutputStore';
 import { createProcessStore, isRunning, selectProcess } from '@/stores/processStore';
 import { createRunStore } from '@/stores/runStore';
-import { createWorkspaceStore } from '@/stores/workspaceStore';
 import type { FileContents } from './files';
-import { addTestProject, createTestContainer, type TestServices } from './testContainer';
+import { openTestProject } from './openTestProject';
 import { waitUntil } from './waitUntil';
 
 /** Prints `tick 0`, `tick 1` and so on until it is stopped. */
@@ -24,15 +23,8 @@ export function renderProgram(statements: string, className = 'Main'): string {
 }
 
 /** Opens a new project without rendering it. Its main class defaults to `Main`. */
-export async function openRunnableProject(
-  files: FileContents,
-  fields: Partial<Project> = {},
-  services?: TestServices,
-) {
-  const container = await createTestContainer(services);
-  const project = await addTestProject(container, files, { mainClass: 'Main', ...fields });
-  await container.get(createWorkspaceStore).getState().openProject(project.id);
-  return { container, project };
+export function openRunnableProject(files: FileContents, fields: Partial<Project> = {}) {
+  return openTestProject(files, { mainClass: 'Main', ...fields });
 }
 
 /** Replaces the text of the buffer at `path`, without saving it. */

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { insertText, type Draft } from '@/lib/jshell/draft';
 import { playHaptic } from '../ui/haptics';
 import { Text } from '../ui/Text';
@@ -23,26 +23,27 @@ export function SuggestionRow({ draft, onAccept }: SuggestionRowProps): ReactNod
   }
 
   return (
-    <ScrollView
-      key={suggestions[0]}
-      horizontal
-      aria-label={t('jshell.suggestions')}
-      keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
-      className="-mb-1.5 shrink-0 grow-0"
-      contentContainerClassName="gap-1.5 px-3 py-1.5"
-    >
-      {suggestions.map((suggestion) => (
-        <Touchable
-          key={suggestion}
-          focusable={false}
-          hitSlop={{ top: 6, bottom: 6 }}
-          className="min-h-8 min-w-11 items-center justify-center rounded-md border border-border bg-popover px-2.5"
-          onPress={() => acceptSuggestion(suggestion)}
-        >
-          <Text variant="code">{suggestion}</Text>
-        </Touchable>
-      ))}
-    </ScrollView>
+    <View className="-mb-1.5">
+      <ScrollView
+        key={suggestions[0]}
+        horizontal
+        aria-label={t('jshell.suggestions')}
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="gap-1.5 px-3 py-1.5"
+      >
+        {suggestions.map((suggestion) => (
+          <Touchable
+            key={suggestion}
+            focusable={false}
+            hitSlop={{ top: 6, bottom: 6 }}
+            className="min-h-8 min-w-11 items-center justify-center rounded-md border border-border bg-popover px-2.5"
+            onPress={() => acceptSuggestion(suggestion)}
+          >
+            <Text variant="code">{suggestion}</Text>
+          </Touchable>
+        ))}
+      </ScrollView>
+    </View>
   );
 }

@@ -17,20 +17,20 @@ import { Text } from '../ui/Text';
 import { showErrorToast } from '../ui/toast';
 import { NotificationBanner } from './NotificationBanner';
 import { OutputBlockView } from './OutputBlockView';
-import { useFollowEnd } from './useFollowEnd';
+import type { FollowEnd } from './useFollowEnd';
 import { useStackFrameOpener } from './useStackFrameOpener';
 
 interface OutputListProps {
   process: ProcessRecord;
   outputStore: StoreApi<ProcessOutputState>;
+  followEnd: FollowEnd<OutputBlock>;
 }
 
-export function OutputList({ process, outputStore }: OutputListProps): ReactNode {
+export function OutputList({ process, outputStore, followEnd }: OutputListProps): ReactNode {
   const { t } = useTranslation();
   const output = useStore(outputStore);
   const openStackFrame = useStackFrameOpener(process.projectId);
-  const { listRef, listProps, isFollowing, resumeFollowing, pauseFollowing } =
-    useFollowEnd<OutputBlock>();
+  const { listRef, listProps, isFollowing, resumeFollowing, pauseFollowing } = followEnd;
 
   // While the user reads earlier lines, new output stays in the log and cannot displace them.
   useEffect(

@@ -12,8 +12,13 @@ import { showErrorToast } from '../ui/toast';
 import { Touchable } from '../ui/Touchable';
 import { getProcessName } from './processLabels';
 
+interface ProcessInputProps {
+  process: ProcessRecord;
+  onSend: () => void;
+}
+
 /** Writes lines to a program's stdin, and closes it. */
-export function ProcessInput({ process }: { process: ProcessRecord }): ReactNode {
+export function ProcessInput({ process, onSend }: ProcessInputProps): ReactNode {
   const { t } = useTranslation();
   const { javaRuntime } = useContainer().services;
   const [text, setText] = useState('');
@@ -21,6 +26,7 @@ export function ProcessInput({ process }: { process: ProcessRecord }): ReactNode
 
   function sendLine(): void {
     setText('');
+    onSend();
     javaRuntime.writeInput(process.id, `${text}\n`).catch(showErrorToast);
   }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import HammerLine from 'react-native-remix-icon/src/icons/HammerLine';
 import PlayFill from 'react-native-remix-icon/src/icons/PlayFill';
 import StopFill from 'react-native-remix-icon/src/icons/StopFill';
@@ -89,7 +89,6 @@ function RunButton(): ReactNode {
 
   function handlePress(): void {
     playHaptic('press');
-    Keyboard.dismiss();
     runProject().catch(showErrorToast);
   }
 

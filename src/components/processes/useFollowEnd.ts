@@ -1,11 +1,11 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type RefObject } from 'react';
+import { useCallback, useRef, useState, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent, ScrollViewProps } from 'react-native';
 
 /** How far from the end, in dp, still counts as the end. */
 const END_THRESHOLD = 24;
 
-interface FollowEnd<Item> {
+export interface FollowEnd<Item> {
   listRef: RefObject<FlashListRef<Item> | null>;
   listProps: Pick<ScrollViewProps, 'onScroll' | 'onContentSizeChange' | 'onLayout'>;
   isFollowing: boolean;
@@ -19,12 +19,13 @@ export function useFollowEnd<Item>(): FollowEnd<Item> {
   const lastScrollRef = useRef({ offset: 0, contentHeight: 0 });
   const [isFollowing, setIsFollowing] = useState(true);
 
-  function scrollToEnd(): void {
+  const resumeFollowing = useCallback(() => {
+    setIsFollowing(true);
     listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
-  }
+  }, []);
 
   function handleResize(): void {
-    if (isFollowing) scrollToEnd();
+    if (isFollowing) resumeFollowing();
   }
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
@@ -49,10 +50,7 @@ export function useFollowEnd<Item>(): FollowEnd<Item> {
       onLayout: handleResize,
     },
     isFollowing,
-    resumeFollowing() {
-      setIsFollowing(true);
-      scrollToEnd();
-    },
+    resumeFollowing,
     pauseFollowing: () => setIsFollowing(false),
   };
 }

@@ -73,6 +73,7 @@ final class EventFormatter {
   private void addDiagnostic(Diag diagnostic) {
     diagnostic
         .getMessage(Locale.ROOT)
+        .replaceAll("\\bjava\\.lang\\.(?=[A-Z])", "")
         .lines()
         .filter(line -> !line.strip().startsWith("location:"))
         .forEach(resultLines::add);

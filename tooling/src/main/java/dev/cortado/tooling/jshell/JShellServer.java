@@ -7,12 +7,17 @@ import java.io.FileInputStream;
 import java.io.FileOutputStream;
 import java.util.concurrent.CompletableFuture;
 import java.util.concurrent.Executor;
+import java.util.logging.Level;
+import java.util.logging.Logger;
 
 /** The entry point of the JShell process, which compiles and executes snippets in one JVM. */
 public final class JShellServer {
   record SourceParams(String source) {}
 
   record OutputParams(String text) {}
+
+  /** A field, because a logger that nothing refers to is collected together with its level. */
+  private static final Logger PROTOCOL_LOGGER = Logger.getLogger("org.eclipse.lsp4j");
 
   private JShellServer() {}
 
@@ -24,6 +29,8 @@ public final class JShellServer {
     SnippetOutput output =
         new SnippetOutput(text -> rpc.sendNotification("jshell/output", new OutputParams(text)));
     output.replaceSystemStreams();
+    // LSP4J's warnings go to System.err, where they would read as a snippet's output.
+    PROTOCOL_LOGGER.setLevel(Level.OFF);
     System.setIn(new UnavailableInput());
     Runtime.getRuntime().addShutdownHook(new Thread(output::publishPendingText));
     // javac's default class path would offer this jar's libraries to snippets, and an empty one
