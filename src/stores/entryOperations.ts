@@ -2,18 +2,21 @@ import { refreshFilesRequest } from '@/api/tooling/files';
 import {
   isTypeKeyword,
   getRenameTarget,
+  listMoves,
   renderTypeSource,
   resolveEntryPath,
   type EntryTarget,
 } from '@/lib/files/entryNames';
 import { getTypeName, listAncestors, type ExplorerNode } from '@/lib/files/explorerTree';
-import { collectRoots, getPackageName } from '@/lib/files/projectRoots';
+import { collectRoots, getPackageName, type ProjectRoots } from '@/lib/files/projectRoots';
 import { getParentPath, isWithinDirectory, joinPath } from '@/lib/paths';
 import { createBuildModelStore } from './buildModelStore';
 import type { AppContainer } from './container';
 import { createDocumentsStore } from './documentsStore';
 import { createFilesStore } from './filesStore';
 import { createProjectsStore, getActiveProject } from './projectsStore';
+import { createRefactorings } from './refactorings';
+import { renamePackage } from './renamePackage';
 import { createSettingsStore } from './settingsStore';
 import { createToolingClient } from './toolingClient';
 
@@ -33,6 +36,10 @@ export function createEntryOperations(container: AppContainer): EntryOperations 
     return joinPath(getActiveProject(container).rootPath, path);
   }
 
+  function getRoots(): ProjectRoots {
+    return collectRoots(container.get(createBuildModelStore).getState().model?.modules ?? []);
+  }
+
   /** Shows a change in the explorer at once, without waiting for the watcher's debounce. */
   async function publishChange(path: string, ...otherPaths: string[]): Promise<void> {
     container.get(createFilesStore).getState().revealPath(path);
@@ -45,14 +52,28 @@ export function createEntryOperations(container: AppContainer): EntryOperations 
   }
 
   async function createTypeFile(keyword: string, path: string): Promise<void> {
-    const roots = collectRoots(
-      container.get(createBuildModelStore).getState().model?.modules ?? [],
-    );
     const { tabWidth } = container.get(createSettingsStore).getState().settings;
-    const packageName = getPackageName(roots, getParentPath(path)) ?? '';
+    const packageName = getPackageName(getRoots(), getParentPath(path)) ?? '';
     const source = renderTypeSource(keyword, packageName, getTypeName(path) ?? '', tabWidth);
     await fileSystem.createFile(getAbsolutePath(path), source);
     await documents.openFile(path, { line: source.split('\n').indexOf('}'), col: tabWidth + 1 });
+  }
+
+  async function moveEntry({ kind, path }: ExplorerNode, targetPath: string): Promise<void> {
+    const { renameJavaFile, renamePath } = container.get(createRefactorings);
+    const roots = getRoots();
+    const [oldPackage, newPackage] = [
+      getPackageName(roots, path),
+      getPackageName(roots, targetPath),
+    ];
+    const newTypeName = getTypeName(targetPath);
+    if (kind === 'type' && newTypeName) {
+      await renameJavaFile(path, newTypeName);
+    } else if (kind === 'package' && oldPackage && newPackage) {
+      await renamePackage(container, roots, oldPackage, newPackage);
+    } else {
+      for (const move of listMoves(path, targetPath)) await renamePath(...move);
+    }
   }
 
   /** Removes what remains of a compacted chain whose innermost directory has moved. */
@@ -82,7 +103,7 @@ export function createEntryOperations(container: AppContainer): EntryOperations 
     async renameEntry(node, name) {
       const targetPath = resolveEntryPath(getRenameTarget(node), name);
       if (targetPath === node.path) return;
-      await documents.renamePath(node.path, targetPath);
+      await moveEntry(node, targetPath);
       await deleteEmptyChain(node);
       await publishChange(targetPath, node.chainStartPath);
     },

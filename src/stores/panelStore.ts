@@ -10,13 +10,15 @@ export type PanelPosition = (typeof PANEL_POSITIONS)[number];
 export interface PanelState {
   activeTab: PanelTab;
   position: PanelPosition;
+  /** Where the panel last came to rest. It differs from `position` during an animation. */
+  settledPosition: PanelPosition;
   /** The Tests tab is hidden until it is first shown. */
   hasTestsTab: boolean;
   showPanel(tab: PanelTab): void;
   collapsePanel(): void;
   /** Lowers the panel if it covers the editor. */
   revealEditor(): void;
-  setPosition(position: PanelPosition): void;
+  settlePanel(position: PanelPosition): void;
   resetPanel(): void;
 }
 
@@ -25,6 +27,7 @@ export function createPanelStore(): StoreApi<PanelState> {
   return createStore<PanelState>((set, get, store) => ({
     activeTab: 'problems',
     position: 'collapsed',
+    settledPosition: 'collapsed',
     hasTestsTab: false,
 
     showPanel(tab) {
@@ -44,8 +47,8 @@ export function createPanelStore(): StoreApi<PanelState> {
       if (get().position === 'full') set({ position: 'half' });
     },
 
-    setPosition(position) {
-      set({ position });
+    settlePanel(position) {
+      set({ position, settledPosition: position });
     },
 
     resetPanel() {

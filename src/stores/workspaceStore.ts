@@ -17,7 +17,8 @@ import { createToolingClient } from './toolingClient';
 const TRANSITION_QUEUE_KEY = 'workspace';
 
 /** The end of a line that holds only indentation, as the body of a new project's `main` does. */
-const EMPTY_BODY_PATTERN = /(?<=^[ \t]+)$/m;
+const EMPTY_BODY_PATTERN = /(?<=^[ \t]+)\n/m;
+const MAX_TEMPLATE_LENGTH = 1000;
 
 export interface WorkspaceState {
   /** Why the project cannot be shown, such as PROJECT_DIRECTORY_MISSING. */
@@ -135,7 +136,8 @@ export function createWorkspaceStore(container: AppContainer): StoreApi<Workspac
     if (!(await fileSystem.getFileEntry(joinPath(rootPath, path)))) return;
     await documents.openFile(path);
     const document = documents.getDocument(path);
-    const offset = document?.state.doc.toString().search(EMPTY_BODY_PATTERN) ?? -1;
+    const offset =
+      document?.state.sliceDoc(0, MAX_TEMPLATE_LENGTH).search(EMPTY_BODY_PATTERN) ?? -1;
     if (offset >= 0) document?.revealRange(offset, offset);
   }
 

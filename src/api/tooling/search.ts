@@ -1,5 +1,6 @@
 import type { TypeKind } from '@/lib/files/fileNode';
 import type { FindOptions, FindResult } from '@/lib/find/findMatch';
+import type { Range } from '@/lib/lsp/types';
 import { defineRequest } from '../rpc/protocol';
 
 interface FindParams extends FindOptions {
@@ -15,3 +16,9 @@ export const typeKindsRequest = defineRequest<
   { paths: string[] },
   Partial<Record<string, TypeKind>>
 >('search/typeKinds');
+
+/** Returns where sources name the package whose files are in `directories`, or a subpackage of it. */
+export const packageReferencesRequest = defineRequest<
+  { packageName: string; directories: string[] },
+  { uri: string; ranges: Range[] }[]
+>('search/packageReferences');

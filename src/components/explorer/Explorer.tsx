@@ -15,7 +15,6 @@ import { EmptyState } from '../ui/EmptyState';
 import { playHaptic } from '../ui/haptics';
 import { HeaderBar } from '../ui/Header';
 import { IconButton } from '../ui/IconButton';
-import { navigateBack } from '../ui/navigateBack';
 import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { EntryDialog, type EntryPrompt } from './EntryDialog';
@@ -27,10 +26,11 @@ interface ExplorerProps {
   isVisible: boolean;
   /** Called when the user's attention moves to the editor or the panel. */
   onLeave: () => void;
+  onBack: () => void;
 }
 
 /** The package explorer: its header, its tree, and the menus and dialogs that they open. */
-export function Explorer({ project, isVisible, onLeave }: ExplorerProps): ReactNode {
+export function Explorer({ project, isVisible, onLeave, onBack }: ExplorerProps): ReactNode {
   const { t } = useTranslation();
   const { collapseAll, loadFiles } = useContainer().get(createFilesStore).getState();
   const files = useAppStore(createFilesStore, (state) => state.files);
@@ -78,7 +78,7 @@ export function Explorer({ project, isVisible, onLeave }: ExplorerProps): ReactN
           icon={ArrowLeftSLine}
           color="foreground"
           label={t('workspace.backToProjects')}
-          onPress={navigateBack}
+          onPress={onBack}
         />
         <View className="flex-1">
           <Text role="heading" variant="header" numberOfLines={1}>

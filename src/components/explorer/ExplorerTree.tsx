@@ -9,6 +9,7 @@ import { useProjectRoots } from '@/hooks/useProjectRoots';
 import {
   buildExplorerTree,
   collectSeverities,
+  findFirstSourceDirectory,
   listVisibleRows,
   type ExplorerNode,
   type ExplorerRow,
@@ -64,6 +65,14 @@ export function ExplorerTree({
   const severities = useMemo(() => collectSeverities(diagnostics ?? []), [diagnostics]);
   const mainClassPaths = mainClass ? listTypePaths(roots, mainClass) : [];
 
+  const initialDirectory = useMemo(
+    () => (activePath === null ? findFirstSourceDirectory(tree) : undefined),
+    [activePath, tree],
+  );
+  useEffect(() => {
+    if (initialDirectory !== undefined) revealPath(initialDirectory);
+  }, [initialDirectory, revealPath]);
+
   // Each time the explorer appears, it expands the active file's directories and scrolls to it once.
   const pendingScrollPath = useRef<string | null>(null);
   useEffect(() => {
@@ -75,7 +84,7 @@ export function ExplorerTree({
     if (index < 0 || !isListLoaded || !listRef.current) return;
     pendingScrollPath.current = null;
     const { startIndex, endIndex } = listRef.current.computeVisibleIndices();
-    if (index < startIndex || index >= endIndex)
+    if (index <= startIndex || index >= endIndex)
       void listRef.current.scrollToIndex({ index, viewPosition: 0.5 });
   }, [isListLoaded, rows]);
 

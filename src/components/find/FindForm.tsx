@@ -5,6 +5,7 @@ import { useAppStore } from '@/hooks/useAppStore';
 import { hasErrorCode } from '@/lib/errors';
 import { FIND_SCOPES } from '@/lib/find/findMatch';
 import { createFindStore } from '@/stores/findStore';
+import { createPanelStore } from '@/stores/panelStore';
 import { playHaptic } from '../ui/haptics';
 import { SearchField } from '../ui/SearchField';
 import { SegmentedControl } from '../ui/SegmentedControl';
@@ -24,14 +25,19 @@ export function FindForm(): ReactNode {
   const { t } = useTranslation();
   const { options, error, isFocusRequested, acknowledgeFocus, updateOptions, runSearch } =
     useAppStore(createFindStore, (state) => state);
+  const isPanelSettled = useAppStore(
+    createPanelStore,
+    ({ position, settledPosition }) => position !== 'collapsed' && position === settledPosition,
+  );
   const queryRef = useRef<TextInput>(null);
   const isShort = useIsShortWindow();
 
+  // The keyboard resizes the panel, so it opens only after the panel has stopped moving.
   useEffect(() => {
-    if (!isFocusRequested) return;
+    if (!isFocusRequested || !isPanelSettled) return;
     queryRef.current?.focus();
     acknowledgeFocus();
-  }, [acknowledgeFocus, isFocusRequested]);
+  }, [acknowledgeFocus, isFocusRequested, isPanelSettled]);
 
   const toggles = TOGGLES.map(({ option, symbol, className }) => (
     <Touchable

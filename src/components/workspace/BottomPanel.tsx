@@ -1,7 +1,8 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, {
   useAnimatedReaction,
   useAnimatedStyle,
@@ -21,24 +22,24 @@ const HALF_HEIGHT_RATIO = 0.47;
 const MIN_HALF_HEIGHT = 220;
 
 interface BottomPanelProps {
-  isHiddenWhenCollapsed: boolean;
   /** Laid out above the panel, which covers it only at its full height. */
   children: ReactNode;
 }
 
-export function BottomPanel({ isHiddenWhenCollapsed, children }: BottomPanelProps): ReactNode {
+export function BottomPanel({ children }: BottomPanelProps): ReactNode {
   const palette = usePalette();
   const panelStore = useContainer().get(createPanelStore);
-  const { collapsePanel, setPosition } = panelStore.getState();
+  const { collapsePanel, settlePanel } = panelStore.getState();
   const position = useAppStore(createPanelStore, (state) => state.position);
   const windowHeight = useWindowDimensions().height;
   const [areaHeight, setAreaHeight] = useState(windowHeight);
   const [isRaised, setIsRaised] = useState(false);
+  const sheetRef = useRef<BottomSheet>(null);
   const sheetIndex = useSharedValue(0);
   const sheetTop = useSharedValue(windowHeight);
 
   const isExpanded = position !== 'collapsed';
-  const isHidden = isHiddenWhenCollapsed && !isExpanded;
+  const isHidden = useKeyboardState((state) => state.isVisible) && !isExpanded;
   // The keyboard shrinks the area. The sheet needs its snap points to stay distinct.
   const halfHeight = Math.min(
     Math.max(Math.round(windowHeight * HALF_HEIGHT_RATIO), MIN_HALF_HEIGHT),
@@ -58,6 +59,7 @@ export function BottomPanel({ isHiddenWhenCollapsed, children }: BottomPanelProp
     },
   );
 
+  useEffect(() => sheetRef.current?.snapToIndex(PANEL_POSITIONS.indexOf(position)), [position]);
   useBackHandler(useIsFocused() && isExpanded, collapsePanel);
   // A subscription runs before the render, so a field of the panel can then take the focus.
   useEffect(
@@ -83,10 +85,10 @@ export function BottomPanel({ isHiddenWhenCollapsed, children }: BottomPanelProp
       </View>
       <View aria-hidden={isHidden} style={isHidden ? styles.hiddenLayer : styles.layer}>
         <BottomSheet
+          ref={sheetRef}
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
-          index={PANEL_POSITIONS.indexOf(position)}
           snapPoints={snapPoints}
           animatedIndex={sheetIndex}
           animatedPosition={sheetTop}
@@ -100,7 +102,7 @@ export function BottomPanel({ isHiddenWhenCollapsed, children }: BottomPanelProp
           backgroundComponent={null}
           handleComponent={PanelHeader}
           style={[styles.sheet, { backgroundColor: palette.card }]}
-          onChange={(index) => setPosition(PANEL_POSITIONS[index] ?? 'collapsed')}
+          onChange={(index) => settlePanel(PANEL_POSITIONS[index] ?? 'collapsed')}
         >
           <Animated.View style={contentStyle}>
             {(isExpanded || isRaised) && <PanelContent />}

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import FileCodeLine from 'react-native-remix-icon/src/icons/FileCodeLine';
 import FileForbidLine from 'react-native-remix-icon/src/icons/FileForbidLine';
@@ -14,28 +14,17 @@ import { Skeleton } from '../ui/Skeleton';
 import { showErrorToast } from '../ui/toast';
 
 interface EditorAreaProps {
-  onFocusChange: (isFocused: boolean) => void;
   onOpenDrawer: () => void;
 }
 
 /** The active tab's editor, or the reason why there is none. */
-export function EditorArea({ onFocusChange, onOpenDrawer }: EditorAreaProps): ReactNode {
+export function EditorArea({ onOpenDrawer }: EditorAreaProps): ReactNode {
   const { t } = useTranslation();
   const container = useContainer();
   const { closeTab, saveAll } = container.get(createDocumentsStore).getState();
   const path = useAppStore(createDocumentsStore, (state) => state.activePath);
   const document = useAppStore(createDocumentsStore, (state) => selectActiveTab(state)?.document);
   const loadError = useAppStore(createDocumentsStore, (state) => selectActiveTab(state)?.loadError);
-
-  // An editor that unmounts while focused reports no blur.
-  useEffect(() => {
-    if (!document) onFocusChange(false);
-  }, [document, onFocusChange]);
-
-  function handleFocus(): void {
-    container.get(createPanelStore).getState().collapsePanel();
-    onFocusChange(true);
-  }
 
   if (path === null) {
     return (
@@ -67,8 +56,7 @@ export function EditorArea({ onFocusChange, onOpenDrawer }: EditorAreaProps): Re
       document={document}
       onSave={() => void saveAll().catch(showErrorToast)}
       onFind={container.get(createFindStore).getState().openFind}
-      onFocus={handleFocus}
-      onBlur={() => onFocusChange(false)}
+      onFocus={container.get(createPanelStore).getState().collapsePanel}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { Project } from '@/lib/projects/project';
@@ -17,7 +17,6 @@ interface WorkspaceContentProps {
 
 export function WorkspaceContent({ project, onOpenDrawer }: WorkspaceContentProps): ReactNode {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const [isEditorFocused, setIsEditorFocused] = useState(false);
   const isShort = useIsShortWindow();
 
   return (
@@ -29,10 +28,10 @@ export function WorkspaceContent({ project, onOpenDrawer }: WorkspaceContentProp
           onOpenDrawer={onOpenDrawer}
         />
       </View>
-      <BottomPanel isHiddenWhenCollapsed={isEditorFocused}>
+      <BottomPanel>
         {!isShort && <FileTabs className="border-b border-border" />}
         <WorkspaceNotices />
-        <EditorArea onFocusChange={setIsEditorFocused} onOpenDrawer={onOpenDrawer} />
+        <EditorArea onOpenDrawer={onOpenDrawer} />
       </BottomPanel>
     </Screen>
   );

@@ -12,6 +12,7 @@ import { applyAlpha } from '@/theme/palette';
 import { BACKDROP_OPACITY } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
 import { Explorer } from '../explorer/Explorer';
+import { navigateBack } from '../ui/navigateBack';
 import { DrawerLinks } from './DrawerLinks';
 
 const MAX_CONTENT_WIDTH = 320;
@@ -36,7 +37,9 @@ export function WorkspaceDrawer({
   const drawerRef = useRef<DrawerLayoutMethods>(null);
   // The explorer costs nothing until the user first asks for it.
   const [hasOpened, setHasOpened] = useState(false);
+  const [isFullyOpen, setIsFullyOpen] = useState(false);
   if (isOpen && !hasOpened) setHasOpened(true);
+  if (!isOpen && isFullyOpen) setIsFullyOpen(false);
 
   const closeDrawer = useCallback(() => onOpenChange(false), [onOpenChange]);
   useBackHandler(useIsFocused() && isOpen, closeDrawer);
@@ -49,6 +52,11 @@ export function WorkspaceDrawer({
     }
   }, [hasOpened, isOpen]);
 
+  // The arrow slides in over the toolbar's drawer button, where a double tap's second tap lands.
+  function leaveProject(): void {
+    if (isFullyOpen) navigateBack();
+  }
+
   function renderContent(): ReactNode {
     return (
       <View
@@ -56,7 +64,14 @@ export function WorkspaceDrawer({
         className="flex-1 border-r border-border bg-card"
         style={{ paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left }}
       >
-        {hasOpened && <Explorer project={project} isVisible={isOpen} onLeave={closeDrawer} />}
+        {hasOpened && (
+          <Explorer
+            project={project}
+            isVisible={isOpen}
+            onLeave={closeDrawer}
+            onBack={leaveProject}
+          />
+        )}
         {hasOpened && <DrawerLinks project={project} onLeave={closeDrawer} />}
       </View>
     );
@@ -70,6 +85,7 @@ export function WorkspaceDrawer({
       drawerLockMode={DrawerLockMode.LOCKED_CLOSED}
       overlayColor={applyAlpha(palette.scrim, BACKDROP_OPACITY)}
       renderNavigationView={renderContent}
+      onDrawerOpen={() => setIsFullyOpen(true)}
       onDrawerClose={closeDrawer}
     >
       {children}

@@ -6,6 +6,7 @@ import { useAppStore } from '@/hooks/useAppStore';
 import { useProjectSession } from '@/hooks/useProjectSession';
 import { describeError } from '@/i18n/describeError';
 import type { Project } from '@/lib/projects/project';
+import { createDocumentsStore } from '@/stores/documentsStore';
 import { createProjectsStore } from '@/stores/projectsStore';
 import { createWorkspaceStore } from '@/stores/workspaceStore';
 import { EmptyState } from '../ui/EmptyState';
@@ -47,7 +48,8 @@ export function WorkspaceScreen(): ReactNode {
 }
 
 function OpenWorkspace({ project }: { project: Project }): ReactNode {
-  const [isDrawerOpen, setIsDrawerOpen] = useState(false);
+  const hasTabs = useAppStore(createDocumentsStore, (state) => state.tabs.length > 0);
+  const [isDrawerOpen, setIsDrawerOpen] = useState(!hasTabs);
   return (
     <WorkspaceDrawer project={project} isOpen={isDrawerOpen} onOpenChange={setIsDrawerOpen}>
       <WorkspaceContent project={project} onOpenDrawer={() => setIsDrawerOpen(true)} />

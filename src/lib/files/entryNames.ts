@@ -1,4 +1,4 @@
-import { getFileName, getParentPath, joinPath } from '../paths';
+import { getFileName, getParentPath, isWithinDirectory, joinPath } from '../paths';
 import { validateClassName, validatePackageName } from '../projects/names';
 import { getTypeName, listAncestors, type ExplorerNode } from './explorerTree';
 import type { FileNode } from './fileNode';
@@ -74,6 +74,16 @@ export function validateNewName(
   if (resolveEntryPath(target, name) === node.path) return null;
   const isQualifiedType = target.kind === 'class' && splitTypeName(name).length > 1;
   return isQualifiedType ? 'IDENTIFIER_INVALID' : validateEntryName(target, name, files);
+}
+
+/** Returns the renames that move `sourcePath` to `targetPath`, which may lie inside it. */
+export function listMoves(sourcePath: string, targetPath: string): [string, string][] {
+  if (!isWithinDirectory(targetPath, sourcePath)) return [[sourcePath, targetPath]];
+  const temporaryPath = `${sourcePath}-moving`;
+  return [
+    [sourcePath, temporaryPath],
+    [temporaryPath, targetPath],
+  ];
 }
 
 export function renderTypeSource(

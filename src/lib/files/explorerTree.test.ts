@@ -1,5 +1,10 @@
 import { createFileIndex, createRoots } from '../../../test/support/fileIndex';
-import { buildExplorerTree, collectSeverities, listVisibleRows } from './explorerTree';
+import {
+  buildExplorerTree,
+  collectSeverities,
+  findFirstSourceDirectory,
+  listVisibleRows,
+} from './explorerTree';
 
 function renderTree(paths: string[], roots = createRoots()) {
   const files = createFileIndex(paths);
@@ -61,6 +66,14 @@ test('omits the children of a collapsed directory', () => {
   const tree = buildExplorerTree(createFileIndex(['docs/a.md']).values(), createRoots());
 
   expect(listVisibleRows(tree, new Set()).map(({ node }) => node.path)).toEqual(['docs']);
+});
+
+test('finds the only package of the first source root', () => {
+  const files = createFileIndex(['app/src/main/java/org/school/Main.java']);
+
+  expect(findFirstSourceDirectory(buildExplorerTree(files.values(), createRoots('app')))).toBe(
+    'app/src/main/java/org/school',
+  );
 });
 
 test('marks a directory with the worst severity in it', () => {

@@ -1,5 +1,5 @@
 import type { Diagnostic } from '../diagnostics/diagnostic';
-import { getFileName, getParentPath, getRelativePath } from '../paths';
+import { getFileName, getParentPath, getRelativePath, joinPath } from '../paths';
 import { validateClassName } from '../projects/names';
 import { isJavaSource, type FileNode } from './fileNode';
 import {
@@ -47,7 +47,12 @@ export function buildExplorerTree(files: Iterable<FileNode>, roots: ProjectRoots
     filesByParent.get(parentPath)?.push(file);
   }
   // These directories are empty once their roots are moved, or their build output is left out.
-  const pathsHiddenIfEmpty = new Set(['build', ...[...roots.keys()].flatMap(listAncestors)]);
+  const pathsHiddenIfEmpty = new Set(
+    [...roots].flatMap(([path, { moduleDirectory }]) => [
+      ...listAncestors(path),
+      joinPath(moduleDirectory, 'build'),
+    ]),
+  );
 
   function buildChildren(parentPath: string): ExplorerNode[] {
     const isInPackage = getPackageName(roots, parentPath) !== null;
@@ -91,6 +96,16 @@ export function listVisibleRows(
         ]
       : { node, depth, isExpanded: false },
   );
+}
+
+/** Returns the first source root, or its only package if it holds nothing else. */
+export function findFirstSourceDirectory(nodes: ExplorerNode[]): string | undefined {
+  const root = nodes.find(({ kind }) => kind === 'sourceRoot');
+  if (!root)
+    return nodes.flatMap(({ children }) => findFirstSourceDirectory(children ?? []) ?? [])[0];
+  return root.children?.length === 1 && root.children[0].children
+    ? root.children[0].path
+    : root.path;
 }
 
 /** Returns the worst severity in each file, and in each directory that contains such a file. */

@@ -1,6 +1,7 @@
 package dev.cortado.tooling.files;
 
 import dev.cortado.tooling.workspace.Workspace;
+import java.nio.file.Files;
 import java.nio.file.Path;
 import java.util.ArrayList;
 import java.util.Collection;
@@ -46,7 +47,9 @@ public final class FileIndex {
   synchronized void refreshPaths(Collection<Path> paths) {
     ensureLoaded();
     FileChanges changes = new FileChanges(new ArrayList<>(), new ArrayList<>());
-    for (Path path : paths) {
+    // The kernel reports no deletion of a root that is a running program's working directory.
+    Path root = workspace.getRoot();
+    for (Path path : Files.isDirectory(root) ? paths : List.of(root)) {
       refreshSubtree(findRefreshStart(path), changes);
     }
     if (!changes.isEmpty()) {

@@ -8,6 +8,7 @@ import static org.awaitility.Awaitility.await;
 import com.google.gson.Gson;
 import dev.cortado.tooling.TestServer;
 import java.io.IOException;
+import java.nio.channels.FileChannel;
 import java.nio.file.Files;
 import java.nio.file.Path;
 import java.nio.file.StandardCopyOption;
@@ -148,12 +149,15 @@ class FileMethodsTest {
   }
 
   @Test
-  void reportsTheDeletionOfTheRoot() throws IOException {
-    Files.delete(root.resolve("src/Main.java"));
-    Files.delete(root.resolve("src"));
-    Files.delete(root);
+  void reportsTheDeletionOfARootThatIsStillOpen() throws IOException {
+    FileChannel rootHandle = FileChannel.open(root);
+    try (rootHandle) {
+      Files.delete(root.resolve("src/Main.java"));
+      Files.delete(root.resolve("src"));
+      Files.delete(root);
 
-    waitUntil(() -> getDeletedPaths().contains(""));
+      waitUntil(() -> getDeletedPaths().contains(""));
+    }
     assertThat(listNodes()).isEmpty();
   }
 
