@@ -3,7 +3,7 @@ import path from 'node:path';
 import { compileRequest } from '@/api/tooling/build';
 import { TEST_LOGIN } from '../../dev/git/gitHttpServer';
 import { runGit } from '../../dev/git/runGit';
-import { startRemote, submitClone } from '../../test/git/remotes';
+import { addClonedProject, startRemote, submitClone } from '../../test/git/remotes';
 import { createTestContainer } from '../../test/support/testContainer';
 import { createBuildModelStore } from './buildModelStore';
 import { createDocumentsStore } from './documentsStore';
@@ -17,10 +17,16 @@ const IDENTITY = { name: 'Test', email: 'test@example.com' };
 const TOPIC = { name: 'origin/topic', fullName: 'refs/remotes/origin/topic' };
 
 /** Clones a repository and opens its `notes.txt` in the editor. */
-async function openClone() {
+async function openClone({ isClonedByApp = false } = {}) {
   const container = await createTestContainer();
   const remote = await startRemote({ 'notes.txt': 'main\n', 'src/Main.java': 'class Main {}\n' });
-  const { id, rootPath } = await submitClone(container, { url: remote.url, ...TEST_LOGIN });
+  const { id, rootPath } = isClonedByApp
+    ? await submitClone(container, { url: remote.url })
+    : await addClonedProject(container, remote);
+  await container.services.credentialStore.saveCredential({
+    remoteHost: remote.host,
+    ...TEST_LOGIN,
+  });
   await container.get(createWorkspaceStore).getState().openProject(id);
   const documents = container.get(createDocumentsStore).getState();
   await documents.openFile('notes.txt');
@@ -52,7 +58,7 @@ async function openClone() {
 }
 
 test('building a fresh clone leaves no uncommitted changes', async () => {
-  const { container, rootPath } = await openClone();
+  const { container, rootPath } = await openClone({ isClonedByApp: true });
   await container.get(createBuildModelStore).getState().waitUntilConfigured();
 
   await container.get(createToolingClient).request(compileRequest, {});
@@ -61,7 +67,7 @@ test('building a fresh clone leaves no uncommitted changes', async () => {
 });
 
 test('agrees with Git after a clone, a fetch and a checkout', async () => {
-  const { remote, rootPath, operations, getGitState } = await openClone();
+  const { remote, rootPath, operations, getGitState } = await openClone({ isClonedByApp: true });
   remote.pushFiles({ 'notes.txt': 'topic\n' }, 'topic');
 
   await operations.fetchRefs();

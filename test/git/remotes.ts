@@ -9,6 +9,7 @@ import { createGitListener, startLoopbackServer } from '../../dev/git/gitHttpSer
 import { commitAll, runGit } from '../../dev/git/runGit';
 import { registerCleanup } from '../support/cleanup';
 import { createTemporaryDirectory, writeFiles, type FileContents } from '../support/files';
+import { addTestProject } from '../support/testContainer';
 
 /** Returns the origin of a loopback server that stops after the test. */
 export async function startServer(listener: RequestListener) {
@@ -40,6 +41,17 @@ export async function startRemote(
   const listener = createGitListener(rootDirectory);
   const url = `${await startServer(listener)}/${repositoryPath}`;
   return { url, host: new URL(url).host, repositoryPath, gitDirectory, listener, pushFiles };
+}
+
+/** Records a clone of `remote` that Git made, which spares the test a JVM. */
+export function addClonedProject(
+  container: AppContainer,
+  remote: { url: string; gitDirectory: string },
+) {
+  const { projects } = container.services.javaRuntime.directories;
+  runGit(projects, 'clone', remote.gitDirectory);
+  runGit(path.join(projects, 'chess'), 'remote', 'set-url', 'origin', remote.url);
+  return addTestProject(container, {}, { name: 'chess' });
 }
 
 /** Clones as the Clone screen does when its form holds `values`. */
