@@ -1,5 +1,6 @@
 import { lstatSync, readdirSync, realpathSync } from 'node:fs';
 import path from 'node:path';
+import { buildMavenCommand } from '@/lib/maven/mavenCommand';
 import { startNodeRuntime } from '../../dev/services/nodeRuntime';
 import { createDeb, startAptRepository } from '../../test/packaging/aptRepository';
 import { createTemporaryDirectory, writeFiles } from '../../test/support/files';
@@ -119,17 +120,9 @@ describeOnLinux("a package of the workstation's JDK", () => {
   });
 
   test('includes a Maven that starts', async () => {
-    const output = await runProgram(packaged.javaRuntime, [
-      `-Dclassworlds.conf=${runtime.mavenHome}/bin/m2.conf`,
-      `-Dmaven.home=${runtime.mavenHome}`,
-      '-Dmaven.multiModuleProjectDirectory=.',
-      ...[
-        '-cp',
-        `${runtime.mavenHome}/boot/*`,
-        'org.codehaus.plexus.classworlds.launcher.Launcher',
-        '--version',
-      ],
-    ]);
+    const command = buildMavenCommand(runtime.mavenHome, '.', ['--version']);
+
+    const output = await runProgram(packaged.javaRuntime, command);
 
     expect(output).toContain(`Maven home: ${runtime.mavenHome}`);
   });
