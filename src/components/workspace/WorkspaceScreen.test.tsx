@@ -1,0 +1,88 @@
+import { readFileSync } from 'node:fs';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { createDocumentsStore } from '@/stores/documentsStore';
+import { getEditorText } from '../../../test/support/editor';
+import { writeFiles } from '../../../test/support/files';
+import { renderApp, renderWorkspace } from '../../../test/support/renderApp';
+
+const MAIN_PATH = 'src/Main.java';
+const MAIN_SOURCE = 'class Main {}';
+
+async function renderMainFile() {
+  const app = await renderWorkspace({ [MAIN_PATH]: MAIN_SOURCE });
+  await waitFor(() => expect(getEditorText()).toBe(MAIN_SOURCE));
+  const document = app.container.get(createDocumentsStore).getState().getDocument(MAIN_PATH);
+  return {
+    ...app,
+    prependText: (insert: string) =>
+      act(() => document?.dispatch({ changes: { from: 0, insert } })),
+  };
+}
+
+async function pressControl(
+  role: 'button' | 'tab' | 'menuitem' | 'checkbox',
+  name: string | RegExp,
+) {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+beforeEach(() => {
+  jest.mocked(AppState.addEventListener).mockClear();
+});
+
+test('a conflict prompt replaces the text on "Load disk version"', async () => {
+  const { project, prependText } = await renderMainFile();
+  prependText('// mine\n');
+  writeFiles(project.rootPath, { [MAIN_PATH]: '// theirs' });
+
+  await pressControl('button', 'Load disk version');
+
+  await waitFor(() => expect(getEditorText()).toBe('// theirs'));
+});
+
+test('saves in the background, where no timer fires', async () => {
+  const { project, prependText } = await renderMainFile();
+  jest.useFakeTimers();
+  prependText('// mine\n');
+  jest.useRealTimers();
+
+  act(() => {
+    for (const [event, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
+      if (event === 'change') listener('background');
+    }
+  });
+
+  await waitFor(() =>
+    expect(readFileSync(`${project.rootPath}/${MAIN_PATH}`, 'utf8')).toContain('// mine'),
+  );
+});
+
+test('refuses an existing class name inline', async () => {
+  await renderMainFile();
+  await pressControl('button', 'Package explorer');
+  await pressControl('button', 'New');
+  await pressControl('menuitem', /New class/);
+
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Main');
+
+  expect(
+    await screen.findByText('Something with this name already exists here.'),
+  ).toBeOnTheScreen();
+});
+
+test('shows "Invalid pattern" for a regular expression that does not compile', async () => {
+  await renderMainFile();
+  await pressControl('button', 'Find');
+  await pressControl('checkbox', 'Regular expression');
+
+  fireEvent.changeText(screen.getByLabelText('Find in project'), '(');
+
+  expect(await screen.findByText('Invalid pattern')).toBeOnTheScreen();
+});
+
+test('explains a link to a project that no longer exists', async () => {
+  await renderApp({ location: '/workspace/unknown' });
+
+  expect(await screen.findByText('It is no longer in your list of projects.')).toBeOnTheScreen();
+});
