@@ -32,9 +32,11 @@ for (const { prototype } of [HTMLInputElement, HTMLTextAreaElement]) {
   });
 }
 
-// Paper requests the native animation driver, which a browser lacks.
-const { timing } = Animated;
+// Paper and the editor request the native animation driver, which a browser lacks.
+const { event, timing } = Animated;
 Object.assign(Animated, {
+  event: (...[mapping, config]: Parameters<typeof event>) =>
+    event(mapping, { ...config, useNativeDriver: false }),
   timing: (value: Animated.Value, config: Animated.TimingAnimationConfig) =>
     timing(value, { ...config, useNativeDriver: false }),
 });

@@ -29,3 +29,6 @@ jest.requireActual('react-native-reanimated').configureReanimatedLogger({ strict
 jest.mock('react-native-gesture-handler/ReanimatedDrawerLayout', () =>
   jest.requireActual('react-native-gesture-handler/src/components/ReanimatedDrawerLayout'),
 );
+
+// The test renderer's nodes have no native tag, which a bottom sheet's list looks up.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));

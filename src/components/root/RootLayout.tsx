@@ -1,10 +1,11 @@
 import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
+import { Stack, useIsFocused } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 import { useAppStartup } from '@/hooks/useAppStartup';
 import { useAppVisibility } from '@/hooks/useAppVisibility';
+import { ScreenFocusContext } from '@/hooks/useBackHandler';
 import { useProcessSupervision } from '@/hooks/useProcessSupervision';
 import { fontAssets } from '@/theme/fontAssets';
 import { usePalette } from '@/theme/usePalette';
@@ -38,10 +39,15 @@ function ScreenStack(): ReactNode {
 
   return (
     <Stack
+      screenLayout={({ children }) => <ScreenFocusProvider>{children}</ScreenFocusProvider>}
       screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.background } }}
     >
       <Stack.Screen name="index" />
       <Stack.Screen name="settings" options={{ animation: 'slide_from_bottom' }} />
     </Stack>
   );
+}
+
+function ScreenFocusProvider({ children }: { children: ReactNode }): ReactNode {
+  return <ScreenFocusContext value={useIsFocused()}>{children}</ScreenFocusContext>;
 }

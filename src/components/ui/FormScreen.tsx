@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -29,7 +28,7 @@ export function FormScreen({
 }: FormScreenProps): ReactNode {
   const { t } = useTranslation();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  useBackHandler(useIsFocused() && isDirty, () => setIsConfirmingDiscard(true));
+  useBackHandler(isDirty, () => setIsConfirmingDiscard(true));
 
   return (
     <Screen>

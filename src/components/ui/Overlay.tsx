@@ -1,13 +1,17 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Modal, Portal } from 'react-native-paper';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import { Portal } from 'react-native-paper';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FADE_DURATION_MS, radii } from '@/theme/tokens';
+import { useBackHandler } from '@/hooks/useBackHandler';
+import { applyAlpha } from '@/theme/palette';
+import { BACKDROP_OPACITY, FADE_DURATION_MS } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
 import { DoubleTapGuard } from './DoubleTapGuard';
+
+const INITIAL_OPACITY = 0.1;
 
 interface OverlayProps {
   alignment: 'center' | 'flex-end';
@@ -21,39 +25,39 @@ export function Overlay({ alignment, onDismiss, children }: OverlayProps): React
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
+  const marginBottom = Math.max(keyboardHeight, insets.bottom);
+  useBackHandler(true, onDismiss);
 
   return (
     <Portal>
-      <Animated.View entering={FadeIn.duration(FADE_DURATION_MS)} style={StyleSheet.absoluteFill}>
-        <Modal
-          visible
-          onDismiss={onDismiss}
-          overlayAccessibilityLabel={t('common.dismiss')}
-          style={[
-            styles.wrapper,
-            { justifyContent: alignment, marginBottom: Math.max(keyboardHeight, insets.bottom) },
-          ]}
-          contentContainerStyle={[
-            styles.card,
-            { backgroundColor: palette.popover, borderColor: palette.border },
-          ]}
+      <FadingLayer>
+        <Pressable
+          role="button"
+          aria-label={t('common.dismiss')}
+          className="absolute inset-0"
+          style={{ backgroundColor: applyAlpha(palette.scrim, BACKDROP_OPACITY) }}
+          onPress={onDismiss}
+        />
+        <View
+          style={[styles.frame, { justifyContent: alignment, marginTop: insets.top, marginBottom }]}
         >
-          {children}
-        </Modal>
+          <View className="w-full max-w-[420px] shrink overflow-hidden rounded-2xl border border-border bg-popover">
+            {children}
+          </View>
+        </View>
         <DoubleTapGuard />
-      </Animated.View>
+      </FadingLayer>
     </Portal>
   );
 }
 
+function FadingLayer({ children }: { children: ReactNode }): ReactNode {
+  const opacity = useSharedValue(INITIAL_OPACITY);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  useEffect(() => opacity.set(withTiming(1, { duration: FADE_DURATION_MS })), [opacity]);
+  return <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>{children}</Animated.View>;
+}
+
 const styles = StyleSheet.create({
-  wrapper: { padding: 16, alignItems: 'center' },
-  card: {
-    width: '100%',
-    maxWidth: 420,
-    flexShrink: 1,
-    borderWidth: 1,
-    borderRadius: radii.panel,
-    overflow: 'hidden',
-  },
+  frame: { flex: 1, alignItems: 'center', padding: 16, pointerEvents: 'box-none' },
 });
