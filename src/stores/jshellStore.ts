@@ -39,6 +39,7 @@ export function createJShellStore(container: AppContainer): StoreApi<JShellState
   const storage = createJShellStorage();
   let session: Promise<JShellSession> | null = null;
   let stopController = new AbortController();
+  let isConsoleOpen = false;
   let closeTimer: ReturnType<typeof setTimeout> | undefined;
 
   function getSession(): Promise<JShellSession> {
@@ -109,6 +110,7 @@ export function createJShellStore(container: AppContainer): StoreApi<JShellState
       if (signal.aborted || session === null) break;
     }
     store.setState({ isEvaluating: false });
+    if (isConsoleOpen && session === null) void prestartSession();
     await storage.save(store.getState());
   }
 
@@ -122,6 +124,7 @@ export function createJShellStore(container: AppContainer): StoreApi<JShellState
     lastExpiredEntryId: 0,
 
     async openConsole() {
+      isConsoleOpen = true;
       clearTimeout(closeTimer);
       if (!get().isLoaded) {
         const { entries, history } = await storage.load();
@@ -131,6 +134,7 @@ export function createJShellStore(container: AppContainer): StoreApi<JShellState
     },
 
     closeConsole() {
+      isConsoleOpen = false;
       closeTimer = setTimeout(() => void killSession(), CLOSED_SESSION_TIMEOUT_MS);
     },
 
@@ -161,6 +165,7 @@ export function createJShellStore(container: AppContainer): StoreApi<JShellState
   }));
 
   container.onDispose(() => {
+    isConsoleOpen = false;
     clearTimeout(closeTimer);
     return killSession();
   });

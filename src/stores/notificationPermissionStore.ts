@@ -4,7 +4,7 @@ import type { AppContainer } from './container';
 
 interface NotificationPermissionState {
   status: PermissionStatus;
-  /** Hides the Run panel's warning until the next launch. */
+  /** Hides the Workspace's warning until the next launch. */
   isWarningDismissed: boolean;
   dismissWarning(): void;
   refreshStatus(): Promise<void>;

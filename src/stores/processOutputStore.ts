@@ -13,7 +13,8 @@ const MAX_COPIED_BYTES = 200 * 1024;
 /** The pause between reads while a program prints more than `TAIL_BYTES` per event. */
 const FLOOD_READ_INTERVAL_MS = 250;
 
-const WINDOW_ERROR_PATTERN = /java\.awt\.HeadlessException|UnsatisfiedLinkError.*awt/;
+const WINDOW_ERROR_PATTERN =
+  /java\.awt\.HeadlessException|UnsatisfiedLinkError.*(?:awt|fontmanager)/;
 
 export interface ProcessOutputState {
   blocks: OutputBlock[];

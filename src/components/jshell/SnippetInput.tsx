@@ -1,6 +1,6 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
+import { Keyboard, View, type TextInput } from 'react-native';
 import CornerDownLeftLine from 'react-native-remix-icon/src/icons/CornerDownLeftLine';
 import HistoryLine from 'react-native-remix-icon/src/icons/HistoryLine';
 import StopFill from 'react-native-remix-icon/src/icons/StopFill';
@@ -15,7 +15,7 @@ import { SuggestionRow } from './SuggestionRow';
 import { useHistoryKeys } from './useHistoryKeys';
 import { useSnippetDraft } from './useSnippetDraft';
 
-const MAX_VISIBLE_LINE_COUNT = 6;
+const INPUT_STYLE = { maxHeight: 132 };
 const MAX_HISTORY_LABEL_LENGTH = 80;
 
 export function SnippetInput(): ReactNode {
@@ -26,12 +26,24 @@ export function SnippetInput(): ReactNode {
   const isStarting = useAppStore(createJShellStore, (state) => state.isStarting);
   const isEvaluating = useAppStore(createJShellStore, (state) => state.isEvaluating);
   const stopEvaluation = useAppStore(createJShellStore, (state) => state.stopEvaluation);
-  const [isFocused, setIsFocused] = useState(false);
+  // A selection that stays controlled competes with the keyboard's own cursor on Android.
+  const [requestedSelection, setRequestedSelection] = useState<Draft['selection']>();
+  const [isTyping, setIsTyping] = useState(false);
   const [isHistoryOpen, setIsHistoryOpen] = useState(false);
   const historyKeys = useHistoryKeys(draft.text, (text) => replaceDraft(createDraft(text)));
 
+  // Back hides the keyboard and leaves the field focused, so there is no blur event.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidHide', () => {
+      inputRef.current?.blur();
+      setIsTyping(false);
+    });
+    return () => subscription.remove();
+  }, []);
+
   function replaceDraft(newDraft: Draft): void {
     setDraft(newDraft);
+    setRequestedSelection(newDraft.selection);
     inputRef.current?.focus();
   }
 
@@ -44,18 +56,21 @@ export function SnippetInput(): ReactNode {
           isMonospace
           multiline
           className="flex-1"
-          numberOfLines={Math.min(draft.text.split('\n').length, MAX_VISIBLE_LINE_COUNT)}
+          style={INPUT_STYLE}
           spellCheck={false}
           accessibilityLabel={t('jshell.inputLabel')}
           placeholder={t('jshell.inputLabel')}
           value={draft.text}
-          selection={draft.selection}
-          onChangeText={changeText}
-          onSelectionChange={({ nativeEvent: { selection } }) =>
-            setDraft((current) => ({ ...current, selection }))
-          }
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          selection={requestedSelection}
+          onChangeText={(text) => {
+            setRequestedSelection(undefined);
+            changeText(text);
+          }}
+          onSelectionChange={({ nativeEvent: { selection } }) => {
+            setRequestedSelection(undefined);
+            setDraft((current) => ({ ...current, selection }));
+          }}
+          onFocus={() => setIsTyping(true)}
           trailing={
             <View className="-my-px self-end">
               <IconButton
@@ -86,14 +101,16 @@ export function SnippetInput(): ReactNode {
           />
         )}
       </View>
-      {isFocused && (
-        <KeyRow
-          isScrollable
-          keys={[
-            ...historyKeys,
-            ...createSymbolKeys((symbol) => replaceDraft(insertText(draft, symbol))),
-          ]}
-        />
+      {isTyping && (
+        <View>
+          <KeyRow
+            isScrollable
+            keys={[
+              ...historyKeys,
+              ...createSymbolKeys((symbol) => replaceDraft(insertText(draft, symbol))),
+            ]}
+          />
+        </View>
       )}
       <Menu
         visible={isHistoryOpen}

@@ -55,10 +55,8 @@ export const OutputBlockView = memo(function OutputBlockView({
 });
 
 function renderText(text: string, onFramePress: OutputBlockViewProps['onFramePress']): ReactNode {
-  // A tab stop would take a fifth of a phone's width from every line of a stack trace.
-  const indentedText = text.replace(/^\t(?=at |\.\.\. )/gm, '  ');
-  if (!onFramePress) return indentedText;
-  return splitAtStackFrames(indentedText).map(({ text: segmentText, frame }, index) =>
+  if (!onFramePress) return compactFrames(text);
+  return splitAtStackFrames(text).map(({ text: segmentText, frame }, index) =>
     frame ? (
       <TextSpan
         key={index}
@@ -70,9 +68,14 @@ function renderText(text: string, onFramePress: OutputBlockViewProps['onFramePre
         {segmentText}
       </TextSpan>
     ) : (
-      segmentText
+      compactFrames(segmentText)
     ),
   );
+}
+
+/** Narrows a stack frame's tab, and keeps a long frame from wrapping directly after `at`. */
+function compactFrames(text: string): string {
+  return text.replace(/^\t(at|\.\.\.) /gm, '  $1\u00a0');
 }
 
 function getSpanStyle({ stream, style }: OutputSpan, palette: Palette): TextStyle {

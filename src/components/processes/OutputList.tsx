@@ -9,13 +9,11 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { describeError } from '@/i18n/describeError';
 import type { OutputBlock } from '@/lib/processes/OutputBuffer';
 import type { ProcessOutputState } from '@/stores/processOutputStore';
-import { isRunning } from '@/stores/processStore';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { showErrorToast } from '../ui/toast';
-import { NotificationBanner } from './NotificationBanner';
 import { OutputBlockView } from './OutputBlockView';
 import type { FollowEnd } from './useFollowEnd';
 import { useStackFrameOpener } from './useStackFrameOpener';
@@ -55,7 +53,6 @@ export function OutputList({ process, outputStore, followEnd }: OutputListProps)
         maintainVisibleContentPosition={{ disabled: isFollowing }}
         ListHeaderComponent={
           <>
-            {isRunning(process) && <NotificationBanner isDismissible className="mx-4 my-1.5" />}
             {output.earlierOutput === 'available' && (
               <Button
                 variant="link"

@@ -32,7 +32,7 @@ export function isSubmittingEnter(previousText: string, text: string): boolean {
 /** Removes what was submitted, and keeps anything that was typed while the server checked it. */
 export function removeSubmittedText(draft: Draft, submittedText: string): Draft {
   return draft.text.startsWith(submittedText)
-    ? createDraft(draft.text.slice(submittedText.length))
+    ? createDraft(draft.text.slice(submittedText.length).trimStart())
     : draft;
 }
 

@@ -27,6 +27,7 @@ final class StackTraces {
   private static List<String> formatFrames(StackTraceElement[] frames) {
     return Arrays.stream(frames)
         .filter(frame -> !frame.getMethodName().isEmpty())
+        .distinct()
         .limit(MAX_FRAME_COUNT)
         .map(frame -> "  at " + formatMethodName(frame))
         .toList();

@@ -21,7 +21,8 @@ final class Failures {
           Pattern.compile("\nExpected: (.*)\n +but: (?:was )?(.*?)\\s*$", Pattern.DOTALL));
 
   private static final Pattern FRAMEWORK_FRAME_PATTERN =
-      Pattern.compile("org\\.junit\\.|junit\\.framework\\.|org\\.hamcrest\\.|java\\.base/");
+      Pattern.compile(
+          "org\\.junit\\.|junit\\.framework\\.|org\\.hamcrest\\.|java\\.base/|dev\\.cortado\\.");
 
   private Failures() {}
 
