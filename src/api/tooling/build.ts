@@ -43,8 +43,6 @@ export interface CompileResult {
   mainClasses: MainClass[];
   /** Empty unless `success`. */
   modules: ModuleOutput[];
-  /** How many source files this request had to compile. */
-  compiledFileCount: number;
 }
 
 /** Compiles what changed. Cancellable; progress counts source files under the task `compile`. */

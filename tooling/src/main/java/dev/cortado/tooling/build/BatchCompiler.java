@@ -8,8 +8,10 @@ import dev.cortado.tooling.javac.CompileRequest;
 import dev.cortado.tooling.javac.CompiledSource;
 import dev.cortado.tooling.javac.CompiledSourceStore;
 import dev.cortado.tooling.javac.CompilerService;
+import dev.cortado.tooling.javac.Dependency;
 import dev.cortado.tooling.javac.JavacRunner;
 import dev.cortado.tooling.javac.ProjectSources;
+import dev.cortado.tooling.javac.SourceApi;
 import dev.cortado.tooling.javac.SourceDiagnostic;
 import dev.cortado.tooling.javac.SourceFile;
 import dev.cortado.tooling.javac.SourceSet;
@@ -25,20 +27,22 @@ import java.util.Optional;
 /** Compiles one batch, publishes its diagnostics as soon as they exist, and stores its results. */
 final class BatchCompiler {
   /** What is read from a file's tree before code generation rewrites it. */
-  private record Summary(long apiHash, List<String> dependencies, List<String> mainClasses) {}
+  private record Summary(SourceApi api, List<Dependency> dependencies, List<String> mainClasses) {}
 
   private final CompiledSourceStore store;
   private final JavacRunner runner;
   private final JavacRunner probeRunner;
-  private final ApiHashes apiHashes;
+  private final ProjectApi projectApi;
   private final DiagnosticsPublisher publisher;
+  private final FailureRecorder failureRecorder;
 
-  BatchCompiler(CompilerService compiler, ApiHashes apiHashes, DiagnosticsPublisher publisher) {
+  BatchCompiler(CompilerService compiler, ProjectApi projectApi, DiagnosticsPublisher publisher) {
     store = compiler.getCompiledSources();
     runner = compiler.getBackgroundRunner();
     probeRunner = runner.forkRunner();
-    this.apiHashes = apiHashes;
+    this.projectApi = projectApi;
     this.publisher = publisher;
+    failureRecorder = new FailureRecorder(store, runner, projectApi);
   }
 
   /**
@@ -74,7 +78,7 @@ final class BatchCompiler {
       throw error;
     } catch (RuntimeException | Error failure) {
       // javac reports its own defects and a processor's exceptions as subclasses of Error.
-      return isolateFailure(pass, batch, failure);
+      return isolateFailure(pass, request, batch, failure);
     }
   }
 
@@ -106,7 +110,7 @@ final class BatchCompiler {
     Map<Path, Summary> summaries = summarizeFiles(sources, batch, compilation);
     Optional<Map<Path, Map<String, byte[]>>> outputs = compilation.generateClasses();
     outputs.ifPresent(files -> ProcessorOutputs.storeOutput(store, request, files));
-    ApiHashes.NameTable names = apiHashes.createNameTable(sources, request.sourceSet());
+    NameTable names = projectApi.createNameTable(sources, request.sourceSet());
     long configurationHash = sources.getConfigurationHash(request.sourceSet());
     for (SourceFile file : batch) {
       Path path = file.path();
@@ -119,16 +123,16 @@ final class BatchCompiler {
               .filter(
                   result ->
                       result.configurationHash() == configurationHash
-                          && result.apiHash() == summary.apiHash)
+                          && result.api().equals(summary.api))
               .map(CompiledSource::outputs);
       store.putResult(
           path,
           new CompiledSource(
               configurationHash,
               file.contentHash(),
-              summary.apiHash,
+              summary.api,
               summary.dependencies,
-              names.hashNames(summary.dependencies),
+              names.hashDependencies(summary.dependencies),
               diagnostics,
               summary.mainClasses,
               outputs
@@ -145,45 +149,28 @@ final class BatchCompiler {
     for (SourceFile file : batch) {
       Summary summary =
           new Summary(
-              compilation.computeApiHash(file.path()),
+              compilation.computeApi(file.path()),
               compilation.collectDependencies(file.path()),
               MainClasses.findMainClasses(compilation.getAnalyzedFile(file.path())));
       summaries.put(file.path(), summary);
-      apiHashes.putSourceApi(file, summary.apiHash);
+      projectApi.putApi(file, summary.api);
     }
     compilation
-        .computeDependencyApiHashes()
-        .forEach(
-            (path, hash) -> apiHashes.putSourceApi(sources.findFile(path).orElseThrow(), hash));
+        .computeDependencyApis()
+        .forEach((path, api) -> projectApi.putApi(sources.findFile(path).orElseThrow(), api));
     return summaries;
   }
 
   /** Bisects {@code batch}, so that only the file that makes javac fail gets the error. */
-  private boolean isolateFailure(CompilePass pass, List<SourceFile> batch, Throwable failure) {
-    SourceSet sourceSet = batch.get(0).sourceSet();
+  private boolean isolateFailure(
+      CompilePass pass, CompileRequest request, List<SourceFile> batch, Throwable failure) {
+    SourceSet sourceSet = request.sourceSet();
     if (batch.size() > 1 && sourceSet.getProcessorPath().isEmpty()) {
       int middleIndex = batch.size() / 2;
       return compileBatch(pass, batch.subList(0, middleIndex))
           && compileBatch(pass, batch.subList(middleIndex, batch.size()));
     }
-    failure.printStackTrace();
-    long configurationHash = pass.getSources().getConfigurationHash(sourceSet);
-    List<SourceDiagnostic> errors = List.of(SourceChecks.createFailureError(failure));
-    for (SourceFile file : batch) {
-      long apiHash = apiHashes.getApiHash(pass.getSources(), file);
-      store.putResult(
-          file.path(),
-          new CompiledSource(
-              configurationHash,
-              file.contentHash(),
-              apiHash,
-              List.of(),
-              0,
-              errors,
-              List.of(),
-              null,
-              false));
-    }
+    failureRecorder.recordFailure(request, batch, failure);
     return true;
   }
 }

@@ -22,14 +22,14 @@ final class BatchSelector {
   private static final int MAX_BATCH_LENGTH = 600_000;
 
   private final CompiledSourceStore store;
-  private final ApiHashes apiHashes;
+  private final ProjectApi projectApi;
 
   /** Valid files that were compiled again for their classes while other files had errors. */
   private final Set<Path> retriedPaths = new HashSet<>();
 
-  BatchSelector(CompiledSourceStore store, ApiHashes apiHashes) {
+  BatchSelector(CompiledSourceStore store, ProjectApi projectApi) {
     this.store = store;
-    this.apiHashes = apiHashes;
+    this.projectApi = projectApi;
   }
 
   /** Returns files of one source set, or none if every file of {@code pass} is up to date. */
@@ -83,7 +83,7 @@ final class BatchSelector {
    * The least compiled go first, so a file that uses a whole chain of changes waits for its end.
    */
   private List<SourceFile> listAffectedFiles(CompilePass pass, SourceSet sourceSet) {
-    ApiHashes.NameTable names = apiHashes.createNameTable(pass.getSources(), sourceSet);
+    NameTable names = projectApi.createNameTable(pass.getSources(), sourceSet);
     List<SourceFile> files =
         pass.listFiles(sourceSet).stream().filter(file -> isAffected(pass, names, file)).toList();
     int minimumCount = files.stream().mapToInt(pass::getCompileCount).min().orElse(0);
@@ -93,14 +93,14 @@ final class BatchSelector {
         .toList();
   }
 
-  /**
-   * A build also repeats each failed compilation, because a processor's failure can be transient.
-   */
-  private boolean isAffected(CompilePass pass, ApiHashes.NameTable names, SourceFile file) {
+  private boolean isAffected(CompilePass pass, NameTable names, SourceFile file) {
     CompiledSource result = store.findCurrent(pass.getSources(), file).orElseThrow();
-    return result.dependencyHash() != names.hashNames(result.dependencies())
-        || result.apiHash() != apiHashes.getApiHash(pass.getSources(), file)
-        || (pass.isBuild() && result.hasErrors() && pass.getCompileCount(file) == 0);
+    // An exception in javac leaves the dependencies unknown, and a processor's error can be
+    // transient.
+    boolean isUncertain = result.hasErrors() && (result.dependencies().isEmpty() || pass.isBuild());
+    return result.dependencyHash() != names.hashDependencies(result.dependencies())
+        || !result.api().equals(projectApi.getApi(pass.getSources(), file))
+        || (isUncertain && pass.getCompileCount(file) == 0);
   }
 
   /** An error in one file keeps javac from generating classes for the rest of its batch. */

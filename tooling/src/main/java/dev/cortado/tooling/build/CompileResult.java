@@ -7,8 +7,7 @@ record CompileResult(
     boolean success,
     List<CompileError> diagnostics,
     List<MainClass> mainClasses,
-    List<ModuleOutput> modules,
-    int compiledFileCount) {
+    List<ModuleOutput> modules) {
   record CompileError(String path, int line, int col, String code, String message) {}
 
   record MainClass(String className, String path, String moduleDirectory) {}

@@ -35,9 +35,9 @@ final class IncrementalCompiler {
     this.compiler = compiler;
     this.publisher = publisher;
     store = compiler.getCompiledSources();
-    ApiHashes apiHashes = new ApiHashes(store);
-    batchSelector = new BatchSelector(store, apiHashes);
-    batchCompiler = new BatchCompiler(compiler, apiHashes, publisher);
+    ProjectApi projectApi = new ProjectApi(store);
+    batchSelector = new BatchSelector(store, projectApi);
+    batchCompiler = new BatchCompiler(compiler, projectApi, publisher);
   }
 
   /** Compiles the most urgent batch, and returns false if every file was up to date. */
@@ -49,8 +49,8 @@ final class IncrementalCompiler {
     List<SourceFile> batch = batchSelector.selectBatch(backgroundPass);
     if (batch.isEmpty()) {
       removeDeletedResults(sources);
-    } else if (!compileBatch(backgroundPass, batch)) {
-      compiler.scanSources();
+    } else {
+      compileBatch(backgroundPass, batch);
     }
     publishResults(sources);
     return !batch.isEmpty();
@@ -101,7 +101,11 @@ final class IncrementalCompiler {
 
   private boolean compileBatch(CompilePass pass, List<SourceFile> batch) {
     batch.forEach(pass::countCompilation);
-    return batchCompiler.compileBatch(pass, batch);
+    boolean isCompiled = batchCompiler.compileBatch(pass, batch);
+    if (!isCompiled) {
+      compiler.invalidateSources(batch);
+    }
+    return isCompiled;
   }
 
   private boolean discardInexactProcessorOutputs(CompilePass pass) {

@@ -5,6 +5,7 @@ import dev.cortado.tooling.javac.CompiledSource;
 import dev.cortado.tooling.javac.CompiledSourceStore;
 import dev.cortado.tooling.javac.Hashes;
 import dev.cortado.tooling.javac.ProjectSources;
+import dev.cortado.tooling.javac.SourceApi;
 import dev.cortado.tooling.javac.SourceFile;
 import dev.cortado.tooling.javac.SourceSet;
 import java.nio.file.Path;
@@ -39,7 +40,7 @@ final class ProcessorOutputs {
         new CompiledSource(
             sources.getConfigurationHash(sourceSet),
             hashSources(sources, sourceSet),
-            files.values().stream().mapToLong(Hashes::hashBytes).sum(),
+            SourceApi.createUndivided(files.values().stream().mapToLong(Hashes::hashBytes).sum()),
             List.of(),
             0,
             List.of(),

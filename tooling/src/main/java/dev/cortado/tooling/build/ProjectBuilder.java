@@ -49,7 +49,7 @@ final class ProjectBuilder {
     ProjectSources sources = pass.getSources();
     List<CompileError> errors = listErrors(pass);
     if (!errors.isEmpty()) {
-      return new CompileResult(false, errors, List.of(), List.of(), pass.getCompiledFileCount());
+      return new CompileResult(false, errors, List.of(), List.of());
     }
     List<MainClass> mainClasses = new ArrayList<>();
     List<ModuleOutput> modules = new ArrayList<>();
@@ -63,7 +63,7 @@ final class ProjectBuilder {
         writeOutput(sources, sourceSet, params);
       }
     }
-    return new CompileResult(true, errors, mainClasses, modules, pass.getCompiledFileCount());
+    return new CompileResult(true, errors, mainClasses, modules);
   }
 
   private static void requireResolvedDependencies(SourceSet sourceSet) {

@@ -9,6 +9,8 @@ import com.sun.tools.javac.code.Symbol.VarSymbol;
 import com.sun.tools.javac.code.Type;
 import com.sun.tools.javac.tree.JCTree.JCClassDecl;
 import com.sun.tools.javac.tree.JCTree.JCCompilationUnit;
+import java.util.HashMap;
+import java.util.Map;
 
 /**
  * Hashes what other files can observe of a file: its classes, their members, and the values of its
@@ -19,18 +21,19 @@ final class ApiHasher {
       Flags.StandardFlags | Flags.DEFAULT | Flags.SEALED | Flags.VARARGS | Flags.DEPRECATED;
 
   private final StringBuilder description = new StringBuilder();
+  private final Map<String, Long> hashesByMember = new HashMap<>();
 
   private ApiHasher() {}
 
   /** {@code unit} must be entered. The result is the same before and after attribution. */
-  static long hashApi(JCCompilationUnit unit) {
+  static SourceApi hashApi(JCCompilationUnit unit) {
     ApiHasher hasher = new ApiHasher();
     for (JCClassDecl tree : ClassSymbols.listClasses(unit)) {
       if (tree.sym != null && !tree.sym.type.isErroneous()) {
         hasher.addClass(tree.sym);
       }
     }
-    return Hashes.hashText(hasher.description.toString());
+    return new SourceApi(hasher.hashesByMember);
   }
 
   private void addClass(ClassSymbol symbol) {
@@ -39,20 +42,24 @@ final class ApiHasher {
     addType(symbol.getSuperclass());
     symbol.getInterfaces().forEach(this::addType);
     symbol.getPermittedSubclasses().forEach(this::addType);
+    endDeclaration(SourceApi.HEADERS);
     for (Symbol member : symbol.members().getSymbols()) {
       if (member instanceof VarSymbol field) {
         addDeclaration(field, API_FLAGS);
         addValue(field.getConstValue());
+        endDeclaration(field.name.toString());
       } else if (member instanceof MethodSymbol method) {
         addDeclaration(method, API_FLAGS);
         method.getThrownTypes().forEach(this::addType);
         method.getParameters().forEach(parameter -> addValue(parameter.name));
         addValue(method.getDefaultValue());
+        endDeclaration(method.name.toString());
       }
     }
   }
 
   private void addDeclaration(Symbol symbol, long flagMask) {
+    addValue(symbol.owner.flatName());
     addValue(symbol.name);
     addValue(symbol.flags() & flagMask);
     addValue(symbol.getAnnotationMirrors());
@@ -62,6 +69,13 @@ final class ApiHasher {
         parameter.getBounds().forEach(this::addType);
       }
     }
+  }
+
+  private void endDeclaration(String member) {
+    long hash = Hashes.hashText(description.toString());
+    description.setLength(0);
+    hashesByMember.merge(member, hash, Hashes::combineHashes);
+    hashesByMember.merge(SourceApi.EVERYTHING, hash, Hashes::combineHashes);
   }
 
   private void addType(Type type) {

@@ -95,16 +95,16 @@ public final class Compilation {
         : List.of();
   }
 
-  public long computeApiHash(Path path) {
+  public SourceApi computeApi(Path path) {
     return ApiHasher.hashApi(targets.get(path));
   }
 
-  /** Returns the API hash of each file other than the targets that javac read from source. */
-  public Map<Path, Long> computeDependencyApiHashes() {
-    return dependencies.computeApiHashes();
+  /** Returns the API of each file other than the targets that javac read from source. */
+  public Map<Path, SourceApi> computeDependencyApis() {
+    return dependencies.computeApis();
   }
 
-  public List<String> collectDependencies(Path path) {
+  public List<Dependency> collectDependencies(Path path) {
     return DependencyScanner.collectDependencies(
         Types.instance(task.getContext()), targets.get(path));
   }
@@ -138,6 +138,9 @@ public final class Compilation {
       task.parse().forEach(inputUnits::add);
     }
     for (CompilationUnitTree unit : inputUnits) {
+      if (getCompiler().errorCount() > 0) {
+        MethodBodies.removeOrphanCatches((JCCompilationUnit) unit);
+      }
       if (unit.getSourceFile() instanceof SourceFileObject file && !file.isDependency()) {
         targets.put(file.getPath(), (JCCompilationUnit) unit);
       }

@@ -10,13 +10,14 @@ import java.nio.ByteBuffer;
 import java.nio.charset.StandardCharsets;
 import java.util.Arrays;
 import java.util.HashMap;
+import java.util.Iterator;
 import java.util.List;
 import java.util.Map;
 
 /** The binary form of a {@link CompiledSource}: a version, the fields, then a checksum. */
 final class CompiledSourceCodec {
   /** Increment when the format, the compiler's options or the meaning of a hash changes. */
-  private static final int FORMAT_VERSION = 1;
+  private static final int FORMAT_VERSION = 2;
 
   private static final Gson GSON = new Gson();
 
@@ -28,8 +29,9 @@ final class CompiledSourceCodec {
     output.writeInt(FORMAT_VERSION);
     output.writeLong(source.configurationHash());
     output.writeLong(source.contentHash());
-    output.writeLong(source.apiHash());
-    writeStrings(output, source.dependencies());
+    writeApi(output, source.api());
+    writeStrings(output, source.dependencies().stream().map(Dependency::name).toList());
+    writeStrings(output, source.dependencies().stream().map(Dependency::member).toList());
     output.writeLong(source.dependencyHash());
     writeStrings(output, source.diagnostics().stream().map(GSON::toJson).toList());
     writeStrings(output, source.mainClasses());
@@ -57,8 +59,8 @@ final class CompiledSourceCodec {
     return new CompiledSource(
         input.readLong(),
         input.readLong(),
-        input.readLong(),
-        readStrings(input).stream().map(String::intern).toList(),
+        readApi(input),
+        readDependencies(input),
         input.readLong(),
         readStrings(input).stream()
             .map(json -> GSON.fromJson(json, SourceDiagnostic.class))
@@ -66,6 +68,27 @@ final class CompiledSourceCodec {
         readStrings(input),
         input.readBoolean() ? readOutputs(input) : null,
         input.readBoolean());
+  }
+
+  private static void writeApi(DataOutputStream output, SourceApi api) throws IOException {
+    List<String> members = List.copyOf(api.hashesByMember().keySet());
+    writeStrings(output, members);
+    for (String member : members) {
+      output.writeLong(api.getHash(member));
+    }
+  }
+
+  private static SourceApi readApi(DataInputStream input) throws IOException {
+    Map<String, Long> hashesByMember = new HashMap<>();
+    for (String member : readStrings(input)) {
+      hashesByMember.put(member, input.readLong());
+    }
+    return new SourceApi(hashesByMember);
+  }
+
+  private static List<Dependency> readDependencies(DataInputStream input) throws IOException {
+    Iterator<String> names = readStrings(input).iterator();
+    return readStrings(input).stream().map(member -> new Dependency(names.next(), member)).toList();
   }
 
   private static Map<String, byte[]> readOutputs(DataInputStream input) throws IOException {

@@ -12,6 +12,7 @@ import java.util.Optional;
 import java.util.concurrent.Executor;
 import java.util.function.Consumer;
 import java.util.function.Function;
+import javax.tools.JavaFileManager;
 import javax.tools.JavaFileObject;
 
 /** The entry point to javac for the language features. */
@@ -71,6 +72,11 @@ public final class CompilerService {
     return getSources();
   }
 
+  /** Makes the next {@link #getSources} read {@code files} again, whatever their metadata says. */
+  public void invalidateSources(List<SourceFile> files) {
+    sourceIndex.invalidateFiles(files);
+  }
+
   /** Returns the module, class path and language level of {@code path}. */
   public SourceSet getSourceSet(Path path) {
     return getSources().getLayout().getSourceSet(path);
@@ -89,10 +95,12 @@ public final class CompilerService {
   /** Parses {@code text} at the runtime's language level. Any thread may call it. */
   public static ParsedFile parseText(String text) {
     List<JavaFileObject> files = List.of(new SourceFileObject(Path.of("/Source.java"), text));
+    JavacTool javac = JavacTool.create();
+    JavaFileManager fileManager =
+        new PluginBlockingFileManager(javac.getStandardFileManager(null, null, null));
     JavacTaskImpl task =
         (JavacTaskImpl)
-            JavacTool.create()
-                .getTask(null, null, ignored -> {}, List.of("-proc:none"), null, files);
+            javac.getTask(null, fileManager, ignored -> {}, List.of("-proc:none"), null, files);
     return new ParsedFile(text, task.parse().iterator().next(), DocTrees.instance(task));
   }
 

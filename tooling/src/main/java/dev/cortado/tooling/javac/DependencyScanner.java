@@ -10,38 +10,42 @@ import com.sun.tools.javac.code.Types;
 import com.sun.tools.javac.tree.JCTree;
 import com.sun.tools.javac.tree.JCTree.JCClassDecl;
 import com.sun.tools.javac.tree.JCTree.JCCompilationUnit;
+import com.sun.tools.javac.tree.JCTree.JCEnhancedForLoop;
 import com.sun.tools.javac.tree.JCTree.JCFieldAccess;
 import com.sun.tools.javac.tree.JCTree.JCFunctionalExpression;
 import com.sun.tools.javac.tree.JCTree.JCIdent;
 import com.sun.tools.javac.tree.JCTree.JCMemberReference;
 import com.sun.tools.javac.tree.JCTree.JCNewClass;
 import com.sun.tools.javac.tree.JCTree.JCTry;
+import com.sun.tools.javac.tree.TreeInfo;
 import com.sun.tools.javac.tree.TreeScanner;
 import com.sun.tools.javac.util.Name;
+import java.util.ArrayList;
 import java.util.Collections;
 import java.util.HashSet;
 import java.util.IdentityHashMap;
 import java.util.List;
 import java.util.Set;
 import java.util.function.Predicate;
+import javax.lang.model.element.ElementKind;
 
 /**
- * Collects the names whose meaning decides how a file compiles: the qualified name of each project
- * type that it uses, named or not, and each simple name that a new type or package could capture.
+ * Collects what decides how a file compiles: each project type that it uses, named or not, the
+ * members that it looks up in them, and each simple name that a new type or package could capture.
  */
 final class DependencyScanner extends TreeScanner {
   private final Types types;
-  private final Set<Name> names = new HashSet<>();
+  private final Set<Dependency> dependencies = new HashSet<>();
   private final Set<Object> visited = Collections.newSetFromMap(new IdentityHashMap<>());
 
   private DependencyScanner(Types types) {
     this.types = types;
   }
 
-  static List<String> collectDependencies(Types types, JCCompilationUnit unit) {
+  static List<Dependency> collectDependencies(Types types, JCCompilationUnit unit) {
     DependencyScanner scanner = new DependencyScanner(types);
     scanner.scan(unit);
-    return scanner.names.stream().map(name -> name.toString().intern()).toList();
+    return List.copyOf(scanner.dependencies);
   }
 
   @Override
@@ -52,7 +56,7 @@ final class DependencyScanner extends TreeScanner {
     try {
       addTree(tree);
     } catch (CompletionFailure missingClass) {
-      names.add(missingClass.sym.name);
+      addSimpleName(missingClass.sym.name);
     }
     tree.accept(this);
   }
@@ -62,15 +66,23 @@ final class DependencyScanner extends TreeScanner {
       addReference(identifier.name, identifier.sym);
     } else if (tree instanceof JCFieldAccess access) {
       addReference(access.name, access.sym);
+      addLookup(access.selected.type, access.name.toString());
     } else if (tree instanceof JCMemberReference reference) {
       addSymbol(reference.sym);
-    } else if (tree instanceof JCNewClass creation) {
+      addLookup(reference.expr.type, reference.name.toString());
+    } else if (tree instanceof JCNewClass creation
+        && TreeInfo.symbol(creation.clazz) instanceof ClassSymbol created) {
       addSymbol(creation.constructor);
+      addLookup(created.type, "<init>");
     } else if (tree instanceof JCClassDecl declaration && declaration.sym != null) {
-      names.add(declaration.name);
+      addSimpleName(declaration.name);
+      addLookup(declaration.sym.type, SourceApi.EVERYTHING);
       addMethodSignatures(declaration.sym.type, method -> true);
+    } else if (tree instanceof JCEnhancedForLoop loop) {
+      addLookup(loop.expr.type, "iterator");
     } else if (tree instanceof JCTry statement) {
       for (JCTree resource : statement.resources) {
+        addLookup(resource.type, "close");
         addMethodSignatures(resource.type, method -> method.name.contentEquals("close"));
       }
     }
@@ -82,7 +94,7 @@ final class DependencyScanner extends TreeScanner {
 
   private void addReference(Name name, Symbol symbol) {
     if (symbol == null || symbol instanceof TypeSymbol) {
-      names.add(name);
+      addSimpleName(name);
     }
     addSymbol(symbol);
   }
@@ -96,23 +108,34 @@ final class DependencyScanner extends TreeScanner {
     }
   }
 
+  private void addLookup(Type site, String member) {
+    listProjectSupertypes(site).forEach(owner -> addMember(owner, member));
+  }
+
   /** Adds the types in the signatures of the project's methods that {@code site} has. */
   private void addMethodSignatures(Type site, Predicate<Symbol> isIncluded) {
-    if (!(site instanceof Type.ClassType) || !isProjectClass((ClassSymbol) site.tsym)) {
-      return;
-    }
-    addType(site);
-    for (Type supertype : types.closure(site)) {
-      if (supertype.tsym instanceof ClassSymbol owner && isProjectClass(owner)) {
-        for (Symbol member : owner.members().getSymbols(isIncluded)) {
-          if (member instanceof MethodSymbol) {
-            member.type.getParameterTypes().forEach(this::addType);
-            member.type.getThrownTypes().forEach(this::addType);
-            addType(member.type.getReturnType());
-          }
+    for (ClassSymbol owner : listProjectSupertypes(site)) {
+      addClass(owner);
+      for (Symbol member : owner.members().getSymbols(isIncluded)) {
+        if (member instanceof MethodSymbol) {
+          member.type.getParameterTypes().forEach(this::addType);
+          member.type.getThrownTypes().forEach(this::addType);
+          addType(member.type.getReturnType());
         }
       }
     }
+  }
+
+  private List<ClassSymbol> listProjectSupertypes(Type site) {
+    List<ClassSymbol> supertypes = new ArrayList<>();
+    if (site instanceof Type.ClassType || site instanceof Type.TypeVar) {
+      for (Type supertype : types.closure(site)) {
+        if (supertype.tsym instanceof ClassSymbol symbol && isProjectClass(symbol)) {
+          supertypes.add(symbol);
+        }
+      }
+    }
+    return supertypes;
   }
 
   private void addType(Type type) {
@@ -138,16 +161,32 @@ final class DependencyScanner extends TreeScanner {
       return;
     }
     if (isProjectClass) {
-      names.add(symbol.outermostClass().fullname);
+      // Lambdas, switches, patterns and annotations use the members of other kinds without a name.
+      boolean isPlainClass = symbol.getKind() == ElementKind.CLASS;
+      addMember(symbol, isPlainClass ? SourceApi.HEADERS : SourceApi.EVERYTHING);
+    } else {
+      addLookup(symbol.type, SourceApi.EVERYTHING);
     }
     addType(types.supertype(symbol.type));
     types.interfaces(symbol.type).forEach(this::addType);
     symbol.getPermittedSubclasses().forEach(this::addType);
   }
 
+  private void addMember(ClassSymbol owner, String member) {
+    dependencies.add(new Dependency(owner.outermostClass().fullname.toString(), member));
+  }
+
+  private void addSimpleName(Name name) {
+    if (visited.add(name)) {
+      dependencies.add(new Dependency(name.toString(), SourceApi.HEADERS));
+    }
+  }
+
   private static boolean isProjectClass(ClassSymbol symbol) {
-    return symbol.classfile instanceof ClassFileObject
-        || symbol.classfile instanceof SourceFileObject
-        || symbol.sourcefile instanceof SourceFileObject;
+    // javac models a bound such as "A & B" as a class of the file that declares the bound.
+    return !symbol.type.isCompound()
+        && (symbol.classfile instanceof ClassFileObject
+            || symbol.classfile instanceof SourceFileObject
+            || symbol.sourcefile instanceof SourceFileObject);
   }
 }

@@ -3,16 +3,19 @@ package dev.cortado.tooling.javac;
 import com.sun.source.tree.MethodTree;
 import com.sun.tools.javac.code.TypeTag;
 import com.sun.tools.javac.tree.JCTree;
+import com.sun.tools.javac.tree.JCTree.JCCatch;
 import com.sun.tools.javac.tree.JCTree.JCClassDecl;
 import com.sun.tools.javac.tree.JCTree.JCCompilationUnit;
+import com.sun.tools.javac.tree.JCTree.JCErroneous;
 import com.sun.tools.javac.tree.JCTree.JCMethodDecl;
 import com.sun.tools.javac.tree.TreeInfo;
 import com.sun.tools.javac.tree.TreeMaker;
+import com.sun.tools.javac.tree.TreeScanner;
 import com.sun.tools.javac.util.Context;
 import com.sun.tools.javac.util.List;
 import java.util.function.Predicate;
 
-/** Removes the method bodies that a compilation need not attribute. */
+/** Removes the code that a compilation need not or cannot attribute. */
 final class MethodBodies {
   private MethodBodies() {}
 
@@ -21,6 +24,22 @@ final class MethodBodies {
     return member instanceof JCMethodDecl method
         && method.body != null
         && !TreeInfo.isConstructor(method);
+  }
+
+  /**
+   * The parser keeps a {@code catch} without its {@code try}, and attributing one crashes javac.
+   */
+  static void removeOrphanCatches(JCCompilationUnit unit) {
+    new TreeScanner() {
+      @Override
+      public void visitErroneous(JCErroneous tree) {
+        if (tree.errs != null) {
+          tree.errs =
+              List.from(tree.errs.stream().filter(child -> !(child instanceof JCCatch)).toList());
+          scan(tree.errs);
+        }
+      }
+    }.scan(unit);
   }
 
   /** Replaces each body with {@code throw null;}, which is valid for every return type. */

@@ -13,7 +13,6 @@ import java.util.List;
 import java.util.Map;
 import java.util.Set;
 import javax.tools.FileObject;
-import javax.tools.ForwardingJavaFileManager;
 import javax.tools.JavaFileManager;
 import javax.tools.JavaFileObject;
 import javax.tools.JavaFileObject.Kind;
@@ -22,7 +21,7 @@ import javax.tools.JavaFileObject.Kind;
  * Puts a {@link ProjectView} before the libraries on the class path, and keeps output in memory.
  */
 @Trusted
-class ProjectFileManager extends ForwardingJavaFileManager<JavaFileManager> {
+class ProjectFileManager extends PluginBlockingFileManager {
   protected final ProjectView view;
   private final Path outputDirectory;
   private Map<Path, Map<String, byte[]>> outputsBySource = new HashMap<>();
@@ -51,12 +50,6 @@ class ProjectFileManager extends ForwardingJavaFileManager<JavaFileManager> {
   @Override
   public boolean contains(Location location, FileObject file) throws IOException {
     return isProjectLocation(location) || super.contains(location, file);
-  }
-
-  /** javac starts any plugin that this loader provides, so it must not see the libraries. */
-  @Override
-  public ClassLoader getClassLoader(Location location) {
-    return ClassLoader.getPlatformClassLoader();
   }
 
   @Override

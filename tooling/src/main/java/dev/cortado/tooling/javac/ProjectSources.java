@@ -9,6 +9,7 @@ import java.util.LinkedHashMap;
 import java.util.List;
 import java.util.Map;
 import java.util.Optional;
+import java.util.function.UnaryOperator;
 import java.util.stream.Stream;
 
 /** An immutable snapshot of the project's source files. */
@@ -57,12 +58,14 @@ public final class ProjectSources {
         .toList();
   }
 
-  /** Returns the sources as they would be if some files had the given texts. */
-  public ProjectSources withTexts(Map<Path, String> texts) {
+  /** Returns the sources as they would be if some files had new texts, and perhaps new paths. */
+  public ProjectSources withTexts(Map<Path, String> texts, UnaryOperator<Path> getNewPath) {
     Map<Path, SourceFile> files = new LinkedHashMap<>(filesByPath);
     texts.forEach(
         (path, text) ->
-            files.put(path, files.get(path).withDocument(new OpenDocument(path, 0, text))));
+            files.put(
+                path,
+                files.get(path).withDocument(new OpenDocument(getNewPath.apply(path), 0, text))));
     return new ProjectSources(layout, files.values(), settingsHashes);
   }
 

@@ -38,7 +38,8 @@ final class ProjectView {
       Optional<CompiledSource> output = store.findProcessorOutput(sources, sourceSet);
       if (output.isPresent()) {
         processorOutputs.put(sourceSet, output.get().outputs());
-        addToHash(sources.getLayout().getOutputDirectory(sourceSet), output.get().apiHash());
+        addToHash(
+            sources.getLayout().getOutputDirectory(sourceSet), output.get().api().getTotalHash());
       }
     }
   }
@@ -88,7 +89,9 @@ final class ProjectView {
     if (result.isEmpty()) {
       uncompiledFiles.add(file);
     }
-    addToHash(file.path(), result.map(CompiledSource::apiHash).orElse(file.contentHash()));
+    addToHash(
+        file.path(),
+        result.map(CompiledSource::api).map(SourceApi::getTotalHash).orElse(file.contentHash()));
   }
 
   private void addToHash(Path path, long fileHash) {

@@ -15,7 +15,7 @@ import java.util.Map;
 /** The files other than its targets that one context has read from source. */
 final class SourceDependencies {
   private final List<JCCompilationUnit> newUnits = new ArrayList<>();
-  private final Map<Path, Long> apiHashes = new HashMap<>();
+  private final Map<Path, SourceApi> apisByPath = new HashMap<>();
   private boolean isEmpty = true;
   private boolean hadErrors;
 
@@ -30,6 +30,7 @@ final class SourceDependencies {
                 && file.isDependency()) {
               JCCompilationUnit unit = (JCCompilationUnit) event.getCompilationUnit();
               MethodBodies.pruneBodies(task.getContext(), unit, method -> false);
+              MethodBodies.removeOrphanCatches(unit);
               newUnits.add(unit);
               isEmpty = false;
             }
@@ -46,13 +47,13 @@ final class SourceDependencies {
     return hadErrors;
   }
 
-  Map<Path, Long> computeApiHashes() {
+  Map<Path, SourceApi> computeApis() {
     // Evaluating a constant can read further dependencies, which extends newUnits.
     for (int index = 0; index < newUnits.size(); index++) {
       JCCompilationUnit unit = newUnits.get(index);
-      apiHashes.put(((SourceFileObject) unit.sourcefile).getPath(), ApiHasher.hashApi(unit));
+      apisByPath.put(((SourceFileObject) unit.sourcefile).getPath(), ApiHasher.hashApi(unit));
     }
-    return apiHashes;
+    return apisByPath;
   }
 
   /** The next compilation has the dependencies' symbols, but no trees to attribute them from. */

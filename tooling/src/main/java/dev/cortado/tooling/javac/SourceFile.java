@@ -58,7 +58,7 @@ public record SourceFile(
   }
 
   SourceFile withDocument(OpenDocument buffer) {
-    return scanText(path, sourceSet, getBufferText(buffer), isValidUtf8, buffer);
+    return scanText(buffer.path(), sourceSet, getBufferText(buffer), isValidUtf8, buffer);
   }
 
   public String readText() {

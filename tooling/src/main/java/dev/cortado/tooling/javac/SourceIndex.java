@@ -43,6 +43,11 @@ final class SourceIndex {
     needsScan.set(true);
   }
 
+  synchronized void invalidateFiles(List<SourceFile> files) {
+    files.forEach(file -> stamps.remove(file.path()));
+    requestScan();
+  }
+
   synchronized ProjectSources getSources() {
     ProjectModel model =
         workspace

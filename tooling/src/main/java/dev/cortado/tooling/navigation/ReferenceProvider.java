@@ -15,7 +15,6 @@ import dev.cortado.tooling.rpc.RequestContext;
 import java.util.ArrayList;
 import java.util.List;
 import java.util.Set;
-import java.util.stream.Stream;
 
 /** Handles {@code textDocument/references}. */
 record ReferenceProvider(CompilerService compiler) {
@@ -57,19 +56,22 @@ record ReferenceProvider(CompilerService compiler) {
     if (file.path().equals(selected.path()) || !selected.identity().isInProject()) {
       return true;
     }
-    Stream<String> ownerNames =
+    List<String> ownerNames =
         selected
             .identity()
             .streamWithOverridden()
             .filter(SymbolIdentity::isInProject)
-            .map(SymbolIdentity::topLevelName);
+            .map(SymbolIdentity::topLevelName)
+            .toList();
     return !selected.isFileLocal()
         && compiler
             .getCompiledSources()
             .findCurrent(sources, file)
             .map(
                 result ->
-                    result.hasErrors() || ownerNames.anyMatch(result.dependencies()::contains))
+                    result.hasErrors()
+                        || result.dependencies().stream()
+                            .anyMatch(dependency -> ownerNames.contains(dependency.name())))
             .orElse(true);
   }
 

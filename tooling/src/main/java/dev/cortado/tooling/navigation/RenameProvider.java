@@ -2,6 +2,7 @@ package dev.cortado.tooling.navigation;
 
 import dev.cortado.tooling.javac.CompilerService;
 import dev.cortado.tooling.javac.ProjectSources;
+import dev.cortado.tooling.lsp.FileUris;
 import dev.cortado.tooling.lsp.Position;
 import dev.cortado.tooling.lsp.Range;
 import dev.cortado.tooling.lsp.TextDocumentIdentifier;
@@ -26,6 +27,8 @@ record RenameProvider(Workspace workspace, CompilerService compiler) {
 
   record RenameParams(TextDocumentIdentifier textDocument, Position position, String newName) {}
 
+  record RenameFile(String kind, String oldUri, String newUri) {}
+
   record WorkspaceEdit(List<Object> documentChanges) {}
 
   PrepareRenameResult prepareRename(TextDocumentPositionParams params) {
@@ -42,8 +45,7 @@ record RenameProvider(Workspace workspace, CompilerService compiler) {
     if (newName.equals(selected.name())) {
       return new WorkspaceEdit(List.of());
     }
-    List<FileRenames.RenameFile> fileRenames =
-        new FileRenames(workspace, sources).listRenames(selected, newName);
+    Map<Path, Path> newPaths = new FileRenames(workspace, sources).findNewPaths(selected, newName);
     // A file can depend on a member without naming it, as when it inherits an implementation.
     Set<String> fileWords = Set.copyOf(List.of(selected.name(), newName, selected.ownerName()));
     SymbolSearch.Query query =
@@ -67,8 +69,13 @@ record RenameProvider(Workspace workspace, CompilerService compiler) {
         newTexts.put(result.file().path(), edits.applyEdits());
       }
     }
-    verifier.requireSameMeaning(results, search.searchFiles(sources.withTexts(newTexts), query));
-    changes.addAll(fileRenames);
+    ProjectSources newSources =
+        sources.withTexts(newTexts, path -> newPaths.getOrDefault(path, path));
+    verifier.requireSameMeaning(results, search.searchFiles(newSources, query));
+    newPaths.forEach(
+        (oldPath, newPath) ->
+            changes.add(
+                new RenameFile("rename", FileUris.toUri(oldPath), FileUris.toUri(newPath))));
     return new WorkspaceEdit(changes);
   }
 

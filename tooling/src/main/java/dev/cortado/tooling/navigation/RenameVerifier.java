@@ -19,9 +19,6 @@ import java.util.stream.Collectors;
  * before and after, which covers every rule of scope, hiding and overriding.
  */
 final class RenameVerifier {
-  /** The edited texts are analyzed under their old file names. */
-  private static final String FILE_NAME_ERROR = "compiler.err.class.public.should.be.in.file";
-
   private final Workspace workspace;
   private final String newName;
   private final Map<String, String> newKeysByOldKey = new HashMap<>();
@@ -59,7 +56,7 @@ final class RenameVerifier {
     List<String> oldCodes =
         new ArrayList<>(oldResult.errors().stream().map(SourceDiagnostic::code).toList());
     for (SourceDiagnostic error : newResult.errors()) {
-      if (!oldCodes.remove(error.code()) && !error.code().equals(FILE_NAME_ERROR)) {
+      if (!oldCodes.remove(error.code())) {
         throw createError("RENAME_CONFLICT", newResult, error.range().start());
       }
     }

@@ -11,10 +11,11 @@ import dev.cortado.tooling.javac.TreeNames;
 import dev.cortado.tooling.rpc.RequestContext;
 import java.nio.file.Path;
 import java.util.ArrayList;
-import java.util.Comparator;
+import java.util.HashMap;
 import java.util.LinkedHashMap;
 import java.util.List;
 import java.util.Map;
+import java.util.Objects;
 import java.util.Set;
 import java.util.function.Predicate;
 
@@ -38,37 +39,45 @@ record SymbolSearch(JavacRunner runner, RequestContext request) {
   /** Bounds the memory of the syntax trees that exist at one time. */
   private static final int MAX_BATCH_LENGTH = 4_000_000;
 
+  /** Returns results in the order of {@code sources}. */
   List<FileResult> searchFiles(ProjectSources sources, Query query) {
-    List<FileResult> results = new ArrayList<>();
+    Map<Path, FileResult> resultsByPath = new HashMap<>();
     for (SourceSet sourceSet : sources.getLayout().getSourceSets()) {
-      Map<Path, String> batch = new LinkedHashMap<>();
-      int batchLength = 0;
-      for (SourceFile file : sources.listFiles(sourceSet)) {
-        String text = query.isCandidate.test(file) ? file.readText() : "";
-        if (!query.matchesText(text)) {
-          continue;
-        }
-        if (file.isModuleDescriptor()) {
-          results.addAll(
-              searchBatch(
-                  new CompileRequest(sources, sourceSet, Map.of(file.path(), text), Set.of(), true),
-                  query));
-          continue;
-        }
-        batch.put(file.path(), text);
-        batchLength += text.length();
-        if (batchLength > MAX_BATCH_LENGTH) {
-          results.addAll(searchBatch(new CompileRequest(sources, sourceSet, batch), query));
-          batch.clear();
-          batchLength = 0;
-        }
-      }
-      if (!batch.isEmpty()) {
-        results.addAll(searchBatch(new CompileRequest(sources, sourceSet, batch), query));
+      for (CompileRequest batch : createBatches(sources, sourceSet, query)) {
+        searchBatch(batch, query).forEach(result -> resultsByPath.put(result.file.path(), result));
       }
     }
-    results.sort(Comparator.comparing(result -> result.file.path()));
-    return results;
+    return sources.listFiles().stream()
+        .map(file -> resultsByPath.get(file.path()))
+        .filter(Objects::nonNull)
+        .toList();
+  }
+
+  /** A module descriptor is alone in its batch, because it changes how javac finds classes. */
+  private static List<CompileRequest> createBatches(
+      ProjectSources sources, SourceSet sourceSet, Query query) {
+    List<CompileRequest> batches = new ArrayList<>();
+    Map<Long, Map<Path, String>> textsByBatchIndex = new HashMap<>();
+    long totalLength = 0;
+    for (SourceFile file : sources.listFiles(sourceSet)) {
+      String text = query.isCandidate.test(file) ? file.readText() : "";
+      if (!query.matchesText(text)) {
+        continue;
+      }
+      if (file.isModuleDescriptor()) {
+        batches.add(
+            new CompileRequest(sources, sourceSet, Map.of(file.path(), text), Set.of(), true));
+      } else {
+        textsByBatchIndex
+            .computeIfAbsent(totalLength / MAX_BATCH_LENGTH, index -> new LinkedHashMap<>())
+            .put(file.path(), text);
+        totalLength += text.length();
+      }
+    }
+    textsByBatchIndex
+        .values()
+        .forEach(texts -> batches.add(new CompileRequest(sources, sourceSet, texts)));
+    return batches;
   }
 
   private List<FileResult> searchBatch(CompileRequest batch, Query query) {

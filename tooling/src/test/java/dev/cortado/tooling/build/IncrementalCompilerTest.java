@@ -6,6 +6,8 @@ import java.nio.file.Files;
 import java.nio.file.Path;
 import java.util.stream.Stream;
 import org.junit.jupiter.api.Test;
+import org.junit.jupiter.params.ParameterizedTest;
+import org.junit.jupiter.params.provider.CsvSource;
 
 class IncrementalCompilerTest extends ProjectTestBase {
   private void writeMain(String expression) {
@@ -26,6 +28,49 @@ class IncrementalCompilerTest extends ProjectTestBase {
 
     assertThat(project.buildAndReadValue("Main")).isEqualTo(2);
     assertThat(project.countCompiledFiles()).isEqualTo(1);
+  }
+
+  @Test
+  void skipsACallerThatDoesNotUseANewMethod() {
+    project.writeFile("src/Util.java", "class Util { static int count; }");
+    writeMain("Util.count");
+    project.buildSuccessfully();
+    project.getServer().clearNotifications();
+
+    project
+        .getServer()
+        .openDocument("src/Util.java", "class Util { static int count; void run() {} }");
+    project.buildSuccessfully();
+
+    assertThat(project.countCompiledFiles()).isEqualTo(1);
+  }
+
+  @ParameterizedTest
+  @CsvSource(
+      delimiter = '|',
+      textBlock =
+          """
+          class A { %s }                 | A(int count) {}       | class B { Object a = new A(); }
+          class A<T> { %s }              | A(int count) {}       | class B { Object a = new A<>(); }
+          class A { %s }                 | private A() {}        | class B { Runnable a = A::new; }
+          abstract class A { %s }        | abstract void run();  | class B { A a = new A() {}; }
+          class A { %s }                 | final void run() {}   | class B extends A { void run() {} }
+          interface A { void run(); %s } | void stop();          | class B { A a = () -> {}; }
+          @interface A { %s }            | int value();          | @A class B {}
+          class A { %s }                 | void run() {}         | class B<T extends A & Runnable> { T a; int b = a.hashCode(); }
+          class A { %s }                 | static int PI;        | import static p.A.*; import static java.lang.Math.*; class B { double a = PI; }
+          """)
+  void reportsANewMemberThatBreaksAFileWhichDoesNotNameIt(
+      String template, String member, String dependent) {
+    project.writeFile("src/p/A.java", "package p; " + template.formatted(""));
+    project.writeFile("src/p/B.java", "package p; " + dependent);
+    project.buildSuccessfully();
+
+    project.openFile("src/p/A.java", "package p; " + template.formatted(member));
+    assertThat(project.listBuildErrors()).singleElement().asString().startsWith("src/p/B.java");
+
+    project.editFile("src/p/A.java", "package p; " + template.formatted(""));
+    project.waitForCodes("src/p/B.java");
   }
 
   @Test

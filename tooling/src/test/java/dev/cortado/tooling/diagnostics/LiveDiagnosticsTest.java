@@ -79,6 +79,16 @@ class LiveDiagnosticsTest extends ProjectTestBase {
   }
 
   @Test
+  void reportsACompilerFailureOnlyInTheFileThatCausesIt() {
+    project.writeFile("src/A.java", "class A {}");
+    project.writeFile(
+        "src/Deep.java", "class Deep { boolean flag = " + "!".repeat(1_000_000) + "true; }");
+
+    assertThat(project.listBuildErrors())
+        .containsExactly("src/Deep.java:1:cortado.err.compiler.failure");
+  }
+
+  @Test
   void analyzesATestFileOnlyWhileItIsOpen() {
     assertThat(project.openFile("test/A.java", BROKEN)).hasSize(1);
 
