@@ -1,6 +1,5 @@
 import { isWithinDirectory } from '../paths';
 import type { BuildType } from '../projects/project';
-import { findBuildFileError } from './buildFailures';
 import type { BuildModel } from './buildModel';
 
 const BUILD_INPUT_PATTERN =
@@ -20,10 +19,14 @@ export function canAffectModel(buildType: BuildType, model: BuildModel, path: st
 }
 
 /**
- * Keeps the previous class paths while a build file has an error, as it does for most of the time
+ * Keeps the previous class paths while a build file is malformed, as it is for most of the time
  * in which the user types in it. Otherwise every import of a library would be reported too.
  */
 export function keepValidModules(previous: BuildModel | null, next: BuildModel): BuildModel {
-  if (!previous || !findBuildFileError(next)) return next;
-  return { ...previous, problems: next.problems };
+  const isUnreadable = next.problems.some(
+    ({ code }) => code === 'INVALID_BUILD_FILE' || code === 'UNBALANCED_DELIMITER',
+  );
+  return previous && isUnreadable
+    ? { ...previous, problems: next.problems, missingArtifacts: [] }
+    : next;
 }

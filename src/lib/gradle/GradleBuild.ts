@@ -1,5 +1,5 @@
 import type { BuildProblem } from '../build/buildModel';
-import { isSameLibrary } from '../build/coordinates';
+import { formatLibrary } from '../build/coordinates';
 import type { DeclaredDependency } from '../build/declaredModule';
 import { joinPath } from '../paths';
 import { GradleProject } from './GradleProject';
@@ -55,8 +55,11 @@ export class GradleBuild {
 
   /** Gives each project the platforms and constraints of the projects that it depends on. */
   propagateVersionConstraints(): void {
+    const projectsByLibrary = new Map(
+      this.projects.map((project) => [formatLibrary(project.getLibrary()), project]),
+    );
     const findTarget = (dependency: DeclaredDependency): GradleProject | undefined =>
-      this.projects.find((project) => isSameLibrary(project.getLibrary(), dependency));
+      projectsByLibrary.get(formatLibrary(dependency));
     const visitedProjects = new Set<GradleProject>();
 
     function visitProject(project: GradleProject): void {

@@ -13,6 +13,8 @@ export function buildMavenCommand(
     `-Dmaven.multiModuleProjectDirectory=${buildDirectory}`,
     // Android denies hard links to apps.
     '-Daether.installer.hardLink=false',
+    // JLine's native library is built for glibc, and warns when it fails to load.
+    '-Dorg.jline.terminal.provider=dumb',
     '-cp',
     `${mavenHome}/boot/*`,
     'org.codehaus.plexus.classworlds.launcher.Launcher',

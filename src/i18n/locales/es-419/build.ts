@@ -14,9 +14,9 @@ export const build: typeof english = {
   notices: {
     missing_one: 'Falta descargar {{count}} biblioteca.',
     missing_other: 'Falta descargar {{count}} bibliotecas.',
-    languageLevel: 'Este proyecto está escrito para Java {{declaredLevel}}.',
+    languageLevel: 'Este proyecto requiere Java {{declaredLevel}}.',
     languageLevelTooHigh:
-      'Este proyecto está escrito para Java {{declaredLevel}}. Cortado llega hasta Java {{level}}.',
+      'Este proyecto requiere Java {{declaredLevel}}. Cortado llega hasta Java {{level}}.',
     useLanguageLevel: 'Usar Java {{level}}',
     processors: 'Este proyecto genera código con procesadores de anotaciones.',
     reviewProcessors: 'Revisar',
