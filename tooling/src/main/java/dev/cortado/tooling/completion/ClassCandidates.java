@@ -84,6 +84,7 @@ final class ClassCandidates {
         index.listClasses(site.file().path()).stream()
             .filter(entry -> site.matcher().test(entry.name().simpleName()))
             .filter(filter)
+            .distinct()
             .map(this::createMatch)
             .sorted(ORDER)
             .toList();

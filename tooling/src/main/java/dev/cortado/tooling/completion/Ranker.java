@@ -36,7 +36,8 @@ final class Ranker {
           .thenComparingInt(ranking -> ranking.candidate().name().length())
           .thenComparing(ranking -> ranking.candidate().name())
           .thenComparingInt(ranking -> listParameters(ranking.candidate()).size())
-          .thenComparingDouble(ranking -> -getParameterWeight(ranking.candidate()));
+          .thenComparingDouble(
+              ranking -> -CommonNames.getTypeWeight(listParameters(ranking.candidate())));
 
   private final CompletionSite site;
   private final NameUsage usage;
@@ -116,11 +117,5 @@ final class Ranker {
     return candidate.element() instanceof ExecutableElement method
         ? method.getParameters()
         : List.of();
-  }
-
-  private static double getParameterWeight(Candidate candidate) {
-    return listParameters(candidate).stream()
-        .mapToDouble(parameter -> CommonNames.getWeight(parameter.asType().toString()))
-        .sum();
   }
 }

@@ -5,6 +5,7 @@ import dev.cortado.tooling.javac.AnalyzedFile;
 import dev.cortado.tooling.javac.CompilerService;
 import dev.cortado.tooling.javac.SourceFile;
 import dev.cortado.tooling.javac.SourceHeader;
+import dev.cortado.tooling.javac.SourceSet;
 import dev.cortado.tooling.rpc.Workers;
 import dev.cortado.tooling.workspace.Workspace;
 import java.io.IOException;
@@ -19,6 +20,8 @@ import java.util.ArrayList;
 import java.util.Comparator;
 import java.util.List;
 import java.util.Map;
+import java.util.Optional;
+import java.util.Set;
 import java.util.concurrent.CompletableFuture;
 import java.util.concurrent.ConcurrentHashMap;
 import java.util.concurrent.Executor;
@@ -64,7 +67,7 @@ public final class ClassIndex {
     for (Path jar : compiler.getSourceSet(path).getClassPath()) {
       classes.addAll(startJarScan(jar).join());
     }
-    classes.addAll(startJdkScan().join());
+    classes.addAll(listJdkClasses(compiler.getSourceSet(path)));
     return classes;
   }
 
@@ -80,6 +83,16 @@ public final class ClassIndex {
         .flatMap(entry -> entry.name().findAccessibleClass(file).stream())
         .distinct()
         .toList();
+  }
+
+  private List<IndexedClass> listJdkClasses(SourceSet sourceSet) {
+    List<IndexedClass> classes = startJdkScan().join();
+    Optional<SourceFile> descriptor = compiler.getSources().findModuleDescriptor(sourceSet);
+    if (descriptor.isEmpty()) {
+      return classes;
+    }
+    Set<String> packages = JdkModules.listReadablePackages(descriptor.get().readText());
+    return classes.stream().filter(entry -> packages.contains(entry.name().packageName())).toList();
   }
 
   private synchronized CompletableFuture<List<IndexedClass>> startJdkScan() {

@@ -68,7 +68,7 @@ public final class ImportEditor {
       if (packageTree == null) {
         textByOffset.put(0, block + "\n\n");
       } else {
-        textByOffset.put(file.getEndOffset(packageTree), "\n\n" + block);
+        textByOffset.put(getOffsetAfter(packageTree), "\n\n" + block);
       }
     }
     newImports.clear();
@@ -90,7 +90,14 @@ public final class ImportEditor {
       }
     }
     ImportTree lastImport = existingImports.get(existingImports.size() - 1);
-    textByOffset.merge(file.getEndOffset(lastImport), "\n" + declaration, String::concat);
+    textByOffset.merge(getOffsetAfter(lastImport), "\n" + declaration, String::concat);
+  }
+
+  /** A line comment after {@code declaration} stays on its line. */
+  private int getOffsetAfter(Tree declaration) {
+    int endOffset = file.getEndOffset(declaration);
+    String restOfLine = file.text().substring(endOffset).lines().findFirst().orElse("");
+    return restOfLine.strip().startsWith("//") ? endOffset + restOfLine.length() : endOffset;
   }
 
   private boolean isShadowed(ClassName name) {

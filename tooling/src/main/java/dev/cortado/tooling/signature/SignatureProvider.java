@@ -1,6 +1,7 @@
 package dev.cortado.tooling.signature;
 
 import com.sun.source.tree.ErroneousTree;
+import dev.cortado.tooling.imports.CommonNames;
 import dev.cortado.tooling.javac.AnalyzedFile;
 import dev.cortado.tooling.javac.CompilerService;
 import dev.cortado.tooling.lsp.LineIndex;
@@ -79,8 +80,11 @@ record SignatureProvider(CompilerService compiler, TokenCache tokens, OutlineCac
     return Collections.max(
         overloads,
         Comparator.comparing(call::acceptsArguments)
+            .thenComparing(overload -> overload.findArgumentType(argumentIndex).isPresent())
             .thenComparing(overload -> overload.element() == resolvedOverload)
-            .thenComparing(overload -> overload.findArgumentType(argumentIndex).isPresent()));
+            .thenComparing(overload -> -overload.getParameterTypes().size())
+            .thenComparing(
+                overload -> CommonNames.getTypeWeight(overload.asMethod().getParameters())));
   }
 
   private Signature createSignature(AnalyzedFile file, Member overload, int argumentIndex) {

@@ -67,6 +67,12 @@ class CompletionInsertionTest extends CompletionTestCase {
   }
 
   @Test
+  void addsAnImportAfterTheCommentOfTheLastOne() {
+    assertThat(acceptFirstItem("import java.io.File; // Input\nclass Main { ArrayL‸ }"))
+        .startsWith("import java.io.File; // Input\nimport java.util.ArrayList;\n");
+  }
+
+  @Test
   void importsANameThatTwoImportedPackagesDeclare() {
     assertThat(acceptFirstItem("import java.awt.*;\nimport java.util.*;\nclass Main { List‸ }"))
         .contains("import java.util.List;");

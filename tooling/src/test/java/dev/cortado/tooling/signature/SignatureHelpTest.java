@@ -25,6 +25,7 @@ class SignatureHelpTest extends EditorTestCase {
           run(text,‸);                                   | List<String> names
           run(text.substring(1, 2), (‸names));           | List<String> names
           run(new HashMap<Long, Long>().toString()‸      | String text
+          new school.Student(text).addGrade(‸);          | double grade
           new school.Student(‸                           | String name
           new school.Student(text).addGrade(1, "a", ‸    | String... notes
           """)
