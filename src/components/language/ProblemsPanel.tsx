@@ -1,14 +1,18 @@
-import type { ReactNode } from 'react';
+import { setStringAsync } from 'expo-clipboard';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import CheckboxCircleLine from 'react-native-remix-icon/src/icons/CheckboxCircleLine';
+import FileCopyLine from 'react-native-remix-icon/src/icons/FileCopyLine';
 import { useAppStore } from '@/hooks/useAppStore';
 import { describeDiagnostic } from '@/i18n/describeDiagnostic';
 import type { Diagnostic } from '@/lib/diagnostics/diagnostic';
 import { getFileName } from '@/lib/paths';
 import { createDiagnosticsStore } from '@/stores/diagnosticsStore';
 import { useOpenMatch } from '../find/useOpenMatch';
+import { useFileRunItems } from '../processes/useRunMenuItems';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import { Menu } from '../ui/Menu';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { PanelList } from '../workspace/PanelList';
@@ -18,6 +22,7 @@ import { useProjectFix } from './useProjectFix';
 export function ProblemsPanel(): ReactNode {
   const { t } = useTranslation();
   const diagnostics = useAppStore(createDiagnosticsStore, (state) => state.diagnostics);
+  const [menuDiagnostic, setMenuDiagnostic] = useState<Diagnostic | null>(null);
 
   if (diagnostics.length === 0) {
     return (
@@ -29,11 +34,32 @@ export function ProblemsPanel(): ReactNode {
     );
   }
   return (
-    <PanelList data={diagnostics} renderItem={({ item }) => <ProblemRow diagnostic={item} />} />
+    <>
+      <PanelList
+        data={diagnostics}
+        renderItem={({ item }) => (
+          <ProblemRow diagnostic={item} onLongPress={() => setMenuDiagnostic(item)} />
+        )}
+        ListFooterComponent={
+          <Text variant="caption" color="muted" className="px-4 py-3">
+            {t('language.problemsHint')}
+          </Text>
+        }
+      />
+      {menuDiagnostic && (
+        <ProblemMenu diagnostic={menuDiagnostic} onDismiss={() => setMenuDiagnostic(null)} />
+      )}
+    </>
   );
 }
 
-function ProblemRow({ diagnostic }: { diagnostic: Diagnostic }): ReactNode {
+function ProblemRow({
+  diagnostic,
+  onLongPress,
+}: {
+  diagnostic: Diagnostic;
+  onLongPress: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   const { path, line, col, severity } = diagnostic;
   const openMatch = useOpenMatch();
@@ -53,6 +79,30 @@ function ProblemRow({ diagnostic }: { diagnostic: Diagnostic }): ReactNode {
       }
       action={projectFix && <Button variant="outline" size="small" {...projectFix} />}
       onPress={() => openMatch(path, { line, col })}
+      onLongPress={onLongPress}
+    />
+  );
+}
+
+function ProblemMenu({
+  diagnostic,
+  onDismiss,
+}: {
+  diagnostic: Diagnostic;
+  onDismiss: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const fileItems = useFileRunItems(diagnostic.path);
+  const copyItem = {
+    label: t('language.copyMessage'),
+    icon: FileCopyLine,
+    onPress: (): void => void setStringAsync(describeDiagnostic(diagnostic)),
+  };
+  return (
+    <Menu
+      title={getFileName(diagnostic.path)}
+      items={[copyItem, ...fileItems]}
+      onDismiss={onDismiss}
     />
   );
 }

@@ -12,6 +12,8 @@ export const language = {
   raiseLevel: 'Use Java {{languageLevel}}',
   resolve: 'Resolve',
   noProblems: { title: 'No problems', message: 'Errors and warnings appear here as you type.' },
+  problemsHint: 'Long-press a problem to copy it or to exclude its file from the build.',
+  copyMessage: 'Copy message',
   problemLabels: {
     error: 'Error: {{message}}, {{location}}',
     warning: 'Warning: {{message}}, {{location}}',

@@ -17,6 +17,9 @@ export const language: typeof english = {
     title: 'Sin problemas',
     message: 'Los errores y las advertencias aparecen aquí mientras escribes.',
   },
+  problemsHint:
+    'Mantén presionado un problema para copiarlo o excluir su archivo de la compilación.',
+  copyMessage: 'Copiar el mensaje',
   problemLabels: {
     error: 'Error: {{message}}, {{location}}',
     warning: 'Advertencia: {{message}}, {{location}}',
