@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
-import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
-import { createServer } from 'node:http';
+import { startLoopbackServer } from '../../dev/git/gitHttpServer';
 import { runCommand } from '../../scripts/support/commands';
 import { registerCleanup } from '../support/cleanup';
 import { createTemporaryDirectory } from '../support/files';
@@ -28,17 +27,14 @@ export async function startAptRepository(debs: Record<string, Buffer>) {
   });
   files.set('/dists/stable/main/binary-aarch64/Packages', stanzas.join('\n'));
 
-  const server = createServer((request, response) => {
-    response
-      .writeHead(files.has(request.url) ? 200 : 404, { connection: 'close' })
-      .end(files.get(request.url));
+  const server = await startLoopbackServer((request, response) => {
+    response.writeHead(files.has(request.url) ? 200 : 404).end(files.get(request.url));
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  registerCleanup(() => server.close());
+  registerCleanup(server.close);
 
   const directory = createTemporaryDirectory();
   const options = {
-    repositoryUrl: `http://127.0.0.1:${server.address().port}`,
+    repositoryUrl: server.origin,
     lockFile: `${directory}/runtime.lock.json`,
     downloadDirectory: `${directory}/downloads`,
   };
