@@ -1,14 +1,11 @@
-import type { Position, Range, TextEdit } from '@/lib/lsp/types';
+import type {
+  Range,
+  TextDocumentParams,
+  TextDocumentPositionParams,
+  TextEdit,
+} from '@/lib/lsp/types';
 
 import { defineRequest } from '../rpc/protocol';
-
-interface DocumentParams {
-  textDocument: { uri: string };
-}
-
-interface PositionParams extends DocumentParams {
-  position: Position;
-}
 
 /** The values of LSP's `CompletionItemKind` that the server sends. An annotation is an interface. */
 export const CompletionItemKind = {
@@ -51,7 +48,7 @@ export interface CompletionList {
   items: CompletionItem[];
 }
 
-export const completionRequest = defineRequest<PositionParams, CompletionList>(
+export const completionRequest = defineRequest<TextDocumentPositionParams, CompletionList>(
   'textDocument/completion',
 );
 
@@ -77,13 +74,13 @@ export interface SymbolDocumentation {
 
 /** `documentation` extends LSP's hover, whose `contents` is the same text with English headings. */
 export const hoverRequest = defineRequest<
-  PositionParams,
+  TextDocumentPositionParams,
   { range: Range; documentation: SymbolDocumentation } | null
 >('textDocument/hover');
 
 /** Resolves `link` on the class path of `textDocument`. The result is null if it is not there. */
 export const documentationLinkRequest = defineRequest<
-  DocumentParams & { link: string },
+  TextDocumentParams & { link: string },
   SymbolDocumentation | null
 >('documentation/resolveLink');
 
@@ -98,7 +95,7 @@ export interface SignatureHelp {
 }
 
 /** The result is null outside the arguments of a call. */
-export const signatureHelpRequest = defineRequest<PositionParams, SignatureHelp | null>(
+export const signatureHelpRequest = defineRequest<TextDocumentPositionParams, SignatureHelp | null>(
   'textDocument/signatureHelp',
 );
 
@@ -124,12 +121,12 @@ interface FormattingOptions {
 
 /** Returns the fixes, best first, for the problems in the current text that touch `range`. */
 export const codeActionRequest = defineRequest<
-  DocumentParams & { range: Range; options: FormattingOptions },
+  TextDocumentParams & { range: Range; options: FormattingOptions },
   CodeAction[]
 >('textDocument/codeAction');
 
 /** Fails with `FORMAT_SYNTAX_ERROR` if the document does not parse. */
 export const formattingRequest = defineRequest<
-  DocumentParams & { options: FormattingOptions },
+  TextDocumentParams & { options: FormattingOptions },
   TextEdit[]
 >('textDocument/formatting');
