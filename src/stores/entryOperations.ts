@@ -14,7 +14,7 @@ import { createBuildModelStore } from './buildModelStore';
 import type { AppContainer } from './container';
 import { createDocumentsStore } from './documentsStore';
 import { createFilesStore } from './filesStore';
-import { createProjectsStore, getActiveProject } from './projectsStore';
+import { getActiveProject } from './projectsStore';
 import { createRefactorings } from './refactorings';
 import { renamePackage } from './renamePackage';
 import { createSettingsStore } from './settingsStore';

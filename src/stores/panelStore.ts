@@ -12,8 +12,8 @@ export interface PanelState {
   position: PanelPosition;
   /** Where the panel last came to rest. It differs from `position` during an animation. */
   settledPosition: PanelPosition;
-  /** The Tests tab is hidden until it is first shown. */
-  hasTestsTab: boolean;
+  /** Counts the calls of `showPanel`, including those that change nothing else. */
+  showCount: number;
   showPanel(tab: PanelTab): void;
   collapsePanel(): void;
   /** Lowers the panel if it covers the editor. */
@@ -28,14 +28,14 @@ export function createPanelStore(): StoreApi<PanelState> {
     activeTab: 'problems',
     position: 'collapsed',
     settledPosition: 'collapsed',
-    hasTestsTab: false,
+    showCount: 0,
 
     showPanel(tab) {
-      const { position, hasTestsTab } = get();
+      const { position, showCount } = get();
       set({
         activeTab: tab,
         position: position === 'collapsed' ? 'half' : position,
-        hasTestsTab: hasTestsTab || tab === 'tests',
+        showCount: showCount + 1,
       });
     },
 

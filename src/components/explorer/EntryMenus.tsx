@@ -59,11 +59,10 @@ export function NewEntryMenu(props: MenuProps): ReactNode {
 
 interface EntryMenuProps extends MenuProps {
   node: ExplorerNode;
-  onRun: () => void;
 }
 
 /** The long-press menu of a row. */
-export function EntryMenu({ node, onRun, ...props }: EntryMenuProps): ReactNode {
+export function EntryMenu({ node, ...props }: EntryMenuProps): ReactNode {
   const { t } = useTranslation();
   const isPackage = getPackageName(useProjectRoots(), node.path) !== null;
   const createItems = useCreateItems(props);
@@ -77,13 +76,7 @@ export function EntryMenu({ node, onRun, ...props }: EntryMenuProps): ReactNode 
   }
 
   const items: MenuItem[] = [
-    ...runItems.map((item) => ({
-      ...item,
-      onPress: () => {
-        onRun();
-        item.onPress();
-      },
-    })),
+    ...runItems,
     // The menu's title already says where the new entry goes.
     ...createItems(node.children ? creatableKinds : [], node.path).map((item) => ({
       ...item,

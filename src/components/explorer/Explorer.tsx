@@ -2,6 +2,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AddLine from 'react-native-remix-icon/src/icons/AddLine';
+import ArrowDownSLine from 'react-native-remix-icon/src/icons/ArrowDownSLine';
 import ArrowLeftSLine from 'react-native-remix-icon/src/icons/ArrowLeftSLine';
 import ContractUpDownLine from 'react-native-remix-icon/src/icons/ContractUpDownLine';
 import FolderWarningLine from 'react-native-remix-icon/src/icons/FolderWarningLine';
@@ -11,12 +12,16 @@ import { describeError } from '@/i18n/describeError';
 import type { ExplorerNode } from '@/lib/files/explorerTree';
 import type { Project } from '@/lib/projects/project';
 import { createFilesStore } from '@/stores/filesStore';
+import { useArchiveMenuItems } from '../archive/useArchiveMenuItems';
 import { EmptyState } from '../ui/EmptyState';
 import { playHaptic } from '../ui/haptics';
 import { HeaderBar } from '../ui/Header';
+import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
+import { Menu } from '../ui/Menu';
 import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 import { EntryDialog, type EntryPrompt } from './EntryDialog';
 import { EntryMenu, NewEntryMenu } from './EntryMenus';
 import { ExplorerTree } from './ExplorerTree';
@@ -24,18 +29,18 @@ import { ExplorerTree } from './ExplorerTree';
 interface ExplorerProps {
   project: Project;
   isVisible: boolean;
-  /** Called when the user's attention moves to the editor or the panel. */
-  onLeave: () => void;
+  onOpenFile: () => void;
   onBack: () => void;
 }
 
 /** The package explorer: its header, its tree, and the menus and dialogs that they open. */
-export function Explorer({ project, isVisible, onLeave, onBack }: ExplorerProps): ReactNode {
+export function Explorer({ project, isVisible, onOpenFile, onBack }: ExplorerProps): ReactNode {
   const { t } = useTranslation();
   const { collapseAll, loadFiles } = useContainer().get(createFilesStore).getState();
   const files = useAppStore(createFilesStore, (state) => state.files);
   const loadError = useAppStore(createFilesStore, (state) => state.loadError);
-  const [menu, setMenu] = useState<ExplorerNode | 'new' | null>(null);
+  const projectItems = useArchiveMenuItems(project);
+  const [menu, setMenu] = useState<ExplorerNode | 'new' | 'project' | null>(null);
   const [prompt, setPrompt] = useState<EntryPrompt | null>(null);
 
   const openEntryMenu = useCallback((node: ExplorerNode) => {
@@ -50,7 +55,7 @@ export function Explorer({ project, isVisible, onLeave, onBack }: ExplorerProps)
           files={files}
           project={project}
           isVisible={isVisible}
-          onOpenFile={onLeave}
+          onOpenFile={onOpenFile}
           onLongPress={openEntryMenu}
         />
       );
@@ -80,16 +85,23 @@ export function Explorer({ project, isVisible, onLeave, onBack }: ExplorerProps)
           label={t('workspace.backToProjects')}
           onPress={onBack}
         />
-        <View className="flex-1">
-          <Text role="heading" variant="header" numberOfLines={1}>
-            {project.name}
-          </Text>
+        <Touchable
+          aria-label={t('explorer.projectActions', { name: project.name })}
+          className="min-h-11 flex-1 justify-center rounded-lg"
+          onPress={() => setMenu('project')}
+        >
+          <View className="flex-row items-center gap-0.5">
+            <Text variant="header" numberOfLines={1} className="shrink">
+              {project.name}
+            </Text>
+            <Icon icon={ArrowDownSLine} size={16} />
+          </View>
           <Text variant="badge" color="muted" numberOfLines={1} className="font-sans">
             {[t(`projects.buildTypes.${project.buildType}`), project.currentRef]
               .filter(Boolean)
               .join(' · ')}
           </Text>
-        </View>
+        </Touchable>
         <IconButton
           icon={AddLine}
           label={t('explorer.new')}
@@ -104,12 +116,15 @@ export function Explorer({ project, isVisible, onLeave, onBack }: ExplorerProps)
       </HeaderBar>
       <View className="flex-1 overflow-hidden">{renderTree()}</View>
       {menu === 'new' && <NewEntryMenu {...menuProps} />}
-      {menu !== 'new' && menu && <EntryMenu node={menu} onRun={onLeave} {...menuProps} />}
+      {menu === 'project' && (
+        <Menu title={project.name} items={projectItems} onDismiss={menuProps.onDismiss} />
+      )}
+      {typeof menu === 'object' && menu && <EntryMenu node={menu} {...menuProps} />}
       {prompt && files && (
         <EntryDialog
           prompt={prompt}
           files={files}
-          onOpenFile={onLeave}
+          onOpenFile={onOpenFile}
           onDismiss={() => setPrompt(null)}
         />
       )}

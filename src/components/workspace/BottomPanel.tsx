@@ -1,5 +1,4 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -60,7 +59,7 @@ export function BottomPanel({ children }: BottomPanelProps): ReactNode {
   );
 
   useEffect(() => sheetRef.current?.snapToIndex(PANEL_POSITIONS.indexOf(position)), [position]);
-  useBackHandler(useIsFocused() && isExpanded, collapsePanel);
+  useBackHandler(isExpanded, collapsePanel);
   // A subscription runs before the render, so a field of the panel can then take the focus.
   useEffect(
     () =>

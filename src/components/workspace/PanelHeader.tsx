@@ -1,10 +1,13 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ArrowDownSLine from 'react-native-remix-icon/src/icons/ArrowDownSLine';
 import ArrowUpSLine from 'react-native-remix-icon/src/icons/ArrowUpSLine';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useProjectRoots } from '@/hooks/useProjectRoots';
+import { containsTestSource } from '@/lib/files/projectRoots';
 import { createDiagnosticsStore } from '@/stores/diagnosticsStore';
+import { createFilesStore } from '@/stores/filesStore';
 import { createPanelStore, type PanelTab } from '@/stores/panelStore';
 import { createProcessStore, selectRunningCount } from '@/stores/processStore';
 import { createProjectsStore } from '@/stores/projectsStore';
@@ -29,11 +32,12 @@ interface TabCount {
 /** The bottom panel's tabs, which are also its drag handle. */
 export function PanelHeader(): ReactNode {
   const { t } = useTranslation();
-  const { activeTab, position, hasTestsTab, showPanel, collapsePanel } = useAppStore(
+  const { activeTab, position, showPanel, collapsePanel } = useAppStore(
     createPanelStore,
     (state) => state,
   );
   const countsByTab = useTabCounts();
+  const hasTestsTab = useHasTestSources() || activeTab === 'tests';
   const isExpanded = position !== 'collapsed';
   const tabs: PanelTab[] = hasTestsTab
     ? ['problems', 'run', 'tests', 'find']
@@ -88,6 +92,12 @@ export function PanelHeader(): ReactNode {
       </View>
     </View>
   );
+}
+
+function useHasTestSources(): boolean {
+  const roots = useProjectRoots();
+  const files = useAppStore(createFilesStore, (state) => state.files);
+  return useMemo(() => containsTestSource(roots, [...(files?.keys() ?? [])]), [files, roots]);
 }
 
 function useTabCounts(): Partial<Record<PanelTab, TabCount[]>> {

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import DrawerLayout, {
@@ -7,7 +6,9 @@ import DrawerLayout, {
 } from 'react-native-gesture-handler/ReanimatedDrawerLayout';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '@/hooks/useBackHandler';
+import { useContainer } from '@/hooks/useContainer';
 import type { Project } from '@/lib/projects/project';
+import { createPanelStore } from '@/stores/panelStore';
 import { applyAlpha } from '@/theme/palette';
 import { BACKDROP_OPACITY } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
@@ -32,6 +33,7 @@ export function WorkspaceDrawer({
   children,
 }: WorkspaceDrawerProps): ReactNode {
   const palette = usePalette();
+  const panelStore = useContainer().get(createPanelStore);
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const drawerRef = useRef<DrawerLayoutMethods>(null);
@@ -42,7 +44,15 @@ export function WorkspaceDrawer({
   if (!isOpen && isFullyOpen) setIsFullyOpen(false);
 
   const closeDrawer = useCallback(() => onOpenChange(false), [onOpenChange]);
-  useBackHandler(useIsFocused() && isOpen, closeDrawer);
+  useBackHandler(isOpen, closeDrawer);
+  // A row's menu can start a program or tests, whose output the drawer would cover.
+  useEffect(
+    () =>
+      panelStore.subscribe((state, previousState) => {
+        if (state.showCount > previousState.showCount) closeDrawer();
+      }),
+    [closeDrawer, panelStore],
+  );
   useEffect(() => {
     if (isOpen) {
       Keyboard.dismiss();
@@ -68,7 +78,7 @@ export function WorkspaceDrawer({
           <Explorer
             project={project}
             isVisible={isOpen}
-            onLeave={closeDrawer}
+            onOpenFile={closeDrawer}
             onBack={leaveProject}
           />
         )}

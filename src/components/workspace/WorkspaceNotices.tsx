@@ -7,6 +7,7 @@ import { getFileName } from '@/lib/paths';
 import { createDocumentsStore } from '@/stores/documentsStore';
 import { createWorkspaceStore } from '@/stores/workspaceStore';
 import { BuildNotices } from '../dependencies/BuildNotices';
+import { WorkspaceNotificationBanner } from '../processes/NotificationBanner';
 import { showToast } from '../ui/toast';
 import { DeletedFileNotice, FileNotice } from './FileNotices';
 import { Notice } from './Notice';
@@ -20,6 +21,7 @@ export function WorkspaceNotices(): ReactNode {
       <FileNotice />
       <ToolingNotice />
       <BuildNotices />
+      <WorkspaceNotificationBanner />
     </ScrollView>
   );
 }

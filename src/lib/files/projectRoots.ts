@@ -1,6 +1,7 @@
 import type { BuildModule } from '../build/buildModel';
-import { getParentPath, getRelativePath, joinPath } from '../paths';
+import { getParentPath, getRelativePath, isWithinDirectory, joinPath } from '../paths';
 import { validatePackageName } from '../projects/names';
+import { isJavaSource } from './fileNode';
 
 export interface ProjectRoot {
   kind: 'sourceRoot' | 'testRoot' | 'resourceRoot';
@@ -10,7 +11,7 @@ export interface ProjectRoot {
 /** By project-relative path. */
 export type ProjectRoots = ReadonlyMap<string, ProjectRoot>;
 
-export type RootedModule = Pick<
+type RootedModule = Pick<
   BuildModule,
   'directory' | 'sourceRoots' | 'resourceRoots' | 'testSourceRoots' | 'testResourceRoots'
 >;
@@ -54,6 +55,14 @@ export function describeDirectory(roots: ProjectRoots, directory: string): strin
 
 export function findFirstSourceRoot(roots: ProjectRoots): string | null {
   return [...roots].find(([, { kind }]) => kind === 'sourceRoot')?.[0] ?? null;
+}
+
+export function containsTestSource(roots: ProjectRoots, paths: readonly string[]): boolean {
+  return [...roots].some(
+    ([root, { kind }]) =>
+      kind === 'testRoot' &&
+      paths.some((path) => isJavaSource(path) && isWithinDirectory(path, root)),
+  );
 }
 
 /** Returns each path at which the source file of the type `qualifiedName` could be. */

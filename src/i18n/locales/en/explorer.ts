@@ -1,5 +1,6 @@
 export const explorer = {
   new: 'New',
+  projectActions: 'Actions for {{name}}',
   collapseAll: 'Collapse all',
   copyPath: 'Copy path',
   pathCopied: 'Path copied',

@@ -2,6 +2,7 @@ import type { explorer as english } from '../en/explorer';
 
 export const explorer: typeof english = {
   new: 'Nuevo',
+  projectActions: 'Acciones de {{name}}',
   collapseAll: 'Contraer todo',
   copyPath: 'Copiar ruta',
   pathCopied: 'Ruta copiada',
