@@ -85,19 +85,17 @@ final class BatchCompiler {
   private Map<Path, List<SourceDiagnostic>> analyzeBatch(
       CompileRequest request, List<SourceFile> batch, Compilation compilation) {
     compilation.analyzeWellFormed();
-    LanguageLevelProbe probe = new LanguageLevelProbe(probeRunner, request);
+
     Map<Path, List<SourceDiagnostic>> diagnosticsByPath = new HashMap<>();
     for (SourceFile file : batch) {
       Path path = file.path();
-      List<SourceDiagnostic> diagnostics = new ArrayList<>();
-      compilation
-          .listDiagnostics(path)
-          .forEach(item -> diagnostics.add(probe.addRequiredLevel(path, item)));
+      List<SourceDiagnostic> diagnostics = new ArrayList<>(compilation.listDiagnostics(path));
       diagnostics.addAll(
           SourceChecks.checkFile(
               request.sources().getLayout(), file, compilation.getAnalyzedFile(path)));
       diagnosticsByPath.put(path, diagnostics);
     }
+    LanguageLevelProbe.addRequiredLevels(probeRunner, request, diagnosticsByPath);
     return diagnosticsByPath;
   }
 

@@ -45,11 +45,7 @@ record FailureRecorder(CompiledSourceStore store, JavacRunner runner, ProjectApi
             request.sourceSet(),
             Map.of(file.path(), request.texts().get(file.path())));
     try {
-      return runner
-          .runCompilation(parseRequest, parsed -> parsed.listDiagnostics(file.path()))
-          .stream()
-          .filter(SourceDiagnostic::isError)
-          .toList();
+      return runner.runCompilation(parseRequest, parsed -> parsed.listErrors(file.path()));
     } catch (RuntimeException | StackOverflowError parserFailure) {
       return List.of();
     }

@@ -88,11 +88,13 @@ public final class Compilation {
         .convertDiagnostics(getParsedFile(path), diagnostics);
   }
 
+  public List<SourceDiagnostic> listErrors(Path path) {
+    return listDiagnostics(path).stream().filter(SourceDiagnostic::isError).toList();
+  }
+
   /** Returns the errors that only {@link #generateClasses} finds, such as "code too large". */
   public List<SourceDiagnostic> listGenerationErrors(Path path) {
-    return hasGenerationErrors
-        ? listDiagnostics(path).stream().filter(SourceDiagnostic::isError).toList()
-        : List.of();
+    return hasGenerationErrors ? listErrors(path) : List.of();
   }
 
   public SourceApi computeApi(Path path) {

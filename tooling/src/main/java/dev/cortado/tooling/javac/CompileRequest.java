@@ -29,8 +29,10 @@ public record CompileRequest(
     return new CompileRequest(sources, sourceSet, blankedTexts, ignoredOutputs, enforcesModules);
   }
 
-  public CompileRequest withLanguageLevel(int level) {
+  public CompileRequest createSubsetAtLevel(Set<Path> paths, int level) {
+    Map<Path, String> subset = new LinkedHashMap<>(texts);
+    subset.keySet().retainAll(paths);
     return new CompileRequest(
-        sources, sourceSet.withLanguageLevel(level), texts, ignoredOutputs, enforcesModules);
+        sources, sourceSet.withLanguageLevel(level), subset, ignoredOutputs, enforcesModules);
   }
 }

@@ -127,10 +127,7 @@ public final class CompilerService {
             focusedText =
                 FocusedText.createAround(parsed.getSyntax(), focusOffset, parsed.diagnostics());
           }
-          compilation.pruneBodies(
-              (file, method) ->
-                  file.getStartOffset(method) <= focusOffset
-                      && focusOffset <= file.getEndOffset(method));
+          compilation.pruneBodies((file, method) -> file.containsOffset(method, focusOffset));
         };
     return runAnalysis(
         path,

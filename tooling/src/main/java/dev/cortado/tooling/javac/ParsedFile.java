@@ -12,6 +12,11 @@ public record ParsedFile(String text, CompilationUnitTree unit, DocTrees trees) 
     return endOffset < 0 ? "" : text.substring(getStartOffset(tree), endOffset);
   }
 
+  /** Includes the offset just after {@code tree}. */
+  public boolean containsOffset(Tree tree, int offset) {
+    return getStartOffset(tree) <= offset && offset <= getEndOffset(tree);
+  }
+
   public int getStartOffset(Tree tree) {
     return (int) trees.getSourcePositions().getStartPosition(unit, tree);
   }

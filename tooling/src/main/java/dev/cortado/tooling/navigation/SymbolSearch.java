@@ -96,9 +96,7 @@ record SymbolSearch(JavacRunner runner, RequestContext request) {
                     batch.texts().get(path),
                     OccurrenceScanner.collectOccurrences(
                         batch.sources(), compilation.getAnalyzedFile(path), query),
-                    compilation.listDiagnostics(path).stream()
-                        .filter(SourceDiagnostic::isError)
-                        .toList()));
+                    compilation.listErrors(path)));
           }
           return results;
         });

@@ -82,6 +82,7 @@ class DiagnosticContentTest extends ProjectTestBase {
           java.net.http.HttpClient client;             | 11
           int count = switch (1) { default -> 1; };    | 14
           record Point(int x) {}                       | 16
+          record Box<T>(T item) {}                     | 16
           HexFormat format;                            | 17
           String line = "-".repaet(3);                 |
           """)
