@@ -6,6 +6,7 @@ import {
   flushEditor,
   getEditorText,
   longPressEditor,
+  pasteInEditor,
   pressEditorKey,
   renderEditor,
   tapEditor,
@@ -69,9 +70,9 @@ describe('typing', () => {
 
     await act(() => settingsStore.getState().updateSettings({ keyboardType: 'standard' }));
     await tapEditor({ line: 1, col: 3 });
-    await typeInEditor('日');
+    await pasteInEditor('日本');
 
-    expect(getEditorText()).toBe('(a日');
+    expect(getEditorText()).toBe('(a日本');
   });
 
   test('inserts no line when the key interceptor consumes Enter', async () => {
