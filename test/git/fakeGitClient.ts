@@ -4,6 +4,7 @@ import type { ToolingClient } from '@/api/tooling/toolingClient';
 import { createToolingGitClient } from '@/api/tooling/git';
 import { AppError } from '@/lib/errors';
 import { writeFiles } from '../support/files';
+import { MAIN_FILE } from './remotes';
 
 const ERROR_CODES = {
   offline: 'OFFLINE',
@@ -29,7 +30,7 @@ export function createFakeGit() {
       const details = { host: new URL(url).host, name: path.basename(url, '.git') };
       throw new AppError(ERROR_CODES[outcome], `The clone ended with ${outcome}`, details);
     }
-    writeFiles(directory, { 'src/Main.java': 'class Main {}\n' });
+    writeFiles(directory, MAIN_FILE);
     return { kind: 'branch', name: 'main' };
   };
 

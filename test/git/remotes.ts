@@ -11,6 +11,8 @@ import { registerCleanup } from '../support/cleanup';
 import { createTemporaryDirectory, writeFiles, type FileContents } from '../support/files';
 import { addTestProject } from '../support/testContainer';
 
+export const MAIN_FILE = { 'src/Main.java': 'class Main {}\n' };
+
 /** Returns the origin of a loopback server that stops after the test. */
 export async function startServer(listener: RequestListener) {
   const { origin, close } = await startLoopbackServer(listener);
@@ -19,10 +21,7 @@ export async function startServer(listener: RequestListener) {
 }
 
 /** Serves a repository named `chess`, with `files` on `main`, through `git http-backend`. */
-export async function startRemote(
-  files: FileContents = { 'src/Main.java': 'class Main {}\n' },
-  { isPrivate = false } = {},
-) {
+export async function startRemote(files: FileContents = MAIN_FILE, { isPrivate = false } = {}) {
   const rootDirectory = createTemporaryDirectory();
   const workTree = createTemporaryDirectory();
   const repositoryPath = `${isPrivate ? 'private' : 'team'}/chess.git`;

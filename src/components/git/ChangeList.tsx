@@ -22,6 +22,8 @@ export function ChangeList({ header, status, controller, onOpenFile }: ChangeLis
   const [deselectedPaths, setDeselectedPaths] = useState<ReadonlySet<string>>(new Set());
   const [diffPath, setDiffPath] = useState<string | null>(null);
   const selection = changes.filter(({ path }) => !deselectedPaths.has(path));
+  // Before the first commit, discarding every change would delete the whole project.
+  const canDiscard = subject !== undefined && selection.length > 0 && !controller.isPending;
   const diffChange = changes.find(({ path }) => path === diffPath);
   if (diffPath !== null && !diffChange) setDiffPath(null);
 
@@ -59,7 +61,7 @@ export function ChangeList({ header, status, controller, onOpenFile }: ChangeLis
               <SelectionRow
                 selectedCount={selection.length}
                 totalCount={changes.length}
-                canDiscard={selection.length > 0 && !controller.isPending}
+                canDiscard={canDiscard}
                 onToggle={toggleAll}
                 onDiscard={() => controller.setDialog({ kind: 'discard', changes: selection })}
               />
