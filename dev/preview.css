@@ -4,6 +4,11 @@
   resize: none;
 }
 
+/* A multiline field grows with its text, as on Android. */
+#root textarea {
+  field-sizing: content;
+}
+
 #root * {
   scrollbar-width: none;
 }

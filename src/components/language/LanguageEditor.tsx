@@ -54,7 +54,7 @@ export function LanguageEditor({ path, ...props }: CodeEditorProps & { path: str
     <CodeEditor
       {...props}
       selectionMenuItems={[...symbolItems, ...fileItems]}
-      moreMenuItems={[...fileItems, ...symbolItems, ...runItems]}
+      moreMenuItems={[...fileItems, ...runItems]}
       onKey={handleKey}
       onTap={showTooltip}
       onBlur={handleBlur}

@@ -34,7 +34,7 @@ export function Dialog({
       <View role="dialog" aria-label={title} className="shrink">
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          className="grow-0"
+
           contentContainerClassName="gap-4 p-5"
         >
           <View className="gap-2">

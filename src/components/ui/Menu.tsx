@@ -47,7 +47,7 @@ export function Menu({ visible = true, title, items, onDismiss }: MenuProps): Re
       <ScrollView
         role="menu"
         keyboardShouldPersistTaps="always"
-        className="grow-0"
+
         contentContainerClassName="p-1.5"
       >
         {items.map((item, index) => (
