@@ -7,6 +7,7 @@ import dev.cortado.tooling.javac.SourceFile;
 import dev.cortado.tooling.javac.SourceHeader;
 import dev.cortado.tooling.javac.SourceSet;
 import dev.cortado.tooling.rpc.Workers;
+import dev.cortado.tooling.workspace.ProjectModel;
 import dev.cortado.tooling.workspace.Workspace;
 import java.io.IOException;
 import java.io.UncheckedIOException;
@@ -25,6 +26,7 @@ import java.util.Set;
 import java.util.concurrent.CompletableFuture;
 import java.util.concurrent.ConcurrentHashMap;
 import java.util.concurrent.Executor;
+import java.util.concurrent.TimeUnit;
 import java.util.stream.Stream;
 import java.util.zip.ZipEntry;
 import java.util.zip.ZipFile;
@@ -37,6 +39,9 @@ import javax.lang.model.element.TypeElement;
 public final class ClassIndex {
   private static final String CLASS_SUFFIX = ".class";
 
+  /** Leaves the processor to the first diagnostics. An earlier request starts the scans itself. */
+  private static final long SCAN_DELAY_SECONDS = 2;
+
   private final CompilerService compiler;
   private final Executor executor = Workers.createSerialExecutor("class-index");
   private final Map<Path, CompletableFuture<List<IndexedClass>>> classesByJar =
@@ -48,11 +53,9 @@ public final class ClassIndex {
     workspace.onFilesChange(paths -> paths.forEach(classesByJar::remove));
     workspace.onModelChange(
         model -> {
-          startJdkScan();
           classesByJar.clear();
-          model.modules().stream()
-              .flatMap(module -> module.compileClassPath().stream())
-              .forEach(jar -> startJarScan(Path.of(jar)));
+          CompletableFuture.delayedExecutor(SCAN_DELAY_SECONDS, TimeUnit.SECONDS, executor)
+              .execute(() -> startScans(model));
         });
   }
 
@@ -93,6 +96,13 @@ public final class ClassIndex {
     }
     Set<String> packages = JdkModules.listReadablePackages(descriptor.get().readText());
     return classes.stream().filter(entry -> packages.contains(entry.name().packageName())).toList();
+  }
+
+  private void startScans(ProjectModel model) {
+    startJdkScan();
+    model.modules().stream()
+        .flatMap(module -> module.compileClassPath().stream())
+        .forEach(jar -> startJarScan(Path.of(jar)));
   }
 
   private synchronized CompletableFuture<List<IndexedClass>> startJdkScan() {
