@@ -14,10 +14,6 @@ final class QueryPattern {
 
   private static final String WORD_CHARACTER = "[\\p{L}\\p{N}_$]";
 
-  /** Plain characters at the start of a regular expression that no quantifier makes optional. */
-  private static final Pattern LITERAL_PREFIX =
-      Pattern.compile("(?:\\^|\\\\b)?([\\w ]*)(?![?*{]|\\\\Q)");
-
   private final FindParams params;
   private final RequestContext request;
   private final Pattern pattern;
@@ -34,13 +30,10 @@ final class QueryPattern {
     }
   }
 
-  /** Returns text that every match contains, ignoring case. It is empty when none is known. */
-  String getRequiredLiteral() {
-    if (!params.isRegex()) {
-      return params.query();
-    }
-    Matcher prefix = LITERAL_PREFIX.matcher(params.query());
-    return !params.query().contains("|") && prefix.lookingAt() ? prefix.group(1) : "";
+  RequiredLiterals getRequiredLiterals() {
+    return params.isRegex()
+        ? RequiredLiterals.fromRegex(params.query())
+        : RequiredLiterals.fromText(params.query());
   }
 
   /** Returns the first non-empty matches in {@code text}, at most {@code maxCount}. */

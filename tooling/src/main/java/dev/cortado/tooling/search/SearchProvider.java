@@ -45,7 +45,7 @@ final class SearchProvider {
     List<Match> matches =
         params.scope() == Scope.CLASSES
             ? NameSearch.findTypes(typeIndex.getDeclarations(readableFiles, request), pattern)
-            : textSearch.findMatches(readableFiles, pattern);
+            : textSearch.findMatches(readableFiles, pattern, request);
     return FindResult.capMatches(matches, oversizedPaths);
   }
 

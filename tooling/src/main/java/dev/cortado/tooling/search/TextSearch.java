@@ -1,12 +1,14 @@
 package dev.cortado.tooling.search;
 
+import dev.cortado.tooling.rpc.RequestContext;
 import dev.cortado.tooling.search.FindResult.Match;
 import dev.cortado.tooling.search.FindResult.Preview;
 import dev.cortado.tooling.search.QueryPattern.MatchRange;
 import dev.cortado.tooling.workspace.Workspace;
 import java.util.ArrayList;
 import java.util.List;
-import java.util.Optional;
+import java.util.function.Predicate;
+import java.util.stream.Stream;
 
 /** The Text scope: finds a pattern in the contents of files. */
 final class TextSearch {
@@ -14,38 +16,60 @@ final class TextSearch {
   private static final int MAX_LEADING_CONTEXT_LENGTH = 24;
 
   private static final int MAX_PREVIEW_LENGTH = 160;
+  private static final int BATCH_FILE_COUNT = 128;
 
-  private final ContentCache<TrigramFilter> filters;
+  /** A larger batch is read one file at a time, which bounds the text held in memory. */
+  private static final long MAX_PARALLEL_SIZE_BYTES = 16L * 1024 * 1024;
+
+  private final ContentCache<NgramFilter> filters;
 
   TextSearch(Workspace workspace) {
     filters = new ContentCache<>(workspace);
   }
 
-  /** Returns matches in the order of {@code files}, stopping at the first one past the cap. */
-  List<Match> findMatches(List<SearchableFile> files, QueryPattern pattern) {
-    String literal = pattern.getRequiredLiteral();
+  /** Returns matches in the order of {@code files}, stopping at the batch that passes the cap. */
+  List<Match> findMatches(
+      List<SearchableFile> files, QueryPattern pattern, RequestContext request) {
+    RequiredLiterals literals = pattern.getRequiredLiterals();
+    Predicate<NgramFilter> mightMatch = filter -> literals.isSatisfiedBy(filter::mightContain);
+    List<SearchableFile> candidates =
+        files.stream()
+            .filter(file -> filters.findValue(file).map(mightMatch::test).orElse(true))
+            .toList();
+
     List<Match> matches = new ArrayList<>();
-    for (SearchableFile file : files) {
-      int remainingCount = FindResult.MAX_MATCH_COUNT + 1 - matches.size();
-      if (remainingCount == 0) {
-        break;
-      }
-      Optional<TrigramFilter> cachedFilter = filters.findValue(file);
-      if (cachedFilter.isPresent() && !cachedFilter.get().mightContain(literal)) {
-        continue;
-      }
-      String text = file.readText();
-      TrigramFilter filter = cachedFilter.orElseGet(() -> new TrigramFilter(text));
-      filters.putValue(file, filter);
-      if (filter.mightContain(literal)) {
-        addMatches(file.getPath(), text, pattern.findRanges(text, remainingCount), matches);
-      }
+    int batchStart = 0;
+    while (batchStart < candidates.size() && matches.size() <= FindResult.MAX_MATCH_COUNT) {
+      request.throwIfCancelled();
+      int batchEnd = Math.min(batchStart + BATCH_FILE_COUNT, candidates.size());
+      streamBatch(candidates.subList(batchStart, batchEnd))
+          .map(file -> searchFile(file, pattern, mightMatch))
+          .toList()
+          .forEach(matches::addAll);
+      batchStart = batchEnd;
     }
     return matches;
   }
 
-  private static void addMatches(
-      String path, String text, List<MatchRange> ranges, List<Match> matches) {
+  private static Stream<SearchableFile> streamBatch(List<SearchableFile> batch) {
+    long sizeBytes = batch.stream().mapToLong(file -> file.node().size()).sum();
+    return sizeBytes <= MAX_PARALLEL_SIZE_BYTES ? batch.parallelStream() : batch.stream();
+  }
+
+  private List<Match> searchFile(
+      SearchableFile file, QueryPattern pattern, Predicate<NgramFilter> mightMatch) {
+    String text = file.readText();
+    NgramFilter filter = filters.findValue(file).orElseGet(() -> new NgramFilter(text));
+    filters.putValue(file, filter);
+    if (!mightMatch.test(filter)) {
+      return List.of();
+    }
+    List<MatchRange> ranges = pattern.findRanges(text, FindResult.MAX_MATCH_COUNT + 1);
+    return locateMatches(file.getPath(), text, ranges);
+  }
+
+  private static List<Match> locateMatches(String path, String text, List<MatchRange> ranges) {
+    List<Match> matches = new ArrayList<>();
     int lineNumber = 1;
     int lineStart = 0;
     int lineEnd = findLineEnd(text, lineStart);
@@ -58,6 +82,7 @@ final class TextSearch {
       Preview preview = createPreview(text, lineStart, lineEnd, range);
       matches.add(new Match(path, lineNumber, range.start() - lineStart + 1, preview, null));
     }
+    return matches;
   }
 
   private static int findLineEnd(String text, int lineStart) {
