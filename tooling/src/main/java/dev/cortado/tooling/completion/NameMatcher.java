@@ -23,6 +23,9 @@ record NameMatcher(String prefix) implements Predicate<String> {
   }
 
   Quality getQuality(String name) {
+    if (name.length() < prefix.length()) {
+      return Quality.NONE;
+    }
     if (matchesAt(name, 0)) {
       return name.startsWith(prefix) ? Quality.PREFIX : Quality.PREFIX_IGNORING_CASE;
     }
@@ -61,10 +64,10 @@ record NameMatcher(String prefix) implements Predicate<String> {
 
   private static boolean startsWord(String name, int index) {
     char previous = name.charAt(index - 1);
-    boolean precedesLowerCase =
-        index + 1 < name.length() && Character.isLowerCase(name.charAt(index + 1));
-    return previous == '_'
-        || (Character.isUpperCase(name.charAt(index))
-            && (!Character.isUpperCase(previous) || precedesLowerCase));
+    if (!Character.isUpperCase(name.charAt(index))) {
+      return previous == '_';
+    }
+    return !Character.isUpperCase(previous)
+        || (index + 1 < name.length() && Character.isLowerCase(name.charAt(index + 1)));
   }
 }

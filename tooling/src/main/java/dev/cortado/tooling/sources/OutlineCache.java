@@ -2,7 +2,6 @@ package dev.cortado.tooling.sources;
 
 import dev.cortado.tooling.javac.AnalyzedFile;
 import dev.cortado.tooling.javac.CompilerService;
-import dev.cortado.tooling.lsp.FileUris;
 import dev.cortado.tooling.symbols.Symbols;
 import java.nio.file.Path;
 import java.util.LinkedHashMap;
@@ -21,7 +20,7 @@ public final class OutlineCache {
   private final CompilerService compiler;
 
   /** In access order. Only the interactive executor uses it. */
-  private final Map<String, Entry> entriesByUri = new LinkedHashMap<>(16, 0.75f, true);
+  private final Map<Path, Entry> entriesByPath = new LinkedHashMap<>(16, 0.75f, true);
 
   public OutlineCache(CompilerService compiler) {
     this.compiler = compiler;
@@ -50,24 +49,25 @@ public final class OutlineCache {
   }
 
   private Optional<SourceOutline> findArchivedOutline(ArchivedSource source) {
-    return Optional.ofNullable(entriesByUri.get(source.getUri()))
+    Path path = source.archive().resolve(source.entryName());
+    return Optional.ofNullable(entriesByPath.get(path))
         .map(Entry::outline)
-        .or(() -> source.readText().map(text -> addOutline(source.getUri(), text)));
+        .or(() -> source.readText().map(text -> addOutline(path, text)));
   }
 
   private SourceOutline getProjectOutline(Path path) {
-    String uri = FileUris.toUri(path);
+
     String text = compiler.readText(path);
-    Entry entry = entriesByUri.get(uri);
+    Entry entry = entriesByPath.get(path);
     boolean isCurrent = entry != null && entry.textHash() == text.hashCode();
-    return isCurrent ? entry.outline() : addOutline(uri, text);
+    return isCurrent ? entry.outline() : addOutline(path, text);
   }
 
-  private SourceOutline addOutline(String uri, String text) {
+  private SourceOutline addOutline(Path path, String text) {
     SourceOutline outline = new SourceOutline(text);
-    entriesByUri.put(uri, new Entry(text.hashCode(), outline));
-    if (entriesByUri.size() > MAX_ENTRY_COUNT) {
-      entriesByUri.remove(entriesByUri.keySet().iterator().next());
+    entriesByPath.put(path, new Entry(text.hashCode(), outline));
+    if (entriesByPath.size() > MAX_ENTRY_COUNT) {
+      entriesByPath.remove(entriesByPath.keySet().iterator().next());
     }
     return outline;
   }
