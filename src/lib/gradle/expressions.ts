@@ -33,7 +33,7 @@ const PROPERTY_GETTERS = ['get', 'property', 'findProperty', 'getProperty', 'gra
 const PROPERTY_OWNERS = /^((project|ext|extra|properties|providers)\.)+/;
 
 /** Evaluates the constant expressions that build scripts use, and executes nothing. */
-export function evaluateExpression(nodes: SyntaxNode[], lookup: VariableLookup): Value {
+function evaluateExpression(nodes: SyntaxNode[], lookup: VariableLookup): Value {
   const alternatives = splitNodes(nodes, '?:');
   if (alternatives.length > 1) {
     return alternatives
