@@ -82,7 +82,12 @@ export function BottomPanel({ children }: BottomPanelProps): ReactNode {
       >
         {children}
       </View>
-      <View aria-hidden={isHidden} style={isHidden ? styles.hiddenLayer : styles.layer}>
+      {/* A flattened view would reparent the sheet each time its style changes. */}
+      <View
+        collapsable={false}
+        aria-hidden={isHidden}
+        style={isHidden ? styles.hiddenLayer : styles.layer}
+      >
         <BottomSheet
           ref={sheetRef}
           accessible={false}
@@ -114,6 +119,11 @@ export function BottomPanel({ children }: BottomPanelProps): ReactNode {
 
 const styles = StyleSheet.create({
   layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
-  hiddenLayer: { ...StyleSheet.absoluteFill, pointerEvents: 'none', opacity: 0, zIndex: -1 },
+  hiddenLayer: {
+    ...StyleSheet.absoluteFill,
+    pointerEvents: 'none',
+    opacity: 0,
+    transform: [{ translateY: PANEL_HEADER_HEIGHT }],
+  },
   sheet: { borderTopLeftRadius: radii.panel, borderTopRightRadius: radii.panel },
 });

@@ -20,16 +20,16 @@ export function WorkspaceNotices(): ReactNode {
       <DeletedFileNotice />
       <FileNotice />
       <ToolingNotice />
-      <BuildNotices />
       <WorkspaceNotificationBanner />
     </ScrollView>
   );
 }
 
+/** Without the server there is no build model, so its failure replaces the build's notices. */
 function ToolingNotice(): ReactNode {
   const { t } = useTranslation();
   const { toolingError, restartTooling } = useAppStore(createWorkspaceStore, (state) => state);
-  if (!toolingError) return null;
+  if (!toolingError) return <BuildNotices />;
   return (
     <Notice
       tone="error"
