@@ -1,12 +1,4 @@
 export const runtime = {
-  notification: {
-    channelName: 'Running programs',
-    processCount_one: '{{count}} Java process running',
-    processCount_other: '{{count}} Java processes running',
-    processHint: 'Tap to see the output or to stop.',
-    clone: 'Cloning a repository',
-    resolve: 'Downloading dependencies',
-  },
   errors: {
     FILE_ACCESS_DENIED: 'Cortado does not have permission to use {{name}}.',
     FILE_BINARY: '{{name}} is not a text file.',

@@ -1,14 +1,6 @@
 import type { runtime as english } from '../en/runtime';
 
 export const runtime: typeof english = {
-  notification: {
-    channelName: 'Programas en ejecución',
-    processCount_one: '{{count}} proceso de Java en ejecución',
-    processCount_other: '{{count}} procesos de Java en ejecución',
-    processHint: 'Toca para ver la salida o detener la ejecución.',
-    clone: 'Clonando un repositorio',
-    resolve: 'Descargando dependencias',
-  },
   errors: {
     FILE_ACCESS_DENIED: 'Cortado no tiene permiso para usar {{name}}.',
     FILE_BINARY: '{{name}} no es un archivo de texto.',
