@@ -32,6 +32,8 @@ export interface TransferOptions extends RequestOptions {
  * codes start with `GIT_`. A `refName` is a full name, such as `refs/tags/v1`.
  */
 export interface GitClient {
+  /** Optional. Does the start-up work of `cloneRepository` ahead of time, with no network. */
+  prepareClone(): Promise<void>;
   cloneRepository(params: CloneParams, options: TransferOptions): Promise<Head>;
   initRepository(): Promise<void>;
   setRemoteUrl(url: string): Promise<void>;

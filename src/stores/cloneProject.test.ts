@@ -83,6 +83,13 @@ describe('a successful clone', () => {
     expect(await submitClone(container, { url })).toMatchObject({ currentRef: 'main' });
   });
 
+  test("checks out another branch when the remote's default one is missing", async () => {
+    const { url, pushFiles } = await startRemote({});
+    pushFiles({ 'notes.txt': '' }, 'trunk');
+
+    expect(await submitClone(container, { url })).toMatchObject({ currentRef: 'trunk' });
+  });
+
   test('lets the user choose among build files in subdirectories', async () => {
     const { url } = await startRemote({ 'complete/pom.xml': '', 'initial/pom.xml': '' });
 

@@ -37,6 +37,7 @@ export function createFakeGit() {
   return {
     createGitClient: (tooling: ToolingClient): GitClient => ({
       ...createToolingGitClient(tooling),
+      prepareClone: () => Promise.resolve(),
       cloneRepository,
     }),
     finishClone: (outcome: CloneOutcome) => resolveOutcome(outcome),

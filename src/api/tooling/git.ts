@@ -16,6 +16,7 @@ interface UpdateParams {
   discardedPaths: string[];
 }
 
+const prepareCloneRequest = defineRequest<object, void>('git/prepareClone');
 const cloneRequest = defineRequest<CloneParams & TransferParams, Head>('git/clone');
 const initRequest = defineRequest<object, void>('git/init');
 const setRemoteUrlRequest = defineRequest<{ url: string }, void>('git/setRemoteUrl');
@@ -37,6 +38,7 @@ export function createToolingGitClient(
   reservedBytes = RESERVED_STORAGE_BYTES,
 ): GitClient {
   return {
+    prepareClone: () => tooling.request(prepareCloneRequest, {}),
     cloneRepository: (params, { credential, ...options }) =>
       tooling.request(cloneRequest, { ...params, credential, reservedBytes }, options),
     initRepository: () => tooling.request(initRequest, {}),

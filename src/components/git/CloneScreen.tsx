@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View, type ScrollView } from 'react-native';
@@ -11,6 +11,7 @@ import type { BuildChoice } from '@/lib/build/layout';
 import { hasErrorCode } from '@/lib/errors';
 import { cloneFormSchema, type CloneRequest } from '@/lib/git/forms';
 import { cloneProject } from '@/stores/cloneProject';
+import { createGitClient } from '@/stores/gitClient';
 import { BuildRootDialog } from '../dependencies/BuildRootDialog';
 import { Button } from '../ui/Button';
 import { DoubleTapGuard } from '../ui/DoubleTapGuard';
@@ -29,6 +30,14 @@ export function CloneScreen(): ReactNode {
     resolver: zodResolver(cloneFormSchema),
     defaultValues: { url: '', branch: '', username: '', token: '', projectName: '' },
   });
+
+  useEffect(() => {
+    // Whatever makes this fail also fails the clone, which reports it.
+    container
+      .get(createGitClient)
+      .prepareClone()
+      .catch(() => undefined);
+  }, [container]);
 
   const clone = useCancellableAction(async (options, request: CloneRequest) => {
     Keyboard.dismiss();

@@ -48,13 +48,17 @@ final class Branches {
 
   /** Creates {@code name} at HEAD and makes it current. No file in the working tree changes. */
   static void createBranch(Repository repository, String name) throws IOException, GitAPIException {
-    String fullName = Constants.R_HEADS + name;
     checkNewBranchName(repository, name);
     ObjectId commitId = repository.resolve(Constants.HEAD);
     if (commitId != null) {
       RevCommit commit = repository.parseCommit(commitId);
       Git.wrap(repository).branchCreate().setName(name).setStartPoint(commit).call();
     }
+    linkHead(repository, name);
+  }
+
+  static void linkHead(Repository repository, String branchName) throws IOException {
+    String fullName = Constants.R_HEADS + branchName;
     if (repository.updateRef(Constants.HEAD).link(fullName) == RefUpdate.Result.LOCK_FAILURE) {
       throw new IOException("HEAD is locked, so it cannot be linked to " + fullName);
     }

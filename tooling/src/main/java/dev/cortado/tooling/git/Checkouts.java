@@ -9,12 +9,10 @@ import java.util.Map;
 import java.util.NavigableSet;
 import java.util.Set;
 import java.util.TreeSet;
-import org.eclipse.jgit.api.CheckoutCommand;
 import org.eclipse.jgit.api.CreateBranchCommand.SetupUpstreamMode;
 import org.eclipse.jgit.api.Git;
 import org.eclipse.jgit.api.MergeCommand.FastForwardMode;
 import org.eclipse.jgit.api.errors.GitAPIException;
-import org.eclipse.jgit.lib.Constants;
 import org.eclipse.jgit.lib.ObjectId;
 import org.eclipse.jgit.lib.Ref;
 import org.eclipse.jgit.lib.Repository;
@@ -42,18 +40,17 @@ final class Checkouts {
   /** Checks out a branch or a tag. For a remote branch, it creates the tracking branch. */
   static void checkOutRef(Repository repository, String refName, Set<String> discardedPaths)
       throws IOException, GitAPIException {
-    CheckoutCommand command = Git.wrap(repository).checkout().setName(refName);
-    if (refName.startsWith(Constants.R_REMOTES)) {
-      String localName = repository.shortenRemoteBranchName(refName);
+    String localName = repository.shortenRemoteBranchName(refName);
+    if (localName != null) {
       Branches.checkNewBranchName(repository, localName);
-      discardConflicts(repository, refName, discardedPaths);
-      createTrackingBranch(repository, localName, refName);
-      // A short name would resolve to a tag of the same name first.
-      command.setName(Constants.R_HEADS + localName);
-    } else {
-      discardConflicts(repository, refName, discardedPaths);
     }
-    command.call();
+    discardConflicts(repository, refName, discardedPaths);
+    Git.wrap(repository).checkout().setName(refName).call();
+    if (localName != null) {
+      // Only now: an unborn HEAD can name this branch, and would move without its files.
+      createTrackingBranch(repository, localName, refName);
+      Branches.linkHead(repository, localName);
+    }
     Head.recordCheckedOutRef(repository, refName);
   }
 

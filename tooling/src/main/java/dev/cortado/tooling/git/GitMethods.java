@@ -59,6 +59,14 @@ public final class GitMethods {
   private void registerSetup() {
     rpc.onRequest("git/clone", CloneParams.class, executor, Cloner::cloneRepository);
     rpc.onRequest(
+        "git/prepareClone",
+        NoParams.class,
+        executor,
+        (params, request) -> {
+          CloneWarmUp.cloneTemporaryRepository();
+          return null;
+        });
+    rpc.onRequest(
         "git/init",
         NoParams.class,
         executor,

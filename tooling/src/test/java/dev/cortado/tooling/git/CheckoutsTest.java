@@ -19,6 +19,19 @@ class CheckoutsTest extends GitFixture {
   }
 
   @Test
+  void checksOutTheRemoteBranchThatAnUnbornHeadNames() throws Exception {
+    commitOnRemoteBranch("topic", "A.txt", "topic\n");
+    runGit("switch", "--orphan", "topic");
+    writeFile("A.txt", "conflicting\n");
+    writeFile("C.txt", "kept\n");
+
+    Checkouts.checkOutRef(repository, "refs/remotes/origin/topic", Set.of("A.txt"));
+
+    assertThat(runGit("status", "--short", "--branch"))
+        .isEqualTo("## topic...origin/topic\n?? C.txt");
+  }
+
+  @Test
   void reportsTheChosenTagAmongSeveralOfOneCommit() throws Exception {
     runGit("tag", "v1");
     runGit("tag", "--annotate", "--message=Release", "v2");

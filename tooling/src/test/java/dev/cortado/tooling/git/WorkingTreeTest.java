@@ -6,6 +6,7 @@ import dev.cortado.tooling.git.WorkingTree.Change;
 import java.nio.file.Files;
 import java.nio.file.Path;
 import java.util.Set;
+import org.eclipse.jgit.api.Git;
 import org.junit.jupiter.api.Test;
 import org.junit.jupiter.api.io.TempDir;
 
@@ -21,6 +22,21 @@ class WorkingTreeTest extends GitFixture {
             new Change("A.txt", "modified"),
             new Change("B.txt", "deleted"),
             new Change("docs/Año.txt", "added"));
+  }
+
+  @Test
+  void findsNoChangeInACloneWithSpecialFiles(@TempDir Path cloneRoot) throws Exception {
+    writeFile(".gitattributes", "* text=auto\n*.bat text eol=crlf\n*.png filter=lfs\n");
+    writeFile("gradlew.bat", "@echo off\r\n");
+    writeFile("logo.png", "pointer\n");
+    writeFile("gradlew", "#!/bin/sh\n").toFile().setExecutable(true);
+    Files.createSymbolicLink(root.resolve("link"), Path.of("A.txt"));
+    runGit("clone", ".", "submodule");
+    commitAll();
+
+    try (Git clone = Repositories.createCloneCommand(cloneRoot).setURI(root.toString()).call()) {
+      assertThat(WorkingTree.listChanges(clone.getRepository())).isEmpty();
+    }
   }
 
   @Test
