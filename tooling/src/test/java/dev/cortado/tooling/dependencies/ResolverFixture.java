@@ -4,32 +4,15 @@ import dev.cortado.tooling.dependencies.DeclaredModule.Roots;
 import dev.cortado.tooling.dependencies.RepositorySession.Options;
 import dev.cortado.tooling.rpc.RequestContext;
 import dev.cortado.tooling.rpc.RequestContext.Progress;
-import java.io.IOException;
-import java.nio.file.Path;
 import java.util.ArrayList;
 import java.util.List;
 import java.util.concurrent.CopyOnWriteArrayList;
 import java.util.stream.Stream;
-import org.junit.jupiter.api.AfterEach;
-import org.junit.jupiter.api.BeforeEach;
-import org.junit.jupiter.api.io.TempDir;
 
 /** Resolves modules as the Gradle reader declares them, against an empty cache and repository. */
-abstract class ResolverFixture {
+abstract class ResolverFixture extends RepositoryFixture {
   final List<Progress> progressReports = new CopyOnWriteArrayList<>();
   final RequestContext request = new RequestContext(progressReports::add);
-  @TempDir Path home;
-  TestRepository repository;
-
-  @BeforeEach
-  void startRepository() throws IOException {
-    repository = new TestRepository(home);
-  }
-
-  @AfterEach
-  void stopRepository() {
-    repository.close();
-  }
 
   Resolution resolveOnline(DeclaredModule... modules) throws Exception {
     return resolveModules(true, modules);

@@ -2,34 +2,20 @@ package dev.cortado.tooling.maven;
 
 import dev.cortado.tooling.TestServer;
 import dev.cortado.tooling.dependencies.Mediation;
+import dev.cortado.tooling.dependencies.RepositoryFixture;
 import dev.cortado.tooling.dependencies.RepositorySession;
 import dev.cortado.tooling.dependencies.RepositorySession.Options;
 import dev.cortado.tooling.dependencies.TestRepository;
 import dev.cortado.tooling.rpc.RequestContext;
 import dev.cortado.tooling.workspace.ProjectModule;
-import java.io.IOException;
 import java.nio.file.Path;
-import org.junit.jupiter.api.AfterEach;
-import org.junit.jupiter.api.BeforeEach;
 import org.junit.jupiter.api.io.TempDir;
 
 /** Loads the Maven build in {@code root}, against an empty cache and repository. */
-abstract class MavenFixture {
+abstract class MavenFixture extends RepositoryFixture {
   static final String POM_PACKAGING = "<packaging>pom</packaging>";
 
   @TempDir Path root;
-  @TempDir Path home;
-  TestRepository repository;
-
-  @BeforeEach
-  void startRepository() throws IOException {
-    repository = new TestRepository(home);
-  }
-
-  @AfterEach
-  void stopRepository() {
-    repository.close();
-  }
 
   /** Writes the root POM, {@code g:root:1}, with {@code content} starting on line 3. */
   void writePom(String content) {
