@@ -4,6 +4,7 @@ import { createTestContainer } from '../../test/support/testContainer';
 import { waitUntil } from '../../test/support/waitUntil';
 import { createNotificationPermissionStore } from './notificationPermissionStore';
 import { createProcessStore } from './processStore';
+import { createSettingsStore } from './settingsStore';
 
 const WAIT_FOR_INPUT = 'System.in.read();';
 
@@ -50,4 +51,13 @@ test('asks for the notification permission at the first start', async () => {
   await waitUntil(() => permissionStore.getState().status !== 'undetermined');
 
   expect(container.services.notificationPermission.status).toBe('granted');
+});
+
+test('limits a program to the maximum heap from Settings', async () => {
+  const { container } = await createStore();
+  await container.get(createSettingsStore).getState().updateSettings({ heapMb: 64 });
+
+  const record = await startSourceProgram(container, 'byte[] bytes = new byte[70_000_000];');
+
+  expect((await waitForExit(container, record)).output).toContain('OutOfMemoryError');
 });

@@ -11,6 +11,7 @@ import {
   waitForOutput,
 } from '../../test/support/programs';
 import { renderPom } from '../../test/support/pom';
+import { addTestProject, createTestContainer } from '../../test/support/testContainer';
 import { waitUntil } from '../../test/support/waitUntil';
 import { createCompileStore } from './compileStore';
 import type { AppContainer } from './container';
@@ -18,6 +19,7 @@ import { createDiagnosticsStore } from './diagnosticsStore';
 import { createPanelStore } from './panelStore';
 import { createProcessStore } from './processStore';
 import { createRunStore } from './runStore';
+import { createWorkspaceStore } from './workspaceStore';
 
 const MAIN_PATH = 'src/Main.java';
 const BROKEN_PROGRAM = renderProgram('int total = 0');
@@ -193,4 +195,24 @@ describe('launch', () => {
     expect(await javaRuntime.listProcesses()).toEqual([]);
     expect(readdirSync(javaRuntime.directories.temporary).join()).not.toContain('classes-');
   });
+});
+
+test('reports a tooling server that dies during the build, and runs on the next attempt', async () => {
+  const container = await createTestContainer();
+  const { javaRuntime } = container.services;
+  const { startServer } = javaRuntime;
+  jest.spyOn(javaRuntime, 'startServer').mockImplementationOnce(async (name, options) => {
+    const server = await startServer(name, options);
+    return {
+      ...server,
+      send: (json) => (json.includes('build/compile') ? server.kill() : server.send(json)),
+    };
+  });
+  const files = { [MAIN_PATH]: renderPrintingProgram('"recovered"') };
+  const project = await addTestProject(container, files, { mainClass: 'Main' });
+  await container.get(createWorkspaceStore).getState().openProject(project.id);
+
+  await expect(runProject(container)).rejects.toMatchObject({ code: 'TOOLING_SERVER_STOPPED' });
+
+  expect(await runToEnd(container)).toMatchObject({ output: 'recovered' });
 });

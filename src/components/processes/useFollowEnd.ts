@@ -20,8 +20,12 @@ export function useFollowEnd<Item>(): FollowEnd<Item> {
   const [isFollowing, setIsFollowing] = useState(true);
 
   const resumeFollowing = useCallback(() => {
+    const scrollToEnd = (): void =>
+      listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
     setIsFollowing(true);
-    listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    scrollToEnd();
+    // Android runs view commands before it mounts the same frame's new content.
+    requestAnimationFrame(scrollToEnd);
   }, []);
 
   function handleResize(): void {

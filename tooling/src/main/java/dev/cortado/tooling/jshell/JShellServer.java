@@ -16,12 +16,19 @@ public final class JShellServer {
 
   record OutputParams(String text) {}
 
+  private static final Executor EXECUTOR = Workers.createSerialExecutor("jshell");
+
   /** A field, because a logger that nothing refers to is collected together with its level. */
   private static final Logger PROTOCOL_LOGGER = Logger.getLogger("org.eclipse.lsp4j");
 
   private JShellServer() {}
 
   public static void main(String[] arguments) {
+    // javac's default class path would offer this jar's libraries to snippets, and an empty one
+    // means the working directory.
+    System.setProperty("java.class.path", "/nonexistent");
+    CompletableFuture<Session> session = CompletableFuture.supplyAsync(Session::new, EXECUTOR);
+
     // The protocol keeps the process's descriptors, and snippets get replacement streams.
     RpcServer rpc =
         new RpcServer(
@@ -33,33 +40,29 @@ public final class JShellServer {
     PROTOCOL_LOGGER.setLevel(Level.OFF);
     System.setIn(new UnavailableInput());
     Runtime.getRuntime().addShutdownHook(new Thread(output::publishPendingText));
-    // javac's default class path would offer this jar's libraries to snippets, and an empty one
-    // means the working directory.
-    System.setProperty("java.class.path", "/nonexistent");
 
-    registerHandlers(rpc, output);
+    registerHandlers(rpc, session, output);
     rpc.serveUntilEof();
     // A snippet may have registered a shutdown hook that blocks.
     Runtime.getRuntime().halt(0);
   }
 
-  private static void registerHandlers(RpcServer rpc, SnippetOutput output) {
-    Executor executor = Workers.createSerialExecutor("jshell");
-    CompletableFuture<Session> session = CompletableFuture.supplyAsync(Session::new, executor);
+  private static void registerHandlers(
+      RpcServer rpc, CompletableFuture<Session> session, SnippetOutput output) {
     rpc.onRequest(
         "jshell/split",
         SourceParams.class,
-        executor,
+        EXECUTOR,
         (params, request) -> session.join().getAnalyzer().splitInput(params.source()));
     rpc.onRequest(
         "jshell/complete",
         SourceParams.class,
-        executor,
+        EXECUTOR,
         (params, request) -> session.join().getAnalyzer().findCompletions(params.source()));
     rpc.onRequest(
         "jshell/evaluate",
         SourceParams.class,
-        executor,
+        EXECUTOR,
         (params, request) -> {
           output.resetLimit();
           Evaluation evaluation = session.join().evaluateSnippet(params.source(), request);

@@ -49,7 +49,9 @@ final class TestRunDirectory {
     Files.write(
         directory.resolve(TestRunner.SELECTORS_FILE_NAME),
         selectors.stream().map(TestSelector::formatLine).toList());
-    Files.writeString(directory.resolve(TestRunner.REPORT_FILE_NAME), "");
+    // The JVM of an earlier run can still be writing, and must keep the old file.
+    Files.deleteIfExists(directory.resolve(TestRunner.REPORT_FILE_NAME));
+    Files.createFile(directory.resolve(TestRunner.REPORT_FILE_NAME));
 
     String fullClassPath =
         String.join(File.pathSeparator, classPath) + File.pathSeparator + classDirectory;
