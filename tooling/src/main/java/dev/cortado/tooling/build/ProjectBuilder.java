@@ -16,7 +16,6 @@ import dev.cortado.tooling.rpc.ToolingException;
 import dev.cortado.tooling.workspace.ProjectModule;
 import dev.cortado.tooling.workspace.Workspace;
 import java.io.IOException;
-import java.nio.charset.StandardCharsets;
 import java.nio.file.Files;
 import java.nio.file.NotDirectoryException;
 import java.nio.file.Path;
@@ -29,9 +28,6 @@ import java.util.Map;
 final class ProjectBuilder {
   /** {@code snapshotDirectory} is null when the caller needs no copy of the output. */
   record CompileParams(boolean includeTests, String snapshotDirectory) {}
-
-  /** Keeps the output out of Git in a repository that does not ignore it. */
-  private static final byte[] IGNORE_EVERYTHING = "*\n".getBytes(StandardCharsets.UTF_8);
 
   private final Workspace workspace;
   private final CompiledSourceStore store;
@@ -116,7 +112,7 @@ final class ProjectBuilder {
     Path directory = sources.getLayout().getOutputDirectory(sourceSet);
     if (!files.isEmpty() || !resources.isEmpty() || Files.exists(directory)) {
       createOutputDirectory(directory);
-      files.put(".gitignore", IGNORE_EVERYTHING);
+
       writersByDirectory.computeIfAbsent(directory, OutputWriter::new).writeFiles(files, resources);
     }
   }

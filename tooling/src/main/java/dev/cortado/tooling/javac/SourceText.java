@@ -6,10 +6,7 @@ public final class SourceText {
 
   private SourceText() {}
 
-  /**
-   * Replaces doc comments with spaces, except those that deprecate. In a documented library, javac
-   * spends more time on them than on the code.
-   */
+  /** Replaces doc comments, except those that deprecate, with spaces, which javac parses faster. */
   public static String blankDocComments(String text) {
     char[] characters = text.toCharArray();
     int offset = 0;

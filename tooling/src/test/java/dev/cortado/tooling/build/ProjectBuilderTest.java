@@ -92,8 +92,7 @@ class ProjectBuilderTest extends ProjectTestBase {
     Files.delete(project.resolvePath("src/b/B.java"));
     project.buildSuccessfully();
 
-    assertThat(project.resolvePath("build/classes").toFile().list())
-        .containsExactlyInAnyOrder("A.class", ".gitignore");
+    assertThat(project.resolvePath("build/classes").toFile().list()).containsExactly("A.class");
   }
 
   @Test
