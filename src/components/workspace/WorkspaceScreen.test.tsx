@@ -1,10 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { AppError } from '@/lib/errors';
 import { createDocumentsStore } from '@/stores/documentsStore';
 import { getEditorText } from '../../../test/support/editor';
 import { writeFiles } from '../../../test/support/files';
 import { renderApp, renderWorkspace } from '../../../test/support/renderApp';
+import { addTestProject, createTestContainer } from '../../../test/support/testContainer';
 
 const MAIN_PATH = 'src/Main.java';
 const MAIN_SOURCE = 'class Main {}';
@@ -79,6 +81,19 @@ test('shows "Invalid pattern" for a regular expression that does not compile', a
   fireEvent.changeText(screen.getByLabelText('Find in project'), '(');
 
   expect(await screen.findByText('Invalid pattern')).toBeOnTheScreen();
+});
+
+test('shows the editor and a notice when the tooling server cannot start', async () => {
+  const container = await createTestContainer();
+  jest
+    .spyOn(container.services.javaRuntime, 'startServer')
+    .mockRejectedValue(new AppError('PROCESS_START_FAILED', 'Cannot allocate memory'));
+  const { id } = await addTestProject(container, { [MAIN_PATH]: MAIN_SOURCE });
+
+  await renderApp({ container, location: `/workspace/${id}` });
+
+  expect(await screen.findByText('The Java tools aren’t running')).toBeOnTheScreen();
+  await waitFor(() => expect(getEditorText()).toBe(MAIN_SOURCE));
 });
 
 test('explains a link to a project that no longer exists', async () => {
