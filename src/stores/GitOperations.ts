@@ -25,7 +25,7 @@ export function createGitOperations(container: AppContainer): GitOperations {
 }
 
 /** Changes the open project's repository, and keeps the editor and the Git store in step. */
-export class GitOperations {
+class GitOperations {
   private readonly git: GitClient;
 
   constructor(private readonly container: AppContainer) {

@@ -167,6 +167,7 @@ export const git = {
     GIT_HOST_UNREACHABLE: 'The server could not be reached. Check the URL and your connection.',
     GIT_INVALID_BRANCH_NAME: 'Use letters, digits, -, _ and /, with no spaces.',
     GIT_MESSAGE_REQUIRED: 'Describe your changes.',
+    GIT_NO_DEFAULT_BRANCH: 'This repository has no default branch. Enter the branch to clone.',
     GIT_NO_REMOTE: 'Add a remote first.',
     GIT_NO_UPSTREAM: 'This branch is not on the server. Push it to create it there.',
     GIT_NOT_A_REPOSITORY: 'This project is not a Git repository.',

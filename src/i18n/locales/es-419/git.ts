@@ -172,6 +172,8 @@ export const git: typeof english = {
     GIT_HOST_UNREACHABLE: 'No se pudo conectar con el servidor. Revisa la URL y tu conexión.',
     GIT_INVALID_BRANCH_NAME: 'Usa letras, dígitos, -, _ y /, sin espacios.',
     GIT_MESSAGE_REQUIRED: 'Describe tus cambios.',
+    GIT_NO_DEFAULT_BRANCH:
+      'Este repositorio no tiene rama predeterminada. Ingresa la rama que quieres clonar.',
     GIT_NO_REMOTE: 'Primero agrega un remoto.',
     GIT_NO_UPSTREAM: 'Esta rama no está en el servidor. Haz push para crearla allí.',
     GIT_NOT_A_REPOSITORY: 'Este proyecto no es un repositorio de Git.',

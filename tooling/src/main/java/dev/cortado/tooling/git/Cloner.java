@@ -1,8 +1,6 @@
 package dev.cortado.tooling.git;
 
-import dev.cortado.tooling.git.Branches.GitRef;
 import dev.cortado.tooling.rpc.RequestContext;
-import java.io.IOException;
 import java.nio.file.Path;
 import java.util.List;
 import java.util.Set;
@@ -10,7 +8,6 @@ import java.util.stream.Collectors;
 import java.util.stream.Stream;
 import org.eclipse.jgit.api.CloneCommand;
 import org.eclipse.jgit.api.Git;
-import org.eclipse.jgit.api.errors.GitAPIException;
 import org.eclipse.jgit.lib.Constants;
 import org.eclipse.jgit.lib.Ref;
 import org.eclipse.jgit.lib.Repository;
@@ -42,20 +39,10 @@ final class Cloner {
     try (Git git = transfer.callCommand(command)) {
       Repository repository = git.getRepository();
       if (repository.resolve(Constants.HEAD) == null) {
-        checkOutFirstRef(repository);
+        Branches.linkHead(repository, Repositories.INITIAL_BRANCH);
       }
       Head.recordCheckedOutRef(repository, refName);
       return Head.readHead(repository);
-    }
-  }
-
-  /** For a remote that is empty, or whose default branch was never pushed. */
-  private static void checkOutFirstRef(Repository repository) throws IOException, GitAPIException {
-    List<GitRef> refs = Branches.listRefs(repository);
-    if (refs.isEmpty()) {
-      Branches.linkHead(repository, Repositories.INITIAL_BRANCH);
-    } else {
-      Checkouts.checkOutRef(repository, refs.get(0).fullName(), Set.of());
     }
   }
 

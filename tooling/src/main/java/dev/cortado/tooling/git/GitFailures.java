@@ -19,6 +19,9 @@ import org.eclipse.jgit.errors.TransportException;
 
 /** Gives JGit's deeply wrapped exceptions the codes that the app translates. */
 final class GitFailures {
+  /** JGit has no exception type for a remote whose default branch was never pushed. */
+  private static final String MISSING_HEAD_MESSAGE = "Remote branch 'HEAD' not found";
+
   private GitFailures() {}
 
   /** Returns the coded form of a local operation's {@code failure}, or {@code failure} itself. */
@@ -84,6 +87,9 @@ final class GitFailures {
     }
     if (hasCause(failure, NoRemoteRepositoryException.class)) {
       return createFailure("GIT_REPOSITORY_NOT_FOUND", failure);
+    }
+    if (failure.toString().contains(MISSING_HEAD_MESSAGE)) {
+      return createFailure("GIT_NO_DEFAULT_BRANCH", failure);
     }
     if (hasCause(failure, TransportException.class)) {
       return createFailure("GIT_CONNECTION_LOST", failure);
