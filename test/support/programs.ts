@@ -7,6 +7,7 @@ import { createProcessStore, isRunning, selectProcess } from '@/stores/processSt
 import { createRunStore } from '@/stores/runStore';
 import type { FileContents } from './files';
 import { openTestProject } from './openTestProject';
+import type { TestServices } from './testContainer';
 import { waitUntil } from './waitUntil';
 
 /** Prints `tick 0`, `tick 1` and so on until it is stopped. */
@@ -23,8 +24,12 @@ export function renderProgram(statements: string, className = 'Main'): string {
 }
 
 /** Opens a new project without rendering it. Its main class defaults to `Main`. */
-export function openRunnableProject(files: FileContents, fields: Partial<Project> = {}) {
-  return openTestProject(files, { mainClass: 'Main', ...fields });
+export function openRunnableProject(
+  files: FileContents,
+  fields: Partial<Project> = {},
+  services?: TestServices,
+) {
+  return openTestProject(files, { mainClass: 'Main', ...fields }, services);
 }
 
 /** Replaces the text of the buffer at `path`, without saving it. */
