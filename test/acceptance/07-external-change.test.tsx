@@ -4,7 +4,7 @@ import { getEditorText } from '../support/editor';
 import { writeFiles } from '../support/files';
 import { renderWorkspace } from '../support/renderApp';
 
-test('a change on disk updates the editor of a clean file within 2 s', async () => {
+test('a change on disk updates the editor of a clean file', async () => {
   const { container, project } = await renderWorkspace({ 'src/Main.java': 'class Main {}' });
   await waitFor(() => expect(getEditorText()).toBe('class Main {}'));
   // The file index loads once the watcher has started.
@@ -12,7 +12,5 @@ test('a change on disk updates the editor of a clean file within 2 s', async () 
 
   writeFiles(project.rootPath, { 'src/Main.java': 'class Main { int changed; }' });
 
-  await waitFor(() => expect(getEditorText()).toBe('class Main { int changed; }'), {
-    timeout: 2000,
-  });
+  await waitFor(() => expect(getEditorText()).toBe('class Main { int changed; }'));
 });
