@@ -87,6 +87,7 @@ export function createHostServices(
       {
         listDirectory: bindFunction('listDirectory'),
         getFileEntry: bindFunction('getFileEntry'),
+        getFileHash: bindFunction('getFileHash'),
         createFile: bindFunction('createFile'),
         move: bindFunction('move'),
         deleteTree: bindFunction('deleteTree'),
@@ -94,10 +95,7 @@ export function createHostServices(
         stageText: bindFunction('stageText'),
         replaceWithStagedText: bindFunction('replaceWithStagedText'),
       },
-      {
-        createDirectory: bindFunction('createDirectory'),
-        getFileHash: bindFunction('getFileHash'),
-      },
+      bindFunction('createDirectory'),
     ),
   };
 }

@@ -9,10 +9,7 @@ import type { FileModule } from '../runtime/runtimeModule';
 const LOW_STORAGE_BYTES = 1024 * 1024;
 
 export function createDeviceFileSystem(): FileSystem {
-  return createFileSystem(requireNativeModule<FileModule>('JavaRuntime'), {
-    createDirectory,
-    getFileHash,
-  });
+  return createFileSystem(requireNativeModule<FileModule>('JavaRuntime'), createDirectory);
 }
 
 async function createDirectory(path: string): Promise<void> {
@@ -27,12 +24,4 @@ async function createDirectory(path: string): Promise<void> {
 function diagnoseCreationFailure(path: string): string {
   if (new File(toFileUri(path)).exists) return 'FILE_EXISTS';
   return Paths.availableDiskSpace < LOW_STORAGE_BYTES ? 'LOW_STORAGE' : 'FILE_IO_FAILED';
-}
-
-async function getFileHash(path: string): Promise<string | null> {
-  const file = new File(toFileUri(path));
-  // `md5` is null after any failure, and callers take null to mean that the file was deleted.
-  const hash = file.md5;
-  if (hash === null && file.exists) throw new AppError('FILE_IO_FAILED', `Cannot read ${path}`);
-  return hash;
 }
