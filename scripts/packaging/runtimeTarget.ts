@@ -19,7 +19,6 @@ export const ANDROID_TARGET: RuntimeTarget = {
   packageNames: [
     'openjdk-21',
     'openjdk-21-source',
-    'ca-certificates-java',
     'libandroid-shmem',
     'libc++',
     'libiconv',
