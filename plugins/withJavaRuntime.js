@@ -1,5 +1,4 @@
 const { withBuildProperties } = require('expo-build-properties');
-const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
 
 /**
  * Applies the app-level settings that the bundled JVM needs. The module's own manifest declares
@@ -8,7 +7,7 @@ const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
  * @type {import('expo/config-plugins').ConfigPlugin}
  */
 module.exports = function withJavaRuntime(config) {
-  return withBuildProperties(withLargeHeap(config), {
+  return withBuildProperties(config, {
     android: {
       // The JDK needs bionic's posix_spawn.
       minSdkVersion: 28,
@@ -18,16 +17,3 @@ module.exports = function withJavaRuntime(config) {
     },
   });
 };
-
-/**
- * Decoding a 64 MB file briefly needs four times that much heap.
- *
- * @type {import('expo/config-plugins').ConfigPlugin}
- */
-function withLargeHeap(config) {
-  return withAndroidManifest(config, (manifestConfig) => {
-    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
-    application.$['android:largeHeap'] = 'true';
-    return manifestConfig;
-  });
-}

@@ -17,6 +17,10 @@ const EXPECTED_PREBUILD_CONTENT = {
   'android/app/build.gradle': ["findProperty('expo.useLegacyPackaging')"],
   'android/app/src/main/AndroidManifest.xml': [
     'android:largeHeap="true"',
+    'android:supportsRtl="false"',
+    'android:hasFragileUserData="true"',
+    '|navigation',
+    '"android.permission.SYSTEM_ALERT_WINDOW" tools:node="remove"',
     // The notification's deep link must reach the activity that is already running.
     'android:scheme="cortado"',
     'android:launchMode="singleTask"',
