@@ -15,7 +15,6 @@ export const settingsSchema = z.object({
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
-export type Locale = Settings['locale'];
 
 /** `deviceLanguageTag` is a BCP 47 tag, such as `es-MX`. */
 export function createDefaultSettings(deviceLanguageTag: string): Settings {

@@ -9,7 +9,7 @@ import { toOffset } from '@/lib/lsp/positions';
 import { getProjectPath } from '@/lib/paths';
 import type { AppContainer } from './container';
 import { createDocumentsStore } from './documentsStore';
-import { createProjectsStore, selectActiveProject } from './projectsStore';
+import { createProjectsStore, onActiveProjectChange, selectActiveProject } from './projectsStore';
 import { createToolingClient } from './toolingClient';
 
 export interface DiagnosticsState {
@@ -102,8 +102,7 @@ export function createDiagnosticsStore(container: AppContainer): StoreApi<Diagno
       if (!knownDocuments.has(document)) updateSquiggles(path);
     }
   });
-  projectsStore.subscribe((state, previousState) => {
-    if (state.activeProjectId === previousState.activeProjectId) return;
+  onActiveProjectChange(container, () => {
     buildDiagnostics = [];
     clearCompilerDiagnostics();
   });

@@ -9,7 +9,7 @@ import { toAppError, type AppError } from '@/lib/errors';
 import { listAncestors } from '@/lib/files/explorerTree';
 import type { FileNode, TypeKind } from '@/lib/files/fileNode';
 import type { AppContainer } from './container';
-import { createProjectsStore } from './projectsStore';
+import { createProjectsStore, onActiveProjectChange } from './projectsStore';
 import { createToolingClient } from './toolingClient';
 
 const TYPE_KIND_BATCH_MS = 30;
@@ -124,8 +124,7 @@ export function createFilesStore(container: AppContainer): StoreApi<FilesState> 
       applyChanges(changes);
     }
   });
-  projectsStore.subscribe((state, previousState) => {
-    if (state.activeProjectId === previousState.activeProjectId) return;
+  onActiveProjectChange(container, () => {
     resetTypeKinds();
     store.setState(store.getInitialState());
     void store.getState().loadFiles();

@@ -6,7 +6,7 @@ import type { FindOptions, FindResult } from '@/lib/find/findMatch';
 import type { AppContainer } from './container';
 import { createDocumentsStore, selectActiveTab } from './documentsStore';
 import { createPanelStore } from './panelStore';
-import { createProjectsStore } from './projectsStore';
+import { onActiveProjectChange } from './projectsStore';
 import { createToolingClient } from './toolingClient';
 
 const SEARCH_DELAY_MS = 150;
@@ -127,8 +127,7 @@ export function createFindStore(container: AppContainer): StoreApi<FindState> {
     if (activeTab === 'find' && position !== 'collapsed' && result && !isSearching)
       void runSearch();
   });
-  container.get(createProjectsStore).subscribe((state, previousState) => {
-    if (state.activeProjectId === previousState.activeProjectId) return;
+  onActiveProjectChange(container, () => {
     cancelSearch();
     store.setState(store.getInitialState());
   });

@@ -3,7 +3,7 @@ import { toAppError, type AppError } from '@/lib/errors';
 import type { GitRef, RepositoryStatus } from '@/lib/git/repository';
 import type { AppContainer } from './container';
 import { createGitClient } from './gitClient';
-import { createProjectsStore } from './projectsStore';
+import { createProjectsStore, onActiveProjectChange } from './projectsStore';
 
 /** The open project's repository, as last read. */
 interface GitState {
@@ -49,10 +49,6 @@ export function createGitStore(container: AppContainer): StoreApi<GitState> {
     },
   }));
 
-  container.onDispose(
-    projectsStore.subscribe((state, previousState) => {
-      if (state.activeProjectId !== previousState.activeProjectId) store.setState(UNLOADED_STATE);
-    }),
-  );
+  onActiveProjectChange(container, () => store.setState(UNLOADED_STATE));
   return store;
 }

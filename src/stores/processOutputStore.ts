@@ -3,6 +3,7 @@ import type { JavaRuntime, OutputPage } from '@/api/javaRuntime';
 import type { Unsubscribe } from '@/lib/Emitter';
 import { toAppError, type AppError } from '@/lib/errors';
 import { OutputBuffer, getPlainText, type OutputBlock } from '@/lib/processes/OutputBuffer';
+import { sleep } from '@/lib/sleep';
 
 const TAIL_BYTES = 32 * 1024;
 const EARLIER_PAGE_BYTES = 256 * 1024;
@@ -11,7 +12,7 @@ const MAX_FOLLOWED_BYTES = 1024 * 1024;
 /** Android's clipboard fails near 1 MB of UTF-16. */
 const MAX_COPIED_BYTES = 200 * 1024;
 /** The pause between reads while a program prints more than `TAIL_BYTES` per event. */
-const FLOOD_READ_INTERVAL_MS = 250;
+const THROTTLED_READ_INTERVAL_MS = 250;
 
 const WINDOW_ERROR_PATTERN =
   /java\.awt\.HeadlessException|UnsatisfiedLinkError.*(?:awt|fontmanager)/;
@@ -86,7 +87,7 @@ export function createProcessOutputStore(
       while (isFollowing && hasUnreadOutput) {
         hasUnreadOutput = false;
         const { hasSkipped } = await readNextPage();
-        if (hasSkipped) await new Promise((resolve) => setTimeout(resolve, FLOOD_READ_INTERVAL_MS));
+        if (hasSkipped) await sleep(THROTTLED_READ_INTERVAL_MS);
       }
     } catch (error) {
       store.setState({ readError: toAppError(error) });

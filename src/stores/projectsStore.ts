@@ -37,6 +37,15 @@ export function getActiveProject(container: AppContainer): Project {
   return project;
 }
 
+/** Calls `listener` whenever a project opens or closes, until `container` is disposed. */
+export function onActiveProjectChange(container: AppContainer, listener: () => void): void {
+  container.onDispose(
+    container.get(createProjectsStore).subscribe((state, previousState) => {
+      if (state.activeProjectId !== previousState.activeProjectId) listener();
+    }),
+  );
+}
+
 export function createProjectsStore(container: AppContainer): StoreApi<ProjectsState> {
   const { fileSystem, javaRuntime } = container.services;
   const projectsDirectory = javaRuntime.directories.projects;

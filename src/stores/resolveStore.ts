@@ -8,7 +8,7 @@ import { createBuildModelStore } from './buildModelStore';
 import type { AppContainer } from './container';
 import { createDocumentsStore } from './documentsStore';
 import { loadBuildModel } from './loadBuildModel';
-import { createProjectsStore, selectActiveProject } from './projectsStore';
+import { createProjectsStore, onActiveProjectChange, selectActiveProject } from './projectsStore';
 
 export interface ResolveState {
   /** Null unless a download is in progress. `task` is a `DownloadPhase`. */
@@ -58,9 +58,7 @@ export function createResolveStore(container: AppContainer): StoreApi<ResolveSta
     clearError: () => set({ error: null }),
   }));
 
-  projectsStore.subscribe((state, previousState) => {
-    if (state.activeProjectId !== previousState.activeProjectId) controller?.abort();
-  });
+  onActiveProjectChange(container, () => controller?.abort());
   buildModelStore.subscribe((state, previousState) => {
     if (state.model !== previousState.model) store.getState().clearError();
   });

@@ -16,7 +16,7 @@ import { createCompileStore } from './compileStore';
 import type { AppContainer } from './container';
 import { createPanelStore } from './panelStore';
 import { assertProcessCapacity, createProcessStore } from './processStore';
-import { createProjectsStore, getActiveProject } from './projectsStore';
+import { getActiveProject, onActiveProjectChange } from './projectsStore';
 import { followTestReport, startTestProcess } from './testProcess';
 import { createToolingClient } from './toolingClient';
 
@@ -110,8 +110,7 @@ export function createTestRunStore(container: AppContainer): StoreApi<TestRunSta
     },
   }));
 
-  container.get(createProjectsStore).subscribe((state, previousState) => {
-    if (state.activeProjectId === previousState.activeProjectId) return;
+  onActiveProjectChange(container, () => {
     store.getState().stopTests();
     activeRun = null;
     store.setState(store.getInitialState());

@@ -7,6 +7,7 @@ import FlaskLine from 'react-native-remix-icon/src/icons/FlaskLine';
 import PlayLine from 'react-native-remix-icon/src/icons/PlayLine';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useContainer } from '@/hooks/useContainer';
+import { isJavaSource } from '@/lib/files/fileNode';
 import { getFileName } from '@/lib/paths';
 import { canHoldMainClass, canHoldTests } from '@/lib/testing/sourceKinds';
 import { createBuildModelStore } from '@/stores/buildModelStore';
@@ -41,7 +42,7 @@ export function useFileRunItems(path: string | null): MenuItem[] {
 
   const isMainSource = canHoldMainClass(model, path);
   const isTestSource = canHoldTests(model, path);
-  if (!path.endsWith('.java')) {
+  if (!isJavaSource(path)) {
     return isTestSource
       ? [{ label: t('testing.runAll'), icon: FlaskLine, onPress: () => runTests({}) }]
       : [];

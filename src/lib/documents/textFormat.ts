@@ -6,6 +6,7 @@ import {
   Text,
   type ChangeDesc,
 } from '@codemirror/state';
+import { sleep } from '../sleep';
 
 const BYTE_ORDER_MARK = '\uFEFF';
 const LINE_BREAK_PATTERN = /\r\n?|\n/g;
@@ -48,7 +49,7 @@ export async function parseFileText(fileText: string): Promise<FormattedText> {
   let text = Text.empty;
   let chunkStart = hasByteOrderMark ? 1 : 0;
   while (chunkStart < fileText.length) {
-    if (text.length > 0) await new Promise((resolve) => setTimeout(resolve));
+    if (text.length > 0) await sleep(0);
     const chunkEnd = fileText.indexOf('\n', chunkStart + PARSE_CHUNK_LENGTH) + 1 || fileText.length;
     const chunk = fileText.slice(chunkStart, chunkEnd);
     const lines = chunk.split(chunk.includes('\r') ? LINE_BREAK_PATTERN : '\n');

@@ -10,6 +10,7 @@ import {
 } from '@codemirror/state';
 import { Emitter, type Unsubscribe } from '../Emitter';
 import { toOffset, toPosition } from '../lsp/positions';
+import type { Position } from '../lsp/types';
 import { diffLines } from './diffLines';
 import { Highlighter } from './highlight/Highlighter';
 import { configureIndentation } from './indentation';
@@ -22,6 +23,10 @@ import { touchControlsField } from './touch/touchControls';
 export interface TextPosition {
   line: number;
   col: number;
+}
+
+export function toTextPosition({ line, character }: Position): TextPosition {
+  return { line: line + 1, col: character + 1 };
 }
 
 export interface ScrollPosition {
@@ -100,8 +105,7 @@ export class EditorDocument {
     this.transactions.subscribe(listener);
 
   getCaretPosition(): TextPosition {
-    const { line, character } = toPosition(this.state.doc, this.state.selection.main.head);
-    return { line: line + 1, col: character + 1 };
+    return toTextPosition(toPosition(this.state.doc, this.state.selection.main.head));
   }
 
   /** Moves the caret to `position`, clamped to the text, and centres it if it is out of view. */

@@ -1,7 +1,7 @@
 import { getFileName, getParentPath, isWithinDirectory, joinPath } from '../paths';
 import { validateClassName, validatePackageName } from '../projects/names';
 import { getTypeName, listAncestors, type ExplorerNode } from './explorerTree';
-import type { FileNode } from './fileNode';
+import { removeJavaExtension, type FileNode } from './fileNode';
 
 export const TYPE_KEYWORDS = ['class', 'interface', 'enum'] as const;
 
@@ -97,7 +97,7 @@ export function renderTypeSource(
 }
 
 function splitTypeName(name: string): string[] {
-  return name.replace(/\.java$/, '').split('.');
+  return removeJavaExtension(name).split('.');
 }
 
 function validateSyntax(kind: EntryKind, name: string): string | null {

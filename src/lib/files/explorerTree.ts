@@ -1,7 +1,7 @@
 import type { Diagnostic } from '../diagnostics/diagnostic';
 import { getFileName, getParentPath, getRelativePath, joinPath } from '../paths';
 import { validateClassName } from '../projects/names';
-import { isJavaSource, type FileNode } from './fileNode';
+import { isJavaSource, removeJavaExtension, type FileNode } from './fileNode';
 import {
   findEnclosingRoot,
   getPackageName,
@@ -28,7 +28,7 @@ export interface ExplorerRow {
 
 /** Returns the name of the type that the file at `path` should declare, or null if there is none. */
 export function getTypeName(path: string): string | null {
-  const name = getFileName(path).replace(/\.java$/, '');
+  const name = removeJavaExtension(getFileName(path));
   return isJavaSource(path) && validateClassName(name) === null ? name : null;
 }
 

@@ -17,3 +17,7 @@ export type TypeKind = 'class' | 'interface' | 'enum' | 'record' | 'annotation';
 export function isJavaSource(path: string): boolean {
   return path.endsWith('.java');
 }
+
+export function removeJavaExtension(path: string): string {
+  return path.replace(/\.java$/, '');
+}

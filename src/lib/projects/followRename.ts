@@ -1,3 +1,4 @@
+import { removeJavaExtension } from '../files/fileNode';
 import { getFileName, isWithinDirectory } from '../paths';
 import type { Project } from './project';
 
@@ -12,8 +13,8 @@ export function followRename(
   oldPath: string,
   newPath: string,
 ): PathDependentFields {
-  const renamedSuffix = `/${oldPath}`.replace(/\.java$/, '');
-  const newName = getFileName(newPath).replace(/\.java$/, '');
+  const renamedSuffix = `/${removeJavaExtension(oldPath)}`;
+  const newName = removeJavaExtension(getFileName(newPath));
   const renamedSegments = mainClass
     ?.split('.')
     .map((segment, index, segments) =>

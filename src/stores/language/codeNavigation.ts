@@ -6,10 +6,9 @@ import {
   type DocumentSymbol,
   type Reference,
 } from '@/api/tooling/navigation';
-import type { TextPosition } from '@/lib/editor/EditorDocument';
+import { toTextPosition, type TextPosition } from '@/lib/editor/EditorDocument';
 import { AppError } from '@/lib/errors';
 import type { FindMatch, MatchPreview } from '@/lib/find/findMatch';
-import type { Position } from '@/lib/lsp/types';
 import { getProjectPath } from '@/lib/paths';
 import type { AppContainer } from '../container';
 import { createDocumentsStore } from '../documentsStore';
@@ -72,10 +71,6 @@ export function createCodeNavigation(container: AppContainer): CodeNavigation {
       return flattenSymbols(await tooling.request(documentSymbolRequest, { textDocument }), 0);
     },
   };
-}
-
-function toTextPosition({ line, character }: Position): TextPosition {
-  return { line: line + 1, col: character + 1 };
 }
 
 function createPreview({ lineText, range: { start, end } }: Reference): MatchPreview {

@@ -1,5 +1,6 @@
 import { SearchQuery } from '@codemirror/search';
 import { StateEffect, StateField, type EditorState } from '@codemirror/state';
+import { sleep } from '../../sleep';
 
 export interface SearchOptions {
   text: string;
@@ -46,7 +47,7 @@ export async function findAllMatches(
   const matches: Match[] = [];
   if (options.text === '') return matches;
   for (let from = 0; from < state.doc.length;) {
-    if (from > 0) await new Promise((resolve) => setTimeout(resolve));
+    if (from > 0) await sleep(0);
     if (signal.aborted) return null;
     for (const match of findMatchesStartingIn(state, options, from, from + SLICE_LENGTH)) {
       matches.push(match);
