@@ -1,9 +1,9 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { createTemporaryDirectory, writeFiles } from '../test/support/files';
-import { longPress, pressButton, projectsDirectory, test } from './support/app';
+import { chooseMenuItem, longPress, pressButton, projectsDirectory, test } from './support/app';
 import { getEditorText, tapEditor } from './support/editor';
 
 const PROJECT_NAME = 'práctica';
@@ -34,10 +34,6 @@ function readExercises(parentDirectory: string) {
   return Object.keys(EXERCISES).map((name) =>
     readFileSync(path.join(parentDirectory, PROJECT_NAME, name)),
   );
-}
-
-async function chooseMenuItem(page: Page, name: string) {
-  await page.getByRole('menuitem', { name }).click();
 }
 
 test('a student imports, fixes, runs and exports an assignment in Spanish', async ({ page }) => {

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { openProject, test } from './support/app';
+import { chooseMenuItem, openProject, test } from './support/app';
 import {
   getEditorText,
   longPressEditor,
@@ -33,7 +33,7 @@ test('dragging a selection handle extends the selection', async ({ page }) => {
   await longPressEditor(page, { line: 4, col: 9 });
 
   await dragElement(page, 'editor-handle-end', { x: 100, y: 0 });
-  await page.getByRole('menuitem', { name: 'Cut' }).click();
+  await chooseMenuItem(page, 'Cut');
 
   await expect.poll(() => getEditorText(page)).toContain('// one \n');
 });

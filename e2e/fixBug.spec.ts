@@ -7,7 +7,7 @@ import { startSampleRepository } from '../dev/git/sampleRepository';
 import { registerCleanup } from '../test/support/cleanup';
 import { createTemporaryDirectory } from '../test/support/files';
 import { startMavenRepository } from '../test/support/mavenRepository';
-import { dataDirectory, pressButton, test } from './support/app';
+import { chooseMenuItem, dataDirectory, pressButton, test } from './support/app';
 import { pasteInEditor, tapEditor } from './support/editor';
 
 const FAILING_CALL = { line: 17, col: 33 };
@@ -94,10 +94,6 @@ test('a developer clones a project, fixes a failing test and pushes the fix', as
 
 function fillField(page: Page, name: string, text: string) {
   return page.getByRole('textbox', { name, exact: true }).fill(text);
-}
-
-function chooseMenuItem(page: Page, name: string) {
-  return page.getByRole('menuitem', { name }).click();
 }
 
 async function runEditorAction(page: Page, position: { line: number; col: number }, name: string) {

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { openProject, pressButton, test } from './support/app';
+import { chooseMenuItem, openProject, pressButton, test } from './support/app';
 import { tapEditor, typeInEditor } from './support/editor';
 
 test('creates a project, types a statement and runs it', async ({ page }) => {
@@ -28,7 +28,7 @@ test('follows the output until the user scrolls up', async ({ page }) => {
     }`,
   });
   await pressButton(page, 'Run');
-  await page.getByRole('menuitem', { name: 'Main' }).click();
+  await chooseMenuItem(page, 'Main');
   const firstBatchEnd = page.getByText('first batch');
   await expect(firstBatchEnd).toBeInViewport();
 

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { longPress, openProject, pressButton, test } from './support/app';
+import { chooseMenuItem, longPress, openProject, pressButton, test } from './support/app';
 
 const FILES = {
   'src/Main.java': 'public class Main {\n    school.Student student;\n}\n',
@@ -12,7 +12,7 @@ test('renames a class in the explorer and finds its new name', async ({ page }) 
   await pressButton(page, 'Package explorer');
   await pressButton(page, 'school');
   await longPress(page.getByRole('button', { name: 'Student', exact: true }));
-  await page.getByRole('menuitem', { name: 'Rename' }).click();
+  await chooseMenuItem(page, 'Rename');
   await page.getByRole('textbox', { name: 'Name' }).fill('Pupil');
   await pressButton(page, 'Rename');
   await pressButton(page, 'Pupil');

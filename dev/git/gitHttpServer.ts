@@ -1,41 +1,11 @@
 import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import {
-  createServer,
-  type IncomingMessage,
-  type RequestListener,
-  type ServerResponse,
-} from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { IncomingMessage, RequestListener, ServerResponse } from 'node:http';
 import { pipeline } from 'node:stream/promises';
 import { GIT_ENVIRONMENT } from './runGit';
 
 export const TEST_LOGIN = { username: 'student', token: 'cortado-test-token' };
 
 const HEADER_TERMINATOR = '\r\n\r\n';
-
-export interface LoopbackServer {
-  /** Such as `http://127.0.0.1:8083`. */
-  origin: string;
-  close(): Promise<void>;
-}
-
-/** A `port` of 0 selects a free one. */
-export async function startLoopbackServer(
-  listener: RequestListener,
-  port = 0,
-): Promise<LoopbackServer> {
-  const server = createServer(listener).listen(port, '127.0.0.1');
-  await once(server, 'listening');
-  return {
-    origin: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
-    close: () =>
-      new Promise((resolve) => {
-        server.close(() => resolve());
-        server.closeAllConnections();
-      }),
-  };
-}
 
 /**
  * Serves the repositories in `rootDirectory` through `git http-backend`. Every push, and every

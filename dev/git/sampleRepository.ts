@@ -1,6 +1,7 @@
 import { cpSync, existsSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { createGitListener, startLoopbackServer, TEST_LOGIN } from './gitHttpServer';
+import { startLoopbackServer } from '../loopbackServer';
+import { createGitListener, TEST_LOGIN } from './gitHttpServer';
 import { commitAll, runGit } from './runGit';
 
 const PUBLIC_PATH = 'team/grades.git';

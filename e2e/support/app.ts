@@ -23,9 +23,10 @@ export const test = baseTest.extend({
 
     await page.goto('about:blank');
     await runCleanups();
-    for (const name of readdirSync(projectsDirectory).filter(
+    const createdNames = readdirSync(projectsDirectory).filter(
       (name) => !existingNames.includes(name),
-    )) {
+    );
+    for (const name of createdNames) {
       rmSync(path.join(projectsDirectory, name), { recursive: true, maxRetries: 5 });
     }
     expect(errors).toEqual([]);
@@ -41,6 +42,10 @@ export async function openProject(page: Page, name: string, files: FileContents)
 
 export async function pressButton(page: Page, name: string): Promise<void> {
   await page.getByRole('button', { name, exact: true }).click();
+}
+
+export async function chooseMenuItem(page: Page, name: string): Promise<void> {
+  await page.getByRole('menuitem', { name }).click();
 }
 
 export async function longPress(locator: Locator): Promise<void> {

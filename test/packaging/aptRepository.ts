@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { startLoopbackServer } from '../../dev/git/gitHttpServer';
+import { startLoopbackServer } from '../../dev/loopbackServer';
 import { runCommand } from '../../scripts/support/commands';
 import { registerCleanup } from '../support/cleanup';
 import { createTemporaryDirectory } from '../support/files';

@@ -1,10 +1,9 @@
 import { createHash } from 'node:crypto';
-import { once } from 'node:events';
 import { existsSync, readFileSync, readdirSync, statSync } from 'node:fs';
-import { createServer, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { ServerResponse } from 'node:http';
 import { homedir } from 'node:os';
 import path from 'node:path';
+import { startLoopbackServer } from '../../dev/loopbackServer';
 import { registerCleanup } from './cleanup';
 import { writeFiles } from './files';
 
@@ -41,7 +40,7 @@ export async function startMavenRepository(homeDirectory: string): Promise<Maven
     return createHash('sha1').update(content).digest('hex');
   }
 
-  const server = createServer((request, response) => {
+  const { origin, close } = await startLoopbackServer((request, response) => {
     const resourcePath = new URL(request.url ?? '', 'http://localhost').pathname.slice(1);
     repository.requestedPaths.push(resourcePath);
     const content = findContent(resourcePath);
@@ -52,11 +51,9 @@ export async function startMavenRepository(homeDirectory: string): Promise<Maven
       response.end(content);
     }
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  registerCleanup(() => server.close().closeAllConnections());
+  registerCleanup(close);
 
-  const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
-  const mirror = `<mirror><id>loopback</id><mirrorOf>*</mirrorOf><url>${url}</url></mirror>`;
+  const mirror = `<mirror><id>loopback</id><mirrorOf>*</mirrorOf><url>${origin}</url></mirror>`;
   writeFiles(homeDirectory, {
     '.m2/settings.xml': `<settings><mirrors>${mirror}</mirrors></settings>`,
   });

@@ -1,0 +1,26 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+export interface LoopbackServer {
+  /** Such as `http://127.0.0.1:8083`. */
+  origin: string;
+  close(): Promise<void>;
+}
+
+/** A `port` of 0 selects a free one. */
+export async function startLoopbackServer(
+  listener: RequestListener,
+  port = 0,
+): Promise<LoopbackServer> {
+  const server = createServer(listener).listen(port, '127.0.0.1');
+  await once(server, 'listening');
+  return {
+    origin: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    close: () =>
+      new Promise((resolve) => {
+        server.close(() => resolve());
+        server.closeAllConnections();
+      }),
+  };
+}
