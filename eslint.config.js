@@ -35,6 +35,12 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      // tsc reports these.
+      '@typescript-eslint/no-redeclare': 'off',
+      'import/export': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default-member': 'off',
+      'react/require-render-return': 'off',
     },
   },
   {
@@ -53,6 +59,17 @@ module.exports = defineConfig([
             })),
           ],
         },
+      ],
+    },
+  },
+  {
+    // These layers also run in plain Node, in tests and benchmarks.
+    files: ['src/{stores,api,lib}/**'],
+    ignores: ['src/api/device/**', ...TEST_FILES],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { paths: ['react', 'react-native', 'i18next'], patterns: ['**/i18n/*'] },
       ],
     },
   },
