@@ -4,7 +4,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useLayoutEffect, useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
-import { Uniwind } from 'uniwind';
+import { ScopedTheme, Uniwind } from 'uniwind';
 import type { Settings } from '@/lib/settings';
 import { palettes } from './palette';
 import { createPaperTheme } from './paperTheme';
@@ -38,7 +38,10 @@ export function ThemeProvider({ theme, children }: ThemeProviderProps): ReactNod
   return (
     <PaletteContext value={palettes[colorScheme]}>
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-      <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+      {/* On Android, `setTheme` does not restyle classes whose variables are assigned at run time. */}
+      <ScopedTheme theme={colorScheme}>
+        <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+      </ScopedTheme>
     </PaletteContext>
   );
 }
