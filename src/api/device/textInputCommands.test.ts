@@ -25,10 +25,20 @@ test('writes with the argument order of the view command', () => {
   expect(mockViewCommands.setTextAndSelection).toHaveBeenCalledWith(input, 4, 'abc', 1, 2);
 });
 
-test('focuses with the view command, which also reopens the keyboard', () => {
-  createDeviceTextInputCommands().focus(input);
+test('reopens the keyboard of a focused field with the view command', () => {
+  const focusedInput = { isFocused: () => true };
 
-  expect(mockViewCommands.focus).toHaveBeenCalledWith(input);
+  createDeviceTextInputCommands().focus(focusedInput);
+
+  expect(mockViewCommands.focus).toHaveBeenCalledWith(focusedInput);
+});
+
+test('moves the focus through React Native, which tracks the focused field', () => {
+  const unfocusedInput = { isFocused: () => false, focus: jest.fn() };
+
+  createDeviceTextInputCommands().focus(unfocusedInput);
+
+  expect(unfocusedInput.focus).toHaveBeenCalled();
 });
 
 test('orders the ends of a backward selection', () => {

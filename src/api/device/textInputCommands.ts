@@ -29,8 +29,12 @@ export function createDeviceTextInputCommands(): TextInputCommands {
   });
 
   return {
-    // `TextInput.focus()` does nothing while the input has the focus.
-    focus: (input) => viewCommands.focus(input),
+    // `TextInput.focus()` does nothing while the input has the focus. Otherwise it must be used:
+    // a field that React Native still takes to be focused hides the keyboard when it unmounts.
+    focus(input) {
+      if ((input as TextInput).isFocused()) viewCommands.focus(input);
+      else (input as TextInput).focus();
+    },
 
     blur: (input) => (input as TextInput).blur(),
 
