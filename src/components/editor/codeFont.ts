@@ -4,6 +4,5 @@ import { fontFamilies } from '@/theme/tokens';
 /** Every character advances by the same width, and a row is exactly its line height. */
 export const codeFont: TextStyle = {
   fontFamily: fontFamilies.mono,
-  fontVariant: ['no-contextual', 'no-common-ligatures'],
   includeFontPadding: false,
 };
