@@ -24,6 +24,8 @@ interface EditorKeyRowsProps {
 
 /** From this width on the two rows sit side by side, which leaves room for text in landscape. */
 const MIN_SINGLE_ROW_WIDTH = 600;
+/** The symbols that fit beside Tab on a 360 dp screen. */
+const LEADING_SYMBOL_COUNT = 7;
 
 export const EditorKeyRows = memo(function EditorKeyRows(props: EditorKeyRowsProps): ReactNode {
   const isSingleRow = useWindowDimensions().width >= MIN_SINGLE_ROW_WIDTH;
@@ -45,17 +47,20 @@ export const EditorKeyRows = memo(function EditorKeyRows(props: EditorKeyRowsPro
 function SymbolKeys({ onKey }: Pick<EditorKeyRowsProps, 'onKey'>): ReactNode {
   const { t } = useTranslation();
   const { viewport } = useEditor();
+  const symbolKeys = createSymbolKeys((symbol) => typeCharacter(viewport.document, symbol));
   const keys = [
     { label: t('editor.keys.tab'), icon: ContractRightLine, onPress: () => onKey('Tab') },
-    ...createSymbolKeys((symbol) => typeCharacter(viewport.document, symbol)),
+    ...symbolKeys.slice(0, LEADING_SYMBOL_COUNT),
+    { label: t('editor.keys.toggleComment'), text: '//', onPress: () => onKey('Ctrl-/') },
+    ...symbolKeys.slice(LEADING_SYMBOL_COUNT),
   ];
   return <KeyRow isScrollable keys={keys} />;
 }
 
+/** Eight keys, so that each is at least 44 dp wide on a 360 dp screen. */
 function CommandKeys({ onKey, onOpenMenu, onHide }: EditorKeyRowsProps): ReactNode {
   const { t } = useTranslation();
-  const { canEdit, canUndo, canRedo } = useViewportValue(({ document: { state } }) => ({
-    canEdit: !state.readOnly,
+  const { canUndo, canRedo } = useViewportValue(({ document: { state } }) => ({
     canUndo: !state.readOnly && undoDepth(state) > 0,
     canRedo: !state.readOnly && redoDepth(state) > 0,
   }));
@@ -72,7 +77,6 @@ function CommandKeys({ onKey, onOpenMenu, onHide }: EditorKeyRowsProps): ReactNo
     { ...createKey(t('editor.keys.right'), 'ArrowRight', ArrowRightLine), isRepeating: true },
     { ...createKey(t('editor.keys.up'), 'ArrowUp', ArrowUpLine), isRepeating: true },
     { ...createKey(t('editor.keys.down'), 'ArrowDown', ArrowDownLine), isRepeating: true },
-    { ...createKey(t('editor.keys.toggleComment'), 'Ctrl-/'), text: '//', disabled: !canEdit },
     { label: t('editor.keys.more'), icon: MoreLine, onPress: onOpenMenu },
     { label: t('editor.keys.hideKeyboard'), icon: KeyboardLine, onPress: onHide },
   ];

@@ -1,6 +1,7 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { Pressable, ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { Pressable, ScrollView, View, type ViewStyle } from 'react-native';
 import { tv } from 'tailwind-variants';
+import { MIN_TARGET_SIZE } from '@/theme/tokens';
 import { playHaptic } from '../ui/haptics';
 import { Icon, type IconComponent } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -24,9 +25,6 @@ interface KeyRowProps {
 
 /** The symbols that phone keyboards hide behind a mode switch, by their frequency in Java. */
 const SYMBOLS = [...'{}();"=.,<>[]+-*/!&|:?\'_@\\%#$^~'];
-const KEYS_PER_SCREEN = 9;
-const MAX_KEY_WIDTH = 48;
-const ROW_PADDING = 8;
 const REPEAT_DELAY_MS = 350;
 const REPEAT_INTERVAL_MS = 50;
 
@@ -41,10 +39,7 @@ export function createSymbolKeys(onInsert: (symbol: string) => void): Key[] {
 
 /** A row of keys above the keyboard. Pressing one leaves the focus where it is. */
 export function KeyRow({ keys, isScrollable = false }: KeyRowProps): ReactNode {
-  const rowWidth = useWindowDimensions().width - ROW_PADDING;
-  const style = isScrollable
-    ? { width: Math.min(rowWidth / KEYS_PER_SCREEN, MAX_KEY_WIDTH) }
-    : { flex: 1 };
+  const style = isScrollable ? { width: MIN_TARGET_SIZE } : { flex: 1 };
   const buttons = keys.map((key) => <KeyButton key={key.label} {...key} style={style} />);
   if (!isScrollable) return <View className="flex-row bg-card px-1">{buttons}</View>;
   return (
