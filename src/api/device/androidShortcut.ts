@@ -28,6 +28,8 @@ const KEY_CODES = new Map<string, number>([
   ['Delete', 112],
   ['Home', 122],
   ['End', 123],
+  ['F6', 136],
+  ['F7', 137],
 ]);
 
 export function toAndroidShortcut({ key, ctrlKey, shiftKey, altKey }: Shortcut): AndroidShortcut {

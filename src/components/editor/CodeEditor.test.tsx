@@ -218,3 +218,28 @@ test('a screen reader user edits a line in an ordinary field', async () => {
 
   expect(document.state.sliceDoc()).toBe('class A {\n  int a;\n}');
 });
+
+test("a screen reader user runs a selection action at the field's caret", async () => {
+  AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(true);
+  const onPress = jest.fn(() => getMarkedText(document));
+  const { document } = showText('int a', { selectionMenuItems: [{ label: 'Explain', onPress }] });
+  fireEvent(await screen.findByLabelText('Line 1, int a'), 'accessibilityAction');
+
+  fireEvent(await screen.findByLabelText('Line 1'), 'selectionChange', {
+    nativeEvent: { selection: { start: 2, end: 2 } },
+  });
+  await press('button', 'More actions');
+  await press('menuitem', 'Explain');
+
+  expect(onPress).toHaveReturnedWith('in|t a');
+});
+
+test("a hardware keyboard runs a menu item by the item's shortcut", async () => {
+  const onPress = jest.fn();
+  showText('a', { selectionMenuItems: [{ label: 'Rename', shortcut: 'Shift-F6', onPress }] });
+  await tapEditor({ line: 1, col: 1 });
+
+  await pressEditorKey('Shift-F6');
+
+  expect(onPress).toHaveBeenCalledTimes(1);
+});

@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { View, type TextInput } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useContainer } from '@/hooks/useContainer';
 import { EDITING_SHORTCUT_NAMES, runKeyCommand } from '@/lib/editor/commands/keymap';
@@ -7,7 +8,7 @@ import { TouchController } from '@/lib/editor/touch/TouchController';
 import type { Point } from '@/lib/editor/viewport/Geometry';
 import { showErrorToast } from '../ui/toast';
 import { copySelection, cutSelection, pasteClipboard } from './clipboard';
-import type { CodeEditorProps } from './codeEditorProps';
+import type { CodeEditorProps, EditorAction } from './codeEditorProps';
 import { EditorContext } from './editorContext';
 import { EditorKeyRows } from './EditorKeyRows';
 import { EditorMenu } from './EditorMenu';
@@ -27,6 +28,8 @@ const SHORTCUT_NAMES = [
   ...['Ctrl-c', 'Ctrl-x', 'Ctrl-v', 'Ctrl-f', 'Ctrl-g', 'Ctrl-s', 'Ctrl-Shift-f', 'Ctrl-Space'],
 ];
 
+type Overlay = 'menu' | 'allActionsMenu' | 'goToLine' | 'lineEditor';
+
 /** Shows and edits one document. It knows nothing of files, projects or the compiler. */
 export function CodeEditor(props: CodeEditorProps): ReactNode {
   const { document, selectionMenuItems = [], moreMenuItems = [], children } = props;
@@ -35,10 +38,12 @@ export function CodeEditor(props: CodeEditorProps): ReactNode {
   const [touch] = useState(() => new TouchController(viewport));
   const [input, setInput] = useState<TextInput | null>(null);
   const [isFocused, setIsFocused] = useState(false);
-  const [overlay, setOverlay] = useState<'menu' | 'goToLine' | 'lineEditor' | null>(null);
+  const [overlay, setOverlay] = useState<Overlay | null>(null);
   /** Zero while the find bar is closed. Each request remounts it, which focuses its field. */
   const [findRequestCount, setFindRequestCount] = useState(0);
   const editor = useMemo(() => ({ viewport, touch, isFocused }), [viewport, touch, isFocused]);
+  const actions = [...new Set([...selectionMenuItems, ...moreMenuItems])];
+  const shortcutNames = useShallow(listShortcutNames)(actions);
 
   const focus = useStableCallback(() => input && commands.focus(input));
   const blur = useStableCallback(() => input && commands.blur(input));
@@ -58,7 +63,8 @@ export function CodeEditor(props: CodeEditorProps): ReactNode {
 
   const pressKey = useStableCallback((keyName: string) => {
     if (props.onKey?.(keyName)) return;
-    const handleKey = keyHandlers[keyName];
+    const handleKey =
+      keyHandlers[keyName] ?? actions.find(({ shortcut }) => shortcut === keyName)?.onPress;
     if (handleKey) handleKey();
     else runKeyCommand(viewport, keyName);
   });
@@ -96,7 +102,7 @@ export function CodeEditor(props: CodeEditorProps): ReactNode {
           <HiddenInput
             document={document}
             input={input}
-            shortcutNames={SHORTCUT_NAMES}
+            shortcutNames={shortcutNames}
             onInputChange={setInput}
             onKey={pressKey}
             onFocusChange={handleFocusChange}
@@ -112,12 +118,23 @@ export function CodeEditor(props: CodeEditorProps): ReactNode {
       {overlay === 'menu' && (
         <EditorMenu extraItems={moreMenuItems} onKey={pressKey} onDismiss={closeOverlay} />
       )}
+      {overlay === 'allActionsMenu' && (
+        <EditorMenu extraItems={actions} onKey={pressKey} onDismiss={closeOverlay} />
+      )}
       {overlay === 'goToLine' && (
         <GoToLineDialog document={document} onJump={focus} onDismiss={closeOverlay} />
       )}
       {overlay === 'lineEditor' && (
-        <LineEditorDialog document={document} onDismiss={closeOverlay} />
+        <LineEditorDialog
+          document={document}
+          onOpenMenu={() => setOverlay('allActionsMenu')}
+          onDismiss={closeOverlay}
+        />
       )}
     </EditorContext>
   );
+}
+
+function listShortcutNames(actions: EditorAction[]): string[] {
+  return [...SHORTCUT_NAMES, ...actions.flatMap(({ shortcut }) => shortcut ?? [])];
 }

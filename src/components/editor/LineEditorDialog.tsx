@@ -1,5 +1,5 @@
 import { insertBlankLine, undo } from '@codemirror/commands';
-import { useSyncExternalStore, type ReactNode } from 'react';
+import { useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ArrowDownLine from 'react-native-remix-icon/src/icons/ArrowDownLine';
@@ -7,6 +7,7 @@ import ArrowGoBackLine from 'react-native-remix-icon/src/icons/ArrowGoBackLine';
 import ArrowUpLine from 'react-native-remix-icon/src/icons/ArrowUpLine';
 import DeleteBinLine from 'react-native-remix-icon/src/icons/DeleteBinLine';
 import InsertRowBottom from 'react-native-remix-icon/src/icons/InsertRowBottom';
+import MoreLine from 'react-native-remix-icon/src/icons/MoreLine';
 import { deleteCaretLine, replaceCaretLine } from '@/lib/editor/commands/editing';
 import type { EditorDocument } from '@/lib/editor/EditorDocument';
 import { Dialog, DialogActions } from '../ui/Dialog';
@@ -15,6 +16,8 @@ import { IconButton } from '../ui/IconButton';
 
 interface LineEditorProps {
   document: EditorDocument;
+  /** Called once the document's caret is where the field's is. */
+  onOpenMenu: () => void;
   onDismiss: () => void;
 }
 
@@ -28,13 +31,14 @@ export function LineEditorDialog(props: LineEditorProps): ReactNode {
   );
 }
 
-function LineEditor({ document, onDismiss }: LineEditorProps): ReactNode {
+function LineEditor({ document, onOpenMenu, onDismiss }: LineEditorProps): ReactNode {
   const { t } = useTranslation();
   const { doc, selection, readOnly } = useSyncExternalStore(
     document.subscribe,
     () => document.state,
   );
   const line = doc.lineAt(selection.main.head);
+  const [caretIndex, setCaretIndex] = useState(Infinity);
 
   const actions = [
     {
@@ -67,6 +71,14 @@ function LineEditor({ document, onDismiss }: LineEditorProps): ReactNode {
       disabled: readOnly,
       onPress: () => undo(document),
     },
+    {
+      label: t('common.moreActions'),
+      icon: MoreLine,
+      onPress: () => {
+        document.revealPosition({ line: line.number, col: caretIndex + 1 });
+        onOpenMenu();
+      },
+    },
   ];
 
   return (
@@ -79,6 +91,7 @@ function LineEditor({ document, onDismiss }: LineEditorProps): ReactNode {
         submitBehavior="submit"
         value={line.text}
         onChangeText={(text) => replaceCaretLine(document, text)}
+        onSelectionChange={({ nativeEvent }) => setCaretIndex(nativeEvent.selection.start)}
         onSubmitEditing={() => insertBlankLine(document)}
       />
       <View className="flex-row justify-between">

@@ -95,7 +95,7 @@ function Toolbar({ extraItems, onKey }: SelectionMenuProps): ReactNode {
       {items.length > INLINE_ITEM_COUNT && (
         <IconButton
           icon={More2Line}
-          label={t('editor.moreActions')}
+          label={t('common.moreActions')}
           onPress={() => setIsOverflowOpen(true)}
         />
       )}

@@ -3,13 +3,18 @@ import type { EditorDocument } from '@/lib/editor/EditorDocument';
 import type { Squiggle } from '@/lib/editor/squiggles';
 import type { MenuItem } from '../ui/Menu';
 
+export interface EditorAction extends MenuItem {
+  /** The key name that runs the action from a hardware keyboard, such as `Ctrl-b`. */
+  shortcut?: string;
+}
+
 export interface CodeEditorProps {
   /** May change while the editor stays mounted, which keeps the keyboard open across tabs. */
   document: EditorDocument;
   /** Actions on the selection. The first leads the long-press menu; the rest are in its overflow. */
-  selectionMenuItems?: MenuItem[];
+  selectionMenuItems?: EditorAction[];
   /** Appended to the menu behind the key row's "More" key. */
-  moreMenuItems?: MenuItem[];
+  moreMenuItems?: EditorAction[];
   /**
    * Sees `Enter`, `Tab`, `Escape`, `ArrowUp`, `Ctrl-Space` and every other key name of the keymap
    * first, from any keyboard or key row. Returning true consumes the key.

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import BookOpenLine from 'react-native-remix-icon/src/icons/BookOpenLine';
 import CornerUpRightLine from 'react-native-remix-icon/src/icons/CornerUpRightLine';
 import EditLine from 'react-native-remix-icon/src/icons/EditLine';
@@ -14,7 +15,7 @@ import { findActiveSource } from '@/stores/language/activeSource';
 import { createCodeAssist } from '@/stores/language/codeAssist';
 import { createCodeNavigation } from '@/stores/language/codeNavigation';
 import { createRefactorings } from '@/stores/refactorings';
-import type { MenuItem } from '../ui/Menu';
+import type { EditorAction } from '../editor/codeEditorProps';
 import { showErrorToast } from '../ui/toast';
 import type { OverlayTarget } from './LanguageOverlay';
 
@@ -26,8 +27,8 @@ interface LanguageMenuOptions {
 
 /** Returns the actions on the symbol at the selection and on the whole file. Both are empty outside Java. */
 export function useLanguageMenuItems({ document, onShowOverlay, onRename }: LanguageMenuOptions): {
-  symbolItems: MenuItem[];
-  fileItems: MenuItem[];
+  symbolItems: EditorAction[];
+  fileItems: EditorAction[];
 } {
   const { t } = useTranslation();
   const container = useContainer();
@@ -39,7 +40,8 @@ export function useLanguageMenuItems({ document, onShowOverlay, onRename }: Lang
   if (!isJava) return { symbolItems: [], fileItems: [] };
 
   function showOverlay(target: OverlayTarget): void {
-    Keyboard.dismiss();
+    // With a hardware keyboard the editor keeps the focus, so that Escape closes the overlay.
+    if (KeyboardController.isVisible()) Keyboard.dismiss();
     onShowOverlay(target);
   }
 
@@ -48,36 +50,41 @@ export function useLanguageMenuItems({ document, onShowOverlay, onRename }: Lang
     return word ? document.state.sliceDoc(word.from, word.to) : '';
   }
 
-  const documentation: MenuItem = {
+  const documentation: EditorAction = {
     label: t('language.documentation'),
     icon: BookOpenLine,
+    shortcut: 'Ctrl-q',
     onPress: () =>
       showOverlay({ kind: 'documentation', offset: document.state.selection.main.from }),
   };
-  const definition: MenuItem = {
+  const definition: EditorAction = {
     label: t('language.goToDefinition'),
     icon: CornerUpRightLine,
+    shortcut: 'Ctrl-b',
     onPress: () => container.get(createCodeNavigation).goToDefinition().catch(showErrorToast),
   };
-  const usages: MenuItem = {
+  const usages: EditorAction = {
     label: t('language.findUsages'),
     icon: MenuSearchLine,
+    shortcut: 'Alt-F7',
     onPress: () => showOverlay({ kind: 'usages', name: getSelectedWord() }),
   };
-  const rename: MenuItem = {
+  const rename: EditorAction = {
     label: t('language.renameSymbol'),
     icon: EditLine,
+    shortcut: 'Shift-F6',
     onPress: () =>
       container.get(createRefactorings).fetchSelectedSymbolName().then(onRename, showErrorToast),
   };
-  const outline: MenuItem = {
+  const outline: EditorAction = {
     label: t('language.outline'),
     icon: ListUnordered,
     onPress: () => showOverlay({ kind: 'outline' }),
   };
-  const format: MenuItem = {
+  const format: EditorAction = {
     label: t('language.format'),
     icon: MagicLine,
+    shortcut: 'Ctrl-Alt-l',
     onPress: () => container.get(createCodeAssist).formatDocument().catch(showErrorToast),
   };
 

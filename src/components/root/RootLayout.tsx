@@ -2,13 +2,13 @@ import { useFonts } from 'expo-font';
 import { Stack, useIsFocused } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
-import { Portal } from 'react-native-paper';
 import { useAppStartup } from '@/hooks/useAppStartup';
 import { useAppVisibility } from '@/hooks/useAppVisibility';
 import { ScreenFocusContext } from '@/hooks/useBackHandler';
 import { useProcessSupervision } from '@/hooks/useProcessSupervision';
 import { fontAssets } from '@/theme/fontAssets';
 import { usePalette } from '@/theme/usePalette';
+import { ModalHost } from '../ui/ModalPortal';
 import { ToastHost } from '../ui/ToastHost';
 import { AppProviders } from './AppProviders';
 
@@ -20,10 +20,10 @@ export function RootLayout(): ReactNode {
   if (!areFontsLoaded || !isStarted) return null;
   return (
     <AppProviders>
-      {/* An inner portal host keeps toasts above dialogs and sheets. */}
-      <Portal.Host>
+      <ModalHost>
         <ScreenStack />
-      </Portal.Host>
+      </ModalHost>
+      {/* Outside the host, toasts stay above dialogs and sheets. */}
       <ToastHost />
     </AppProviders>
   );

@@ -13,7 +13,6 @@ interface IconButtonProps {
   /** The accessible name. */
   label: string;
   onPress: () => void;
-  onLongPress?: () => void;
   color?: PaletteColor;
   /** Fills a 36 dp square behind the icon. */
   backgroundColor?: PaletteColor;
@@ -27,7 +26,6 @@ export function IconButton({
   icon,
   label,
   onPress,
-  onLongPress,
   color = 'muted',
   backgroundColor,
   dotColor,
@@ -59,7 +57,6 @@ export function IconButton({
         loading={loading}
         hitSlop={0}
         onPress={handlePress}
-        onLongPress={onLongPress}
         style={styles.button}
       />
       {dotColor && (

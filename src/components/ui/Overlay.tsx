@@ -2,7 +2,6 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '@/hooks/useBackHandler';
@@ -10,6 +9,7 @@ import { applyAlpha } from '@/theme/palette';
 import { BACKDROP_OPACITY, FADE_DURATION_MS } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
 import { DoubleTapGuard } from './DoubleTapGuard';
+import { ModalPortal } from './ModalPortal';
 
 const INITIAL_OPACITY = 0.1;
 
@@ -29,7 +29,7 @@ export function Overlay({ alignment, onDismiss, children }: OverlayProps): React
   useBackHandler(true, onDismiss);
 
   return (
-    <Portal>
+    <ModalPortal>
       <FadingLayer>
         <Pressable
           role="button"
@@ -47,7 +47,7 @@ export function Overlay({ alignment, onDismiss, children }: OverlayProps): React
         </View>
         <DoubleTapGuard />
       </FadingLayer>
-    </Portal>
+    </ModalPortal>
   );
 }
 

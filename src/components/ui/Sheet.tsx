@@ -5,11 +5,11 @@ import BottomSheet, {
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { BACKDROP_OPACITY, SHEET_SPRING, radii } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
+import { ModalPortal } from './ModalPortal';
 
 /** The part of the backdrop that stays visible above the tallest sheet. */
 const MIN_BACKDROP_HEIGHT = 24;
@@ -44,7 +44,7 @@ export function Sheet({
 
   if (!visible) return null;
   return (
-    <Portal>
+    <ModalPortal>
       <BottomSheet
         ref={sheetRef}
         accessible={false}
@@ -78,7 +78,7 @@ export function Sheet({
           {children}
         </View>
       </BottomSheet>
-    </Portal>
+    </ModalPortal>
   );
 }
 

@@ -38,5 +38,12 @@ export function Text({
 /** A run inside `Text`, which inherits whatever it does not set. */
 export function TextSpan({ color, style, ...props }: TextSpanProps): ReactNode {
   const palette = usePalette();
-  return <NativeText style={[color && { color: palette[color] }, style]} {...props} />;
+  return (
+    <NativeText
+      // Unlike `View`, React Native's `Text` does not translate `aria-live` for Android.
+      accessibilityLiveRegion={props['aria-live'] === 'off' ? 'none' : props['aria-live']}
+      style={[color && { color: palette[color] }, style]}
+      {...props}
+    />
+  );
 }

@@ -12,6 +12,7 @@ export const common = {
   dismiss: 'Dismiss',
   increase: 'Increase {{name}}',
   loading: 'Loading',
+  moreActions: 'More actions',
   optional: 'Optional',
   rename: 'Rename',
   retry: 'Try again',

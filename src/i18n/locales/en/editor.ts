@@ -2,7 +2,6 @@ export const editor = {
   cut: 'Cut',
   paste: 'Paste',
   selectAll: 'Select all',
-  moreActions: 'More actions',
   keys: {
     tab: 'Tab',
     undo: 'Undo',

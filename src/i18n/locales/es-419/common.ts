@@ -14,6 +14,7 @@ export const common: typeof english = {
   dismiss: 'Descartar',
   increase: 'Aumentar {{name}}',
   loading: 'Cargando',
+  moreActions: 'Más acciones',
   optional: 'Opcional',
   rename: 'Renombrar',
   retry: 'Reintentar',

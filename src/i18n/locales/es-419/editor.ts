@@ -4,7 +4,6 @@ export const editor: typeof english = {
   cut: 'Cortar',
   paste: 'Pegar',
   selectAll: 'Seleccionar todo',
-  moreActions: 'Más acciones',
   keys: {
     tab: 'Tabulador',
     undo: 'Deshacer',
