@@ -87,7 +87,6 @@ export function createHostServices(
       {
         listDirectory: bindFunction('listDirectory'),
         getFileEntry: bindFunction('getFileEntry'),
-        getFileHash: bindFunction('getFileHash'),
         createFile: bindFunction('createFile'),
         move: bindFunction('move'),
         deleteTree: bindFunction('deleteTree'),
@@ -95,7 +94,10 @@ export function createHostServices(
         stageText: bindFunction('stageText'),
         replaceWithStagedText: bindFunction('replaceWithStagedText'),
       },
-      bindFunction('createDirectory'),
+      {
+        createDirectory: bindFunction('createDirectory'),
+        getFileHash: bindFunction('getFileHash'),
+      },
     ),
   };
 }

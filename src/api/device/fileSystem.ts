@@ -1,5 +1,6 @@
 import { requireNativeModule } from 'expo';
 import { Directory, File, Paths } from 'expo-file-system';
+import { getInfoAsync } from 'expo-file-system/legacy';
 import { AppError, toAppError } from '@/lib/errors';
 import { toFileUri } from '@/lib/paths';
 import type { FileSystem } from '../fileSystem';
@@ -9,7 +10,10 @@ import type { FileModule } from '../runtime/runtimeModule';
 const LOW_STORAGE_BYTES = 1024 * 1024;
 
 export function createDeviceFileSystem(): FileSystem {
-  return createFileSystem(requireNativeModule<FileModule>('JavaRuntime'), createDirectory);
+  return createFileSystem(requireNativeModule<FileModule>('JavaRuntime'), {
+    createDirectory,
+    getFileHash,
+  });
 }
 
 async function createDirectory(path: string): Promise<void> {
@@ -24,4 +28,13 @@ async function createDirectory(path: string): Promise<void> {
 function diagnoseCreationFailure(path: string): string {
   if (new File(toFileUri(path)).exists) return 'FILE_EXISTS';
   return Paths.availableDiskSpace < LOW_STORAGE_BYTES ? 'LOW_STORAGE' : 'FILE_IO_FAILED';
+}
+
+/** `File.md5` would block the JavaScript thread, and reports an unreadable file as a missing one. */
+async function getFileHash(path: string): Promise<string | null> {
+  const uri = toFileUri(path);
+  // For a directory, `getInfoAsync` would add up the sizes of the whole tree.
+  if (!new File(uri).exists) return null;
+  const info = await getInfoAsync(uri, { md5: true });
+  return info.exists ? (info.md5 ?? null) : null;
 }

@@ -5,14 +5,13 @@ import { batchText } from './batchText';
 import { convertRejection } from './convertRejection';
 import type { FileModule } from './runtimeModule';
 
+/** The functions that expo-file-system provides on a phone. */
+type LibraryFunctions = Pick<FileSystem, 'createDirectory' | 'getFileHash'>;
+
 /** Assembling a batch and copying it to native code takes a fraction of a frame. */
 const WRITE_BATCH_LENGTH = 128 * 1024;
 
-/** On a phone, expo-file-system provides `createDirectory`. */
-export function createFileSystem(
-  module: FileModule,
-  createDirectory: FileSystem['createDirectory'],
-): FileSystem {
+export function createFileSystem(module: FileModule, library: LibraryFunctions): FileSystem {
   function stageBatch(stagedId: string | null, batch: string): Promise<string> {
     // JNI ends a string at U+0000, which would silently drop the rest of the batch.
     if (batch.includes('\0')) throw new AppError('TEXT_CONTAINS_NUL', 'text contains U+0000');
@@ -35,8 +34,8 @@ export function createFileSystem(
   return {
     listDirectory: (path) => attachFileName(path, module.listDirectory(path)),
     getFileEntry: (path) => attachFileName(path, module.getFileEntry(path)),
-    getFileHash: (path) => attachFileName(path, module.getFileHash(path)),
-    createDirectory: (path) => attachFileName(path, createDirectory(path)),
+    getFileHash: (path) => attachFileName(path, library.getFileHash(path)),
+    createDirectory: (path) => attachFileName(path, library.createDirectory(path)),
     createFile: (path, text = '') => attachFileName(path, module.createFile(path, text)),
     move: (sourcePath, targetPath) =>
       attachFileName(targetPath, module.move(sourcePath, targetPath)).catch((error) => {

@@ -53,7 +53,6 @@ export interface ProcessModule {
 export interface FileModule {
   listDirectory(path: string): Promise<FileEntry[]>;
   getFileEntry(path: string): Promise<FileEntry | null>;
-  getFileHash(path: string): Promise<string | null>;
   createFile(path: string, text: string): Promise<void>;
   move(sourcePath: string, targetPath: string): Promise<void>;
   deleteTree(path: string): Promise<void>;

@@ -87,7 +87,6 @@ final class HostMethods {
     rpc.addFunction(
         "listDirectory", BLOCKING, params -> FileTrees.listDirectory(params.getPath(0)));
     rpc.addFunction("getFileEntry", BLOCKING, params -> FileTrees.getFileEntry(params.getPath(0)));
-    rpc.addFunction("getFileHash", BLOCKING, params -> Hashes.hashFileIfExists(params.getPath(0)));
     rpc.addProcedure(
         "move", BLOCKING, params -> FileTrees.move(params.getPath(0), params.getPath(1)));
     rpc.addProcedure("deleteTree", BLOCKING, params -> FileTrees.deleteTree(params.getPath(0)));
@@ -115,6 +114,11 @@ final class HostMethods {
   private static void registerExpoFileSystemMethods(JsonLinesServer rpc) {
     rpc.addProcedure(
         "createDirectory", BLOCKING, params -> Files.createDirectories(params.getPath(0)));
+    rpc.addFunction(
+        "getFileHash",
+        BLOCKING,
+        params ->
+            Files.isRegularFile(params.getPath(0)) ? Hashes.hashFile(params.getPath(0)) : null);
     rpc.addFunction(
         "readBase64File",
         BLOCKING,
