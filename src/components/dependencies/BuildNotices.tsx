@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppStore } from '@/hooks/useAppStore';
-import { describeError } from '@/i18n/describeError';
 import { createBuildModelStore } from '@/stores/buildModelStore';
 import { createProjectsStore, selectActiveProject } from '@/stores/projectsStore';
-import { Banner } from '../ui/Banner';
+import { ErrorBanner } from '../ui/ErrorBanner';
 import { ProjectSettingNotice } from './ProjectSettingNotice';
 import { ResolveNotice } from './ResolveNotice';
 
@@ -19,12 +18,11 @@ export function BuildNotices(): ReactNode {
   // The Workspace reports a server that does not restart, and a restart reloads the model.
   if (loadError && loadError.code !== 'TOOLING_SERVER_STOPPED') {
     return (
-      <Banner
-        tone="error"
+      <ErrorBanner
         className={NOTICE_CLASSES}
         title={t('build.loadFailed')}
-        message={describeError(loadError)}
-        action={{ label: t('common.retry'), onPress: reloadModel }}
+        error={loadError}
+        onRetry={reloadModel}
       />
     );
   }

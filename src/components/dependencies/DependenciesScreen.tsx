@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AddLine from 'react-native-remix-icon/src/icons/AddLine';
 import Download2Fill from 'react-native-remix-icon/src/icons/Download2Fill';
-import ErrorWarningLine from 'react-native-remix-icon/src/icons/ErrorWarningLine';
 import StackLine from 'react-native-remix-icon/src/icons/StackLine';
 import { useAppStore } from '@/hooks/useAppStore';
-import { describeError } from '@/i18n/describeError';
 import { createBuildModelStore } from '@/stores/buildModelStore';
 import { createProjectsStore, selectActiveProject } from '@/stores/projectsStore';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import { ErrorState } from '../ui/ErrorState';
 import { Header } from '../ui/Header';
 import { Screen } from '../ui/Screen';
 import { Skeleton } from '../ui/Skeleton';
@@ -54,14 +53,7 @@ function DependenciesContent(): ReactNode {
   const { model, loadError, reloadModel } = useAppStore(createBuildModelStore, (state) => state);
 
   if (loadError) {
-    return (
-      <EmptyState
-        icon={ErrorWarningLine}
-        title={t('build.loadFailed')}
-        message={describeError(loadError)}
-        action={{ label: t('common.retry'), onPress: reloadModel }}
-      />
-    );
+    return <ErrorState title={t('build.loadFailed')} error={loadError} onRetry={reloadModel} />;
   }
   if (!model) return <Skeleton />;
   if (model.dependencies.length > 0) {

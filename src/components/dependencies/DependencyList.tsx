@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +7,7 @@ import More2Fill from 'react-native-remix-icon/src/icons/More2Fill';
 import { DEPENDENCY_SCOPES, type Dependency } from '@/lib/build/buildModel';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
+import { List } from '../ui/List';
 import { SectionTitle } from '../ui/SectionTitle';
 import { ChangeVersionDialog } from './ChangeVersionDialog';
 import { DependencyMenu } from './DependencyMenu';
@@ -30,10 +30,9 @@ export function DependencyList({ dependencies, header }: DependencyListProps): R
 
   return (
     <>
-      <FlashList
+      <List
         data={items}
         getItemType={(item) => typeof item}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header}
         renderItem={({ item }) =>
           typeof item === 'string' ? (

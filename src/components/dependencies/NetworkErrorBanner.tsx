@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import WifiOffLine from 'react-native-remix-icon/src/icons/WifiOffLine';
-import { describeError, describeErrorCode } from '@/i18n/describeError';
+import { describeErrorCode } from '@/i18n/describeError';
 import type { AppError } from '@/lib/errors';
 import { Banner } from '../ui/Banner';
+import { ErrorBanner } from '../ui/ErrorBanner';
 
 interface OfflineBannerProps {
   /** Says what a connection is needed for. */
@@ -23,16 +23,8 @@ export function NetworkErrorBanner({
   offlineMessage,
   ...props
 }: NetworkErrorBannerProps): ReactNode {
-  const { t } = useTranslation();
   if (error.code === 'OFFLINE') return <OfflineBanner offlineMessage={offlineMessage} {...props} />;
-  return (
-    <Banner
-      tone="error"
-      message={describeError(error)}
-      action={{ label: t('common.retry'), onPress: onRetry }}
-      {...props}
-    />
-  );
+  return <ErrorBanner error={error} onRetry={onRetry} {...props} />;
 }
 
 export function OfflineBanner({ offlineMessage, ...props }: OfflineBannerProps): ReactNode {

@@ -8,12 +8,11 @@ import ContractUpDownLine from 'react-native-remix-icon/src/icons/ContractUpDown
 import FolderWarningLine from 'react-native-remix-icon/src/icons/FolderWarningLine';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useContainer } from '@/hooks/useContainer';
-import { describeError } from '@/i18n/describeError';
 import type { ExplorerNode } from '@/lib/files/explorerTree';
 import type { Project } from '@/lib/projects/project';
 import { createFilesStore } from '@/stores/filesStore';
 import { useArchiveMenuItems } from '../archive/useArchiveMenuItems';
-import { EmptyState } from '../ui/EmptyState';
+import { ErrorState } from '../ui/ErrorState';
 import { playHaptic } from '../ui/haptics';
 import { HeaderBar } from '../ui/Header';
 import { Icon } from '../ui/Icon';
@@ -62,11 +61,11 @@ export function Explorer({ project, isVisible, onOpenFile, onBack }: ExplorerPro
     }
     if (!loadError) return <Skeleton rowCount={6} />;
     return (
-      <EmptyState
+      <ErrorState
         icon={FolderWarningLine}
         title={t('explorer.cannotList')}
-        message={describeError(loadError)}
-        action={{ label: t('common.retry'), onPress: () => void loadFiles() }}
+        error={loadError}
+        onRetry={() => void loadFiles()}
       />
     );
   }

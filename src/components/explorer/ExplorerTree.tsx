@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -22,10 +22,9 @@ import { createDiagnosticsStore } from '@/stores/diagnosticsStore';
 import { createDocumentsStore } from '@/stores/documentsStore';
 import { createFilesStore } from '@/stores/filesStore';
 import { EmptyState } from '../ui/EmptyState';
+import { List } from '../ui/List';
 import { showToast } from '../ui/toast';
 import { EntryRow } from './EntryRow';
-
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 interface ExplorerTreeProps {
   files: ReadonlyMap<string, FileNode>;
@@ -113,11 +112,10 @@ export function ExplorerTree({
     );
   }
   return (
-    <FlashList
+    <List
       ref={listRef}
       data={rows}
       keyExtractor={({ node }) => node.path}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       contentContainerStyle={styles.content}
       onLoad={() => setIsListLoaded(true)}
       renderItem={({ item }) => (

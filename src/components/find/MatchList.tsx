@@ -8,9 +8,9 @@ import type { FindMatch } from '@/lib/find/findMatch';
 import { groupMatchesByFile, type FileHeaderRow } from '@/lib/find/matchRows';
 import { getFileName, getParentPath } from '@/lib/paths';
 import { Icon } from '../ui/Icon';
+import { List } from '../ui/List';
 import { Text, TextSpan } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { PanelList } from '../workspace/PanelList';
 import { PreviewText } from './PreviewText';
 import { useOpenMatch } from './useOpenMatch';
 
@@ -35,7 +35,7 @@ export function MatchList({ matches, header }: MatchListProps): ReactNode {
   }
 
   return (
-    <PanelList
+    <List
       data={rows}
       ListHeaderComponent={header}
       keyboardDismissMode="on-drag"

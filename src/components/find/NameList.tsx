@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import type { FindMatch } from '@/lib/find/findMatch';
 import { getParentPath } from '@/lib/paths';
 import { EntryIcon } from '../explorer/EntryIcon';
+import { List } from '../ui/List';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { PanelList } from '../workspace/PanelList';
 import { PreviewText } from './PreviewText';
 import { useOpenMatch } from './useOpenMatch';
 
@@ -17,7 +17,7 @@ interface NameListProps {
 /** The results of the Classes and Files scopes: each name, above the file that it is in. */
 export function NameList({ matches, header }: NameListProps): ReactNode {
   return (
-    <PanelList
+    <List
       data={matches}
       ListHeaderComponent={header}
       keyboardDismissMode="on-drag"

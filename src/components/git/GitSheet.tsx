@@ -1,15 +1,14 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import ErrorWarningLine from 'react-native-remix-icon/src/icons/ErrorWarningLine';
 import GitRepositoryLine from 'react-native-remix-icon/src/icons/GitRepositoryLine';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useContainer } from '@/hooks/useContainer';
-import { describeError } from '@/i18n/describeError';
 import type { AppError } from '@/lib/errors';
 import { createGitOperations } from '@/stores/GitOperations';
 import { createGitStore } from '@/stores/gitStore';
 import { EmptyState } from '../ui/EmptyState';
+import { ErrorState } from '../ui/ErrorState';
 import { Sheet } from '../ui/Sheet';
 import { Skeleton } from '../ui/Skeleton';
 import { showErrorToast } from '../ui/toast';
@@ -78,12 +77,5 @@ function UnloadedRepository(): ReactNode {
       />
     );
   }
-  return (
-    <EmptyState
-      icon={ErrorWarningLine}
-      title={t('git.loadFailed')}
-      message={describeError(loadError)}
-      action={{ label: t('common.retry'), onPress: refresh.run }}
-    />
-  );
+  return <ErrorState title={t('git.loadFailed')} error={loadError} onRetry={refresh.run} />;
 }

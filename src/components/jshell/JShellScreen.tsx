@@ -1,17 +1,16 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { describeError } from '@/i18n/describeError';
 import type { JShellEntry } from '@/lib/jshell/entry';
 import { createJShellStore } from '@/stores/jshellStore';
 import { useFollowEnd } from '../processes/useFollowEnd';
 import { AdBanner } from '../store/AdBanner';
-import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { ErrorBanner } from '../ui/ErrorBanner';
 import { Header } from '../ui/Header';
+import { List } from '../ui/List';
 import { Screen } from '../ui/Screen';
 import { Skeleton } from '../ui/Skeleton';
 import { showErrorToast } from '../ui/toast';
@@ -46,12 +45,11 @@ export function JShellScreen(): ReactNode {
         <Transcript />
       </View>
       {startError && (
-        <Banner
-          tone="error"
+        <ErrorBanner
           className="mx-3"
           title={t('jshell.startFailed')}
-          message={describeError(startError)}
-          action={{ label: t('common.retry'), onPress: openConsole }}
+          error={startError}
+          onRetry={openConsole}
         />
       )}
       <SnippetInput />
@@ -73,13 +71,11 @@ function Transcript(): ReactNode {
   if (!isLoaded) return <Skeleton />;
   if (entries.length === 0) return <SampleSnippets />;
   return (
-    <FlashList
+    <List
       {...listProps}
       ref={listRef}
       data={entries}
       keyExtractor={({ id }) => String(id)}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item }) => (
         <JShellEntryRow
           entry={item}

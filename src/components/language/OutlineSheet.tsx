@@ -5,12 +5,12 @@ import { useContainer } from '@/hooks/useContainer';
 import type { EditorDocument } from '@/lib/editor/EditorDocument';
 import { createCodeNavigation, type OutlineEntry } from '@/stores/language/codeNavigation';
 import { EmptyState } from '../ui/EmptyState';
+import { List } from '../ui/List';
 import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
 import { SymbolIcon, type SymbolKind } from '../ui/SymbolIcon';
 import { Text, TextSpan } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { PanelList } from '../workspace/PanelList';
 import { LoadedContent } from './LoadedContent';
 
 const INDENT_WIDTH = 16;
@@ -92,7 +92,7 @@ function OutlineList({
       {matchingEntries.length === 0 ? (
         <EmptyState icon={ListUnordered} title={t('language.outlineEmpty')} />
       ) : (
-        <PanelList data={matchingEntries} renderItem={({ item }) => <>{renderEntry(item)}</>} />
+        <List data={matchingEntries} renderItem={({ item }) => <>{renderEntry(item)}</>} />
       )}
     </>
   );

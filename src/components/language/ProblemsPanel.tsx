@@ -12,10 +12,10 @@ import { useOpenMatch } from '../find/useOpenMatch';
 import { useFileRunItems } from '../processes/useRunMenuItems';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import { List } from '../ui/List';
 import { Menu } from '../ui/Menu';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
-import { PanelList } from '../workspace/PanelList';
 import { SeverityIcon } from './SeverityIcon';
 import { useProjectFix } from './useProjectFix';
 
@@ -35,7 +35,7 @@ export function ProblemsPanel(): ReactNode {
   }
   return (
     <>
-      <PanelList
+      <List
         data={diagnostics}
         renderItem={({ item }) => (
           <ProblemRow diagnostic={item} onLongPress={() => setMenuDiagnostic(item)} />

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import DeleteBinLine from 'react-native-remix-icon/src/icons/DeleteBinLine';
@@ -11,6 +10,7 @@ import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { EmptyState } from '../ui/EmptyState';
 import { Header } from '../ui/Header';
 import { IconButton } from '../ui/IconButton';
+import { List } from '../ui/List';
 import { Screen } from '../ui/Screen';
 import { SectionTitle } from '../ui/SectionTitle';
 import { Skeleton } from '../ui/Skeleton';
@@ -65,11 +65,10 @@ function ProcessList(): ReactNode {
   ];
 
   return (
-    <FlashList
+    <List
       data={items}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
       getItemType={(item) => typeof item}
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item }) =>
         typeof item === 'string' ? <SectionTitle title={item} /> : <ProcessRow process={item} />
       }

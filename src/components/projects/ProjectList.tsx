@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppStore } from '@/hooks/useAppStore';
 import type { Project } from '@/lib/projects/project';
 import { createProjectsStore } from '@/stores/projectsStore';
+import { List } from '../ui/List';
 import { SectionTitle } from '../ui/SectionTitle';
 import { DeleteProjectDialog, ProjectMenu, RenameProjectDialog } from './ProjectPrompts';
 import { ProjectRow } from './ProjectRow';
@@ -26,10 +26,9 @@ export function ProjectList(): ReactNode {
 
   return (
     <>
-      <FlashList
+      <List
         data={sortedProjects}
         keyExtractor={(project) => project.id}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={<SectionTitle title={t('projects.title')} />}
         renderItem={({ item }) => (
           <ProjectRow

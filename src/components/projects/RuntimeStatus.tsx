@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppStore } from '@/hooks/useAppStore';
-import { describeError } from '@/i18n/describeError';
 import { createRuntimeStore } from '@/stores/runtimeStore';
-import { Banner } from '../ui/Banner';
+import { ErrorBanner } from '../ui/ErrorBanner';
 import { ProgressCard } from '../ui/ProgressCard';
 
 /** Shows the first launch's extraction of the Java runtime, or its failure. */
@@ -17,12 +16,11 @@ export function RuntimeStatus(): ReactNode {
 
   if (error) {
     return (
-      <Banner
-        tone="error"
+      <ErrorBanner
         className="mx-4 mt-3"
         title={t('projects.setup.failed')}
-        message={describeError(error)}
-        action={{ label: t('common.retry'), onPress: prepareRuntime }}
+        error={error}
+        onRetry={prepareRuntime}
       />
     );
   }

@@ -7,7 +7,7 @@ import { listTestRows } from '@/lib/testing/testTree';
 import { createTestRunStore } from '@/stores/testRunStore';
 import { CompileProgress } from '../processes/CompileProgress';
 import { EmptyState } from '../ui/EmptyState';
-import { PanelList } from '../workspace/PanelList';
+import { List } from '../ui/List';
 import { TestResultRow } from './TestResultRow';
 import { TestRunError } from './TestRunError';
 import { TestSummary } from './TestSummary';
@@ -44,7 +44,7 @@ function TestResults(): ReactNode {
   const rows = useMemo(() => listTestRows(tree, expansionOverrides), [tree, expansionOverrides]);
 
   return (
-    <PanelList
+    <List
       data={rows}
       keyExtractor={({ node }) => node.id}
       ListHeaderComponent={TestRunError}

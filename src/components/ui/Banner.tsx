@@ -10,7 +10,7 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { toneIcons, type Tone } from './tones';
 
-interface BannerProps {
+export interface BannerProps {
   tone: Tone;
   message: string;
   title?: string;

@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import FolderWarningLine from 'react-native-remix-icon/src/icons/FolderWarningLine';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useProjectSession } from '@/hooks/useProjectSession';
-import { describeError } from '@/i18n/describeError';
 import type { Project } from '@/lib/projects/project';
 import { createDocumentsStore } from '@/stores/documentsStore';
 import { createProjectsStore } from '@/stores/projectsStore';
 import { createWorkspaceStore } from '@/stores/workspaceStore';
-import { EmptyState } from '../ui/EmptyState';
+import { ErrorState } from '../ui/ErrorState';
 import { Header } from '../ui/Header';
 import { Screen } from '../ui/Screen';
 import { Skeleton } from '../ui/Skeleton';
@@ -34,11 +33,11 @@ export function WorkspaceScreen(): ReactNode {
       <Header title={project?.name ?? t('common.appName')} />
       <DeletedFileNotice />
       {projectError ? (
-        <EmptyState
+        <ErrorState
           icon={FolderWarningLine}
           title={t('workspace.cannotOpenProject')}
-          message={describeError(projectError)}
-          action={{ label: t('common.retry'), onPress: () => void openProject(projectId) }}
+          error={projectError}
+          onRetry={() => void openProject(projectId)}
         />
       ) : (
         <Skeleton rowCount={8} />

@@ -3,8 +3,8 @@ import type { ReactNode, Ref } from 'react';
 
 const NO_SCROLL_ANCHORING = { disabled: true };
 
-/** A virtualised list for the bottom panel. A tap reaches a row while the keyboard is open. */
-export function PanelList<Item>(
+/** A virtualized list without scroll anchoring. A tap reaches a row while the keyboard is open. */
+export function List<Item>(
   props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ): ReactNode {
   return (
