@@ -11,7 +11,10 @@ import javax.lang.model.element.TypeElement;
 import javax.lang.model.type.DeclaredType;
 import javax.lang.model.type.TypeMirror;
 
-/** Decides whether a type suits the caret, and whether it is offered by name or by constructor. */
+/**
+ * Decides whether a type is valid at the caret, and whether it is offered by name or by
+ * constructor.
+ */
 record TypeCandidates(CompletionSite site, CandidateFactory factory) {
   /** Returns the candidates for a type that is in scope, or whose qualifier is already typed. */
   List<Candidate> listForSimpleName(Element type, Origin origin) {
@@ -26,7 +29,7 @@ record TypeCandidates(CompletionSite site, CandidateFactory factory) {
   }
 
   private List<Candidate> listCandidates(Element type, Origin origin, Supplier<String> name) {
-    if (!suitsRole(type)) {
+    if (!matchesRole(type)) {
       return List.of();
     }
     return site.role() == NameRole.CREATED_TYPE
@@ -34,7 +37,7 @@ record TypeCandidates(CompletionSite site, CandidateFactory factory) {
         : List.of(factory.createType(type, origin, name));
   }
 
-  private boolean suitsRole(Element type) {
+  private boolean matchesRole(Element type) {
     return switch (site.role()) {
       case ANNOTATION -> type.getKind() == ElementKind.ANNOTATION_TYPE;
       case INTERFACE -> type.getKind() == ElementKind.INTERFACE;

@@ -37,7 +37,7 @@ public record SourceFile(
   }
 
   /** Returns the saved text without its byte order mark. A deleted file has no text. */
-  static String readSavedText(Path path) {
+  public static String readSavedText(Path path) {
     try {
       return removeByteOrderMark(new String(Files.readAllBytes(path), StandardCharsets.UTF_8));
     } catch (NoSuchFileException exception) {

@@ -2,14 +2,13 @@ package dev.cortado.tooling.documentation;
 
 import static dev.cortado.tooling.assist.EditorFixture.wrapInMethod;
 import static org.assertj.core.api.Assertions.assertThat;
-import static org.junit.jupiter.api.Assumptions.assumeTrue;
 
+import dev.cortado.tooling.JdkSources;
 import dev.cortado.tooling.assist.EditorTestCase;
 import dev.cortado.tooling.assist.LibraryFixture;
 import dev.cortado.tooling.documentation.SymbolDocumentation.Section;
 import dev.cortado.tooling.documentation.SymbolDocumentation.SectionKind;
 import dev.cortado.tooling.documentation.SymbolDocumentation.UnavailableReason;
-import java.nio.file.Files;
 import java.nio.file.Path;
 import java.util.List;
 import java.util.Map;
@@ -20,12 +19,9 @@ import org.junit.jupiter.params.provider.CsvSource;
 import org.junit.jupiter.params.provider.ValueSource;
 
 class HoverTest extends EditorTestCase {
-  private static final boolean HAS_JDK_SOURCES =
-      Files.exists(Path.of(System.getProperty("java.home"), "lib/src.zip"));
-
   @Test
   void showsJdkJavadoc() {
-    assumeTrue(HAS_JDK_SOURCES || System.getenv("CI") != null, "The JDK has no src.zip");
+    JdkSources.assumeInstalled();
 
     assertThat(getDocumentation(wrapInMethod("Str‸ing copy;")).description())
         .startsWith("The `String` class represents character strings.");
@@ -34,7 +30,7 @@ class HoverTest extends EditorTestCase {
   @Test
   void reportsWhetherTheJdkHasSources() {
     assertThat(getDocumentation(wrapInMethod("Str‸ing copy;")).unavailableReason())
-        .isEqualTo(HAS_JDK_SOURCES ? null : UnavailableReason.JDK_SOURCES_MISSING);
+        .isEqualTo(JdkSources.isInstalled() ? null : UnavailableReason.JDK_SOURCES_MISSING);
   }
 
   @Test

@@ -2,9 +2,9 @@ package dev.cortado.tooling.navigation;
 
 import static org.assertj.core.api.Assertions.assertThat;
 import static org.assertj.core.api.Assertions.assertThatThrownBy;
-import static org.junit.jupiter.api.Assumptions.assumeTrue;
 
 import com.google.gson.Gson;
+import dev.cortado.tooling.JdkSources;
 import dev.cortado.tooling.TestServer;
 import dev.cortado.tooling.lsp.LineIndex;
 import dev.cortado.tooling.lsp.Location;
@@ -84,9 +84,7 @@ class DefinitionProviderTest extends NavigationTestBase {
 
   @Test
   void continuesFromOneJdkSourceToAnother() {
-    Path sourceArchive = Path.of(System.getProperty("java.home"), "lib/src.zip");
-    assumeTrue(
-        Files.exists(sourceArchive) || System.getenv("CI") != null, "The JDK has no src.zip");
+    JdkSources.assumeInstalled();
     writeSource("A.java", "class A { java.util.^ArrayList<A> items; }");
     String uri = findDefinition()[0].uri();
 

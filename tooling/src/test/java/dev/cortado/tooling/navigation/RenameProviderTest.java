@@ -3,8 +3,8 @@ package dev.cortado.tooling.navigation;
 import static org.assertj.core.api.Assertions.assertThat;
 import static org.assertj.core.api.Assertions.assertThatThrownBy;
 
+import dev.cortado.tooling.assist.EditorFixture;
 import dev.cortado.tooling.lsp.FileUris;
-import dev.cortado.tooling.lsp.LineIndex;
 import dev.cortado.tooling.lsp.TextDocumentIdentifier;
 import dev.cortado.tooling.lsp.TextEdit;
 import java.io.IOException;
@@ -30,22 +30,10 @@ class RenameProviderTest extends NavigationTestBase {
       if (change.edits == null) {
         Files.move(FileUris.toPath(change.oldUri), FileUris.toPath(change.newUri));
       } else {
-        applyEdits(change.textDocument.toPath(), change.edits);
+        Path path = change.textDocument.toPath();
+        Files.writeString(path, EditorFixture.applyEdits(Files.readString(path), change.edits));
       }
     }
-  }
-
-  private static void applyEdits(Path path, List<TextEdit> edits) throws IOException {
-    StringBuilder text = new StringBuilder(Files.readString(path));
-    LineIndex lines = new LineIndex(text.toString());
-    for (int index = edits.size() - 1; index >= 0; index--) {
-      TextEdit edit = edits.get(index);
-      text.replace(
-          lines.getOffset(edit.range().start()),
-          lines.getOffset(edit.range().end()),
-          edit.newText());
-    }
-    Files.writeString(path, text);
   }
 
   private String readSource(String name) throws IOException {
