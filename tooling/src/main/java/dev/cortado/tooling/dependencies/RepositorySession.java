@@ -35,6 +35,7 @@ public final class RepositorySession implements AutoCloseable {
 
   private final RepositoryComponents components = RepositoryComponents.INSTANCE;
   private final SessionCache cache = new SessionCache();
+  private final DirectoryRepositories directoryRepositories = new DirectoryRepositories();
   private final Options options;
   private final DownloadMonitor monitor;
   private final Path cacheDirectory;
@@ -71,6 +72,7 @@ public final class RepositorySession implements AutoCloseable {
 
   /** Returns {@code declared} and then Maven Central, each replaced by its mirror if it has one. */
   public List<RemoteRepository> getRepositories(List<DeclaredModule.Repository> declared) {
+    declared.forEach(repository -> directoryRepositories.addRepository(repository.url()));
     List<RemoteRepository> repositories =
         declared.stream()
             .map(
@@ -122,7 +124,7 @@ public final class RepositorySession implements AutoCloseable {
         // The default manager disregards a cached file once its repository or mirror changes.
         .withLocalRepositories(new LocalRepository(cacheDirectory, "simple"))
         .setOffline(!options.allowDownloads())
-        .setConfigProperty("aether.offline.protocols", "file")
+        .setWorkspaceReader(directoryRepositories)
         // Files enter the cache by an atomic rename, so a reader need not wait for a download.
         .setConfigProperty(
             "aether.system.named.factory", options.allowDownloads() ? "rwlock-local" : "noop")

@@ -10,6 +10,7 @@ import static org.assertj.core.api.Assertions.assertThat;
 
 import dev.cortado.tooling.dependencies.Resolution.MissingArtifact;
 import dev.cortado.tooling.workspace.ProjectModule;
+import java.nio.file.Path;
 import java.util.List;
 import org.junit.jupiter.api.BeforeEach;
 import org.junit.jupiter.api.Test;
@@ -142,6 +143,28 @@ class MavenClassPathTest extends MavenFixture {
 
     assertThat(getFileNames(getLastModule(loadOffline()).compileClassPath()))
         .containsExactly("private-1.jar");
+  }
+
+  @Test
+  void hidesARepositoryInTheProjectFromOtherBuilds() throws Exception {
+    writeFile(root, "repo" + getPath("a:1", ".jar"), "another jar with the coordinates of a:1");
+    writePom(renderRepository("file://${project.basedir}/repo") + renderDependencies("a:1"));
+    loadOffline();
+
+    writePom(renderDependencies("a:1"));
+
+    assertThat(getLastModule(loadOffline()).compileClassPath()).isEmpty();
+  }
+
+  @Test
+  void readsAReplacedJarOfARepositoryInTheProject() throws Exception {
+    writeFile(root, "librerías 1" + getPath("private:1", ".jar"), "old");
+    writePom(renderRepository("file:${basedir}/librerías%201") + renderDependencies("private:1"));
+    loadOffline();
+
+    writeFile(root, "librerías 1" + getPath("private:1", ".jar"), "new");
+
+    assertThat(Path.of(getLastModule(loadOffline()).compileClassPath().get(0))).hasContent("new");
   }
 
   @Test
