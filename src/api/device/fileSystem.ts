@@ -35,6 +35,10 @@ async function getFileHash(path: string): Promise<string | null> {
   const uri = toFileUri(path);
   // For a directory, `getInfoAsync` would add up the sizes of the whole tree.
   if (!new File(uri).exists) return null;
-  const info = await getInfoAsync(uri, { md5: true });
-  return info.exists ? (info.md5 ?? null) : null;
+  try {
+    const info = await getInfoAsync(uri, { md5: true });
+    return info.exists ? (info.md5 ?? null) : null;
+  } catch (error) {
+    throw new AppError('FILE_IO_FAILED', toAppError(error).message);
+  }
 }
