@@ -110,15 +110,10 @@ class GitOperations {
 
   /** The editor is read-only until its buffers reload, so that no edit is based on a stale file. */
   private rewriteFiles(task: () => Promise<void>): Promise<void> {
-    const { setReadOnly, reloadFromDisk } = this.container.get(createDocumentsStore).getState();
-    return this.runAndReload(async () => {
-      setReadOnly(true);
-      try {
-        await this.enqueueAfterSave(task).finally(() => reloadFromDisk());
-      } finally {
-        setReadOnly(false);
-      }
-    });
+    const { runReadOnly, reloadFromDisk } = this.container.get(createDocumentsStore).getState();
+    return this.runAndReload(() =>
+      runReadOnly(() => this.enqueueAfterSave(task).finally(() => reloadFromDisk())),
+    );
   }
 
   private async enqueueAfterSave(task: () => Promise<void>): Promise<void> {

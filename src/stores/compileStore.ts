@@ -55,15 +55,14 @@ export function createCompileStore(container: AppContainer): StoreApi<CompileSta
     // Listed errors can predate the last edit, so only the compiler's result blocks a run.
     const testRoots = model.modules.flatMap(({ testSourceRoots }) => testSourceRoots);
     const includeTests = params.includeTests ?? hasErrorsWithin(testRoots);
-    const result = await container
-      .get(createProjectQueue)
-      .enqueue(projectId, () =>
-        tooling.request(
-          compileRequest,
-          { ...params, includeTests },
-          { signal, onProgress: (progress) => store.setState({ progress }) },
-        ),
+    const sendRequest = (): Promise<CompileResult> =>
+      tooling.request(
+        compileRequest,
+        { ...params, includeTests },
+        { signal, onProgress: (progress) => store.setState({ progress }) },
       );
+    // javac cannot always be interrupted, and a cancelled build must not delay saves.
+    const result = await container.get(createProjectQueue).enqueue(projectId, sendRequest, signal);
     if (signal.aborted) throw new AppError('CANCELLED', 'The compilation was cancelled');
     if (!result.success) {
       throw new AppError(

@@ -10,6 +10,7 @@ import type { BufferSnapshot } from './documents/FileBuffer';
 import { ProjectDocuments } from './documents/ProjectDocuments';
 import { restoreTabs, storeTabs } from './documents/tabStorage';
 import { createPanelStore } from './panelStore';
+import { createProjectQueue } from './projectQueue';
 
 export function selectActiveTab({ tabs, activePath }: DocumentsState): Tab | null {
   return tabs.find(({ path }) => path === activePath) ?? null;
@@ -17,6 +18,7 @@ export function selectActiveTab({ tabs, activePath }: DocumentsState): Tab | nul
 
 /** The tabs and buffers of the open project. */
 export function createDocumentsStore(container: AppContainer): StoreApi<DocumentsState> {
+  const queue = container.get(createProjectQueue);
   /** By project id, the unsaved text of closed projects for which no recovery file could be written. */
   const retainedSnapshots = new Map<string, BufferSnapshot[]>();
   let session: ProjectDocuments | null = null;
@@ -25,6 +27,11 @@ export function createDocumentsStore(container: AppContainer): StoreApi<Document
   function getSession(): ProjectDocuments {
     if (!session) throw new AppError('CANCELLED', 'No project is open');
     return session;
+  }
+
+  function setReadOnly(isReadOnly: boolean): void {
+    if (session) session.isReadOnly = isReadOnly;
+    void session?.updateTabs();
   }
 
   /** Runs on every keystroke, so it keeps each value whose content is unchanged. */
@@ -73,6 +80,8 @@ export function createDocumentsStore(container: AppContainer): StoreApi<Document
       if (!session) return;
       const { pool, projectId } = session;
       await get().saveForBackground();
+      // An empty task ends only after the earlier ones of both queues.
+      await get().runReadOnly(() => queue.enqueue(projectId, async () => {}));
       if (!(await pool.writeRecoveryFiles())) {
         retainedSnapshots.set(
           projectId,
@@ -128,9 +137,15 @@ export function createDocumentsStore(container: AppContainer): StoreApi<Document
       if (session) await operations.compareWithDisk(session, session.tabList.listFilePaths());
     },
 
-    setReadOnly(isReadOnly) {
-      if (session) session.isReadOnly = isReadOnly;
-      void session?.updateTabs();
+    async runReadOnly(task) {
+      return queue.enqueue(`${getSession().projectId}/readOnly`, async () => {
+        setReadOnly(true);
+        try {
+          return await task();
+        } finally {
+          setReadOnly(false);
+        }
+      });
     },
 
     acknowledgeClosedPaths() {

@@ -117,6 +117,18 @@ describe('deleteProject', () => {
     expect(() => process.kill(pid, 0)).toThrow('ESRCH');
   });
 
+  test('frees the storage although no record can be written', async () => {
+    const { createProject, deleteProject } = await createFixture();
+    const project = await createProject(HELLO);
+    jest.mocked(AsyncStorage.removeItem).mockImplementationOnce(async () => {
+      if (existsSync(project.rootPath)) throw new Error('SQLITE_FULL');
+    });
+
+    await deleteProject(project);
+
+    expect(existsSync(project.rootPath)).toBe(false);
+  });
+
   test('does not follow a symbolic link to the parent directory', async () => {
     const { createProject, deleteProject } = await createFixture();
     const project = await createProject(HELLO);

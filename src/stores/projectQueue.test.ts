@@ -25,3 +25,14 @@ test('does not delay the tasks of another project', async () => {
 
   expect(await enqueue('b', async () => 'result')).toBe('result');
 });
+
+test('a released task still orders the next task after the earlier one', async () => {
+  const { enqueue } = createProjectQueue();
+  const events: string[] = [];
+  void enqueue('a', () => new Promise(setImmediate).then(() => events.push('checkout')));
+  void enqueue('a', () => new Promise(() => {}), AbortSignal.abort());
+
+  await enqueue('a', async () => events.push('save'));
+
+  expect(events).toEqual(['checkout', 'save']);
+});

@@ -73,15 +73,12 @@ export function createRefactorings(container: AppContainer): Refactorings {
     return originalTexts.size;
   }
 
-  async function applyRefactoring(fetchEdit: () => Promise<WorkspaceEdit>): Promise<number> {
+  function applyRefactoring(fetchEdit: () => Promise<WorkspaceEdit>): Promise<number> {
     // The edits' positions are valid only while no buffer changes.
-    documents.setReadOnly(true);
-    try {
+    return documents.runReadOnly(async () => {
       await documents.saveAll();
-      return await applyWorkspaceEdit(await fetchEdit());
-    } finally {
-      documents.setReadOnly(false);
-    }
+      return applyWorkspaceEdit(await fetchEdit());
+    });
   }
 
   function renameSymbol(params: TextDocumentPositionParams, newName: string): Promise<number> {

@@ -4,6 +4,7 @@ import { AppError, hasErrorCode, toAppError } from '@/lib/errors';
 import { joinPath } from '@/lib/paths';
 import type { Project } from '@/lib/projects/project';
 import { createBuildModelStore } from './buildModelStore';
+import { createCompileStore } from './compileStore';
 import type { AppContainer } from './container';
 import { getRecoveryDirectory } from './documents/RecoveryFiles';
 import { createTabStorage } from './documents/tabStorage';
@@ -29,7 +30,7 @@ export interface WorkspaceState {
   openProject(projectId: string): Promise<void>;
   /** Saves the buffers and stops the tooling server. With a `projectId`, only if that project is open. */
   closeProject(projectId?: string): Promise<void>;
-  /** Closes a project that is being deleted, and removes its tabs and recovery files. */
+  /** Removes the tabs and recovery files of a closed project that is being deleted. */
   forgetProject(projectId: string): Promise<void>;
   restartTooling(): Promise<void>;
   /** Applies the changes that the watcher may have missed, as in the background. Never rejects. */
@@ -62,7 +63,6 @@ export function createWorkspaceStore(container: AppContainer): StoreApi<Workspac
       }),
 
     async forgetProject(projectId) {
-      await get().closeProject(projectId);
       await createTabStorage(projectId).remove();
       await fileSystem.deleteTree(getRecoveryDirectory(javaRuntime.directories.data, projectId));
     },
@@ -142,6 +142,7 @@ export function createWorkspaceStore(container: AppContainer): StoreApi<Workspac
   }
 
   async function closeActiveProject(): Promise<void> {
+    container.get(createCompileStore).getState().cancelCompilation();
     await documents.closeSession();
     projectsStore.getState().setActiveProject(null);
     container.get(createPanelStore).getState().resetPanel();

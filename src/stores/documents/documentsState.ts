@@ -28,6 +28,7 @@ export interface DocumentsState {
 
   /** Restores the tabs and recovery files. Resolves with false if the project is new to the app. */
   openSession(project: Project): Promise<boolean>;
+  /** Saves, and waits for the project's queue and for `runReadOnly`, so no change is half applied. */
   closeSession(): Promise<void>;
 
   /** Never rejects: a file that cannot be read gets a tab with a `loadError`. */
@@ -54,7 +55,8 @@ export interface DocumentsState {
   deletePath(path: string): Promise<void>;
   /** Applies external changes to every tab now. A dirty buffer is never replaced. */
   reloadFromDisk(): Promise<void>;
-  setReadOnly(isReadOnly: boolean): void;
+  /** Runs `task`, which rewrites several files, while the editor is read-only. One runs at a time. */
+  runReadOnly<Result>(task: () => Promise<Result>): Promise<Result>;
 
   overwriteFile(path: string): Promise<void>;
   discardEdits(path: string): Promise<void>;
