@@ -1,6 +1,9 @@
 import { joinPath } from '../paths';
 import { DEFAULT_LANGUAGE_LEVEL, type BuildType } from './project';
 
+/** Maven before 3.9 defaults to Surefire 2.12, which silently skips JUnit Jupiter tests. */
+const SUREFIRE_VERSION = '3.5.6';
+
 /** Every name has passed the validation in `names.ts`, so none needs escaping. */
 export interface ProjectTemplate {
   name: string;
@@ -54,14 +57,6 @@ export function renderBuildFiles(template: ProjectTemplate): TemplateFile[] {
   }
 }
 
-/** Returns the 1-based position of the empty line in the body of `main`. */
-export function getMainBodyPosition(
-  { basePackage }: ProjectTemplate,
-  tabWidth: number,
-): { line: number; col: number } {
-  return { line: basePackage === '' ? 3 : 5, col: 2 * tabWidth + 1 };
-}
-
 function renderMainClass(
   { basePackage, mainClassName }: ProjectTemplate,
   tabWidth: number,
@@ -102,6 +97,15 @@ function renderPom(template: ProjectTemplate): string {
     <maven.compiler.target>${DEFAULT_LANGUAGE_LEVEL}</maven.compiler.target>
     <exec.mainClass>${getMainClass(template)}</exec.mainClass>
   </properties>
+
+  <build>
+    <plugins>
+      <plugin>
+        <artifactId>maven-surefire-plugin</artifactId>
+        <version>${SUREFIRE_VERSION}</version>
+      </plugin>
+    </plugins>
+  </build>
 </project>
 `;
 }
