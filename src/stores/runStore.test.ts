@@ -16,6 +16,7 @@ import { waitUntil } from '../../test/support/waitUntil';
 import { createCompileStore } from './compileStore';
 import type { AppContainer } from './container';
 import { createDiagnosticsStore } from './diagnosticsStore';
+import { createFilesStore } from './filesStore';
 import { createPanelStore } from './panelStore';
 import { createProcessStore } from './processStore';
 import { createRunStore } from './runStore';
@@ -131,6 +132,18 @@ describe('launch', () => {
     await runToEnd(container);
 
     expect(readFileSync(path.join(project.rootPath, 'datos.txt'), 'utf8')).toBe('ñ');
+  });
+
+  test('lists a file that the program wrote in the explorer', async () => {
+    const { container } = await openRunnableProject({
+      [MAIN_PATH]: renderProgram('new java.io.File("datos.txt").createNewFile();'),
+    });
+    const filesStore = container.get(createFilesStore);
+
+    await runToEnd(container);
+
+    const node = await waitUntil(() => filesStore.getState().files?.get('datos.txt'));
+    expect(node.kind).toBe('file');
   });
 
   test('puts src/main/resources on the class path', async () => {
