@@ -19,6 +19,12 @@ export function isWithinDirectory(path: string, directory: string): boolean {
   return directory === '' || path === directory || path.startsWith(`${directory}/`);
 }
 
+/** Returns the innermost of `directories` that contains `path`, or `''` if none does. */
+export function getInnermostDirectory(directories: string[], path: string): string {
+  if (path === '' || directories.includes(path)) return path;
+  return getInnermostDirectory(directories, getParentPath(path));
+}
+
 /** Returns `path` relative to `directory`, or null if it lies outside. */
 export function getRelativePath(directory: string, path: string): string | null {
   if (!isWithinDirectory(path, directory)) return null;

@@ -2,12 +2,13 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ProcessRecord } from '@/api/javaRuntime';
 import type { MainClass } from '@/api/tooling/build';
 import { AppError } from '@/lib/errors';
-import { getFileName } from '@/lib/paths';
+import { getFileName, getInnermostDirectory } from '@/lib/paths';
 import { splitCommandLine } from '@/lib/processes/commandLine';
 import type { Project } from '@/lib/projects/project';
 import { createBuildModelStore } from './buildModelStore';
 import { createCompileStore, type Snapshot } from './compileStore';
 import type { AppContainer } from './container';
+import { createDocumentsStore } from './documentsStore';
 import { createPanelStore } from './panelStore';
 import { assertProcessCapacity, createProcessStore } from './processStore';
 import { createProjectsStore, getActiveProject } from './projectsStore';
@@ -29,10 +30,15 @@ export interface RunState {
 
   /** Resolves with false, and does nothing, while another Run or Build is pending. */
   buildProject(): Promise<boolean>;
-  /** Runs the project's main class, or asks for one if it is unset or no longer exists. */
+  /**
+   * Runs the project's main class, or asks for one if it is unset or no longer exists. When several
+   * modules declare that class, the module of the active file is run.
+   */
   runProject(): Promise<void>;
   /** Runs the main class of the source file at `path`, without changing the project's. */
   runFile(path: string): Promise<void>;
+  /** Runs a candidate of the prompt, which its name alone may not identify. */
+  runMainClass(mainClass: MainClass): Promise<void>;
   promptForMainClass(): Promise<void>;
   showPrompt(kind: 'options' | 'arguments'): void;
   dismissPrompt(): void;
@@ -102,9 +108,19 @@ export function createRunStore(container: AppContainer): StoreApi<RunState> {
   function findProjectMainClass(mainClasses: MainClass[], project: Project): MainClass | null {
     const { model } = container.get(createBuildModelStore).getState();
     const className = project.mainClass ?? model?.mainClass;
-    const mainClass = mainClasses.find((candidate) => candidate.className === className);
+    const matches = mainClasses.filter((candidate) => candidate.className === className);
+    const mainClass = matches.length === 1 ? matches[0] : matches.find(isInActiveModule);
     if (!mainClass) offerMainClasses(mainClasses, { shouldRun: true });
     return mainClass ?? null;
+  }
+
+  function isInActiveModule({ moduleDirectory }: MainClass): boolean {
+    const { activePath } = container.get(createDocumentsStore).getState();
+    const modules = container.get(createBuildModelStore).getState().model?.modules ?? [];
+    const directories = modules.map(({ directory }) => directory);
+    return (
+      activePath !== null && getInnermostDirectory(directories, activePath) === moduleDirectory
+    );
   }
 
   function offerMainClasses(candidates: MainClass[], { shouldRun }: { shouldRun: boolean }): void {
@@ -128,6 +144,14 @@ export function createRunStore(container: AppContainer): StoreApi<RunState> {
     runProject: () => compileAndRun(findProjectMainClass),
 
     runFile: (path) => compileAndRun((mainClasses) => getFileMainClass(mainClasses, path)),
+
+    runMainClass: ({ className, path }) =>
+      compileAndRun((mainClasses) =>
+        getFileMainClass(
+          mainClasses.filter((candidate) => candidate.className === className),
+          path,
+        ),
+      ),
 
     async promptForMainClass() {
       await performAction('build', async ({ id }) => {

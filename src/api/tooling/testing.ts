@@ -22,6 +22,7 @@ export const readTestReportRequest = defineRequest<
 >('testing/readReport');
 
 /** Returns the project-relative source file of a stack frame, or null for a library's frame. */
-export const findFrameSourceRequest = defineRequest<StackFrame, string | null>(
-  'testing/findFrameSource',
-);
+export const findFrameSourceRequest = defineRequest<
+  StackFrame & { activePath: string | null },
+  string | null
+>('testing/findFrameSource');

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import FlagLine from 'react-native-remix-icon/src/icons/FlagLine';
 import FlaskLine from 'react-native-remix-icon/src/icons/FlaskLine';
 import TerminalLine from 'react-native-remix-icon/src/icons/TerminalLine';
+import type { MainClass } from '@/api/tooling/build';
 import { useAppStore } from '@/hooks/useAppStore';
 import type { Project } from '@/lib/projects/project';
 import { hasTestRoots } from '@/lib/testing/sourceKinds';
@@ -22,9 +23,9 @@ export function RunPrompts(): ReactNode {
   const { prompt, ...run } = useAppStore(createRunStore, (state) => state);
   if (!project || !prompt) return null;
 
-  async function chooseMainClass(className: string, shouldRun: boolean): Promise<void> {
-    await run.setMainClass(className);
-    if (shouldRun) await run.runProject();
+  async function chooseMainClass(mainClass: MainClass, shouldRun: boolean): Promise<void> {
+    await run.setMainClass(mainClass.className);
+    if (shouldRun) await run.runMainClass(mainClass);
   }
 
   switch (prompt.kind) {
@@ -34,11 +35,11 @@ export function RunPrompts(): ReactNode {
       return (
         <Menu
           title={t('run.chooseMainClass')}
-          items={prompt.candidates.map(({ className, path }) => ({
-            label: className,
-            description: path,
-            isSelected: className === project.mainClass,
-            onPress: () => chooseMainClass(className, prompt.shouldRun).catch(showErrorToast),
+          items={prompt.candidates.map((candidate) => ({
+            label: candidate.className,
+            description: candidate.path,
+            isSelected: candidate.className === project.mainClass,
+            onPress: () => chooseMainClass(candidate, prompt.shouldRun).catch(showErrorToast),
           }))}
           onDismiss={run.dismissPrompt}
         />

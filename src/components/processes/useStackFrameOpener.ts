@@ -35,12 +35,15 @@ export function useStackFrameOpener(
 }
 
 async function openStackFrame(container: AppContainer, frame: StackFrame): Promise<void> {
-  const path = await container.get(createToolingClient).request(findFrameSourceRequest, frame);
+  const { activePath, openFile } = container.get(createDocumentsStore).getState();
+  const path = await container
+    .get(createToolingClient)
+    .request(findFrameSourceRequest, { ...frame, activePath });
   if (path === null) {
     throw new AppError('SOURCE_NOT_IN_PROJECT', `No source file declares ${frame.className}`, {
       name: frame.fileName,
     });
   }
   container.get(createPanelStore).getState().revealEditor();
-  await container.get(createDocumentsStore).getState().openFile(path, { line: frame.line, col: 1 });
+  await openFile(path, { line: frame.line, col: 1 });
 }

@@ -1,6 +1,6 @@
-import { joinPath } from '../paths';
+import { getInnermostDirectory, joinPath } from '../paths';
 import type { Project } from '../projects/project';
-import type { BuildModel } from './buildModel';
+import type { BuildModel, BuildModule } from './buildModel';
 
 export type BuildChoice = Pick<Project, 'buildType' | 'buildRoot'>;
 
@@ -8,6 +8,8 @@ export type BuildChoice = Pick<Project, 'buildType' | 'buildRoot'>;
 export interface ProjectLayout {
   /** The outermost directories that have a build file. */
   buildRoots: BuildChoice[];
+  /** The directories whose sources compile apart, because they repeat a file such as `Main.java`. */
+  moduleDirectories: string[];
   sourceRoots: string[];
   testSourceRoots: string[];
   resourceRoots: string[];
@@ -24,22 +26,10 @@ export function getOnlyBuildChoice({ buildRoots }: ProjectLayout): BuildChoice |
 }
 
 export function createPlainModel(rootPath: string, layout: ProjectLayout): BuildModel {
-  const classPath = layout.libraryJars.map((jar) => joinPath(rootPath, jar));
   return {
-    modules: [
-      {
-        directory: '',
-        sourceRoots: layout.sourceRoots,
-        resourceRoots: layout.resourceRoots,
-        testSourceRoots: layout.testSourceRoots,
-        testResourceRoots: layout.testSourceRoots,
-        moduleDependencies: [],
-        compileClassPath: classPath,
-        runtimeClassPath: classPath,
-        testClassPath: classPath,
-        processorPath: [],
-      },
-    ],
+    modules: ['', ...layout.moduleDirectories].map((directory) =>
+      createPlainModule(rootPath, layout, directory),
+    ),
     processorJars: layout.processorJars.map((jar) => joinPath(rootPath, jar)),
     dependencies: [],
     buildFilePaths: [],
@@ -47,5 +37,33 @@ export function createPlainModel(rootPath: string, layout: ProjectLayout): Build
     excludedPaths: [],
     missingArtifacts: [],
     problems: [],
+  };
+}
+
+/** Every module can use the sources and jars of the root module, whose `directory` is `''`. */
+function createPlainModule(
+  rootPath: string,
+  layout: ProjectLayout,
+  directory: string,
+): BuildModule {
+  const selectPaths = (paths: string[], moduleDirectory = directory): string[] =>
+    paths.filter(
+      (path) => getInnermostDirectory(layout.moduleDirectories, path) === moduleDirectory,
+    );
+  const moduleDependencies = directory === '' ? [] : [''];
+  const classPath = [directory, ...moduleDependencies]
+    .flatMap((moduleDirectory) => selectPaths(layout.libraryJars, moduleDirectory))
+    .map((jar) => joinPath(rootPath, jar));
+  return {
+    directory,
+    sourceRoots: selectPaths(layout.sourceRoots),
+    resourceRoots: selectPaths(layout.resourceRoots),
+    testSourceRoots: selectPaths(layout.testSourceRoots),
+    testResourceRoots: selectPaths(layout.testSourceRoots),
+    moduleDependencies,
+    compileClassPath: classPath,
+    runtimeClassPath: classPath,
+    testClassPath: classPath,
+    processorPath: [],
   };
 }

@@ -3,6 +3,7 @@ import { canAffectModel, keepValidModules } from './modelChanges';
 
 const model = createPlainModel('/project', {
   buildRoots: [],
+  moduleDirectories: [],
   sourceRoots: ['src'],
   testSourceRoots: [],
   resourceRoots: [],

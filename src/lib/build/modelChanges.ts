@@ -1,3 +1,4 @@
+import { isJavaSource } from '../files/fileNode';
 import { isWithinDirectory } from '../paths';
 import type { BuildType } from '../projects/project';
 import type { BuildModel } from './buildModel';
@@ -15,7 +16,9 @@ export function canAffectModel(buildType: BuildType, model: BuildModel, path: st
     ...module.testSourceRoots,
   ]);
   const isOutsideRoots = !roots.some((root) => isWithinDirectory(path, root));
-  return roots.includes(path) || (path.endsWith('.java') && isOutsideRoots);
+  // A file that repeats one of another root splits the project into modules.
+  const canRepeatFile = model.modules.flatMap(({ sourceRoots }) => sourceRoots).length > 1;
+  return roots.includes(path) || (isJavaSource(path) && (isOutsideRoots || canRepeatFile));
 }
 
 /**

@@ -15,6 +15,7 @@ import dev.cortado.tooling.rpc.RequestContext;
 import dev.cortado.tooling.rpc.ToolingException;
 import dev.cortado.tooling.workspace.ProjectModule;
 import dev.cortado.tooling.workspace.Workspace;
+import java.io.File;
 import java.io.IOException;
 import java.nio.file.Files;
 import java.nio.file.NotDirectoryException;
@@ -129,7 +130,7 @@ final class ProjectBuilder {
   }
 
   private ModuleOutput describeModule(
-      ProjectSources sources, SourceSet mainSet, CompileParams params) {
+      ProjectSources sources, SourceSet mainSet, CompileParams params) throws IOException {
     ProjectModule module = mainSet.module();
     List<String> runtimeClassPath =
         listClassPath(sources, mainSet, params, module.runtimeClassPath());
@@ -143,21 +144,36 @@ final class ProjectBuilder {
   }
 
   private List<String> listClassPath(
-      ProjectSources sources, SourceSet sourceSet, CompileParams params, List<String> libraries) {
+      ProjectSources sources, SourceSet sourceSet, CompileParams params, List<String> libraries)
+      throws IOException {
     List<String> classPath = new ArrayList<>();
     for (SourceSet visibleSet : sources.listVisibleSourceSets(sourceSet)) {
       classPath.add(getClassPathEntry(sources, visibleSet, params).toString());
     }
-    classPath.addAll(libraries);
+    for (String library : libraries) {
+      classPath.add(getLibraryEntry(library, params));
+    }
     return classPath;
   }
 
+  /** A class path cannot escape its separator, so the snapshot links to a library that has one. */
+  private static String getLibraryEntry(String library, CompileParams params) throws IOException {
+    if (params.snapshotDirectory == null || !library.contains(File.pathSeparator)) {
+      return library;
+    }
+    String linkName = Path.of(library).getFileName().toString().replace(File.pathSeparator, "_");
+    Path directory = Files.createTempDirectory(Path.of(params.snapshotDirectory), "library");
+    return Files.createSymbolicLink(directory.resolve(linkName), Path.of(library)).toString();
+  }
+
+  /** A snapshot numbers its directories, because a module's name can have the separator too. */
   private Path getClassPathEntry(
       ProjectSources sources, SourceSet sourceSet, CompileParams params) {
-    Path directory = sources.getLayout().getOutputDirectory(sourceSet);
-    return params.snapshotDirectory == null
-        ? directory
-        : Path.of(params.snapshotDirectory, workspace.relativizePath(directory));
+    if (params.snapshotDirectory == null) {
+      return sources.getLayout().getOutputDirectory(sourceSet);
+    }
+    int index = sources.getLayout().getSourceSets().indexOf(sourceSet);
+    return Path.of(params.snapshotDirectory, String.valueOf(index));
   }
 
   private CompiledSource getResult(ProjectSources sources, SourceFile file) {

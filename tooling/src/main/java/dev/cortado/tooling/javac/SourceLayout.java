@@ -1,14 +1,13 @@
 package dev.cortado.tooling.javac;
 
+import dev.cortado.tooling.files.IgnoredPaths;
 import dev.cortado.tooling.workspace.ProjectModel;
 import dev.cortado.tooling.workspace.Workspace;
 import java.nio.file.Path;
 import java.util.HashMap;
-import java.util.HashSet;
 import java.util.List;
 import java.util.Map;
 import java.util.Optional;
-import java.util.Set;
 
 /** Assigns the project's files to the source sets of one model. */
 public final class SourceLayout {
@@ -17,7 +16,7 @@ public final class SourceLayout {
   private final List<SourceSet> sourceSets;
   private final List<Path> excludedPaths;
   private final Map<Path, SourceSet> sourceSetsByRoot = new HashMap<>();
-  private final Set<Path> outputDirectories = new HashSet<>();
+  private final Map<String, Path> buildDirectoriesByModule = new HashMap<>();
 
   SourceLayout(Workspace workspace, ProjectModel model) {
     this.workspace = workspace;
@@ -28,9 +27,8 @@ public final class SourceLayout {
       for (String root : sourceSet.getSourceRoots()) {
         sourceSetsByRoot.putIfAbsent(workspace.resolvePath(root), sourceSet);
       }
-      Path moduleDirectory = workspace.resolvePath(sourceSet.module().directory());
-      outputDirectories.add(moduleDirectory.resolve("build"));
-      outputDirectories.add(moduleDirectory.resolve("target"));
+      buildDirectoriesByModule.computeIfAbsent(
+          sourceSet.module().directory(), this::chooseBuildDirectory);
     }
   }
 
@@ -72,8 +70,9 @@ public final class SourceLayout {
   }
 
   public Path getOutputDirectory(SourceSet sourceSet) {
-    Path moduleDirectory = workspace.resolvePath(sourceSet.module().directory());
-    return moduleDirectory.resolve(sourceSet.isTest() ? "build/test-classes" : "build/classes");
+    return buildDirectoriesByModule
+        .getOrDefault(sourceSet.module().directory(), workspace.resolvePath("build"))
+        .resolve(sourceSet.isTest() ? "test-classes" : "classes");
   }
 
   /** Returns a hash of each source set's settings and library files, by its id. */
@@ -116,10 +115,17 @@ public final class SourceLayout {
         && !(path.endsWith("module-info.java") && getSourceSet(path).isTest());
   }
 
+  /** Without a build file beside it, a module's output would pass for files of the user's. */
+  private Path chooseBuildDirectory(String moduleDirectory) {
+    Path directory = workspace.resolvePath(moduleDirectory);
+    return moduleDirectory.isEmpty() || IgnoredPaths.hasBuildFile(directory)
+        ? directory.resolve("build")
+        : workspace.resolvePath("build/cortado/modules/" + moduleDirectory + "/build");
+  }
+
   private boolean isSkippedDirectory(Path directory) {
-    return outputDirectories.contains(directory)
-        || sourceSetsByRoot.containsKey(directory)
-        || directory.endsWith(".git");
+    return sourceSetsByRoot.containsKey(directory)
+        || IgnoredPaths.isIgnored(directory, workspace.relativizePath(directory));
   }
 
   private static List<?> describeFiles(List<Path> paths) {

@@ -1,6 +1,7 @@
 package dev.cortado.tooling.layout;
 
 import java.io.IOException;
+import java.nio.file.DirectoryStream;
 import java.nio.file.FileVisitResult;
 import java.nio.file.Files;
 import java.nio.file.Path;
@@ -24,7 +25,8 @@ final class DirectoryListing {
         root,
         new SimpleFileVisitor<>() {
           @Override
-          public FileVisitResult preVisitDirectory(Path directory, BasicFileAttributes attributes) {
+          public FileVisitResult preVisitDirectory(Path directory, BasicFileAttributes attributes)
+              throws IOException {
             return directory.equals(root) || !isIgnored(root, directory)
                 ? FileVisitResult.CONTINUE
                 : FileVisitResult.SKIP_SUBTREE;
@@ -47,10 +49,18 @@ final class DirectoryListing {
     return files;
   }
 
-  private static boolean isIgnored(Path root, Path directory) {
+  private static boolean isIgnored(Path root, Path directory) throws IOException {
     String name = directory.getFileName().toString();
     return name.startsWith(".")
         || name.equals("node_modules")
-        || (directory.getParent().equals(root) && OUTPUT_DIRECTORY_NAMES.contains(name));
+        || (directory.getParent().equals(root)
+            && OUTPUT_DIRECTORY_NAMES.contains(name)
+            && !isPackage(directory));
+  }
+
+  private static boolean isPackage(Path directory) throws IOException {
+    try (DirectoryStream<Path> sources = Files.newDirectoryStream(directory, "*.java")) {
+      return sources.iterator().hasNext();
+    }
   }
 }

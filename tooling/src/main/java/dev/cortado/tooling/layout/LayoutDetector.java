@@ -1,5 +1,6 @@
 package dev.cortado.tooling.layout;
 
+import dev.cortado.tooling.files.IgnoredPaths;
 import dev.cortado.tooling.layout.ProjectLayout.BuildRoot;
 import java.io.IOException;
 import java.nio.file.Files;
@@ -14,25 +15,29 @@ import java.util.regex.Pattern;
 import java.util.stream.Stream;
 
 final class LayoutDetector {
-  private static final Set<String> BUILD_FILE_NAMES =
-      Set.of(
-          "pom.xml", "build.gradle", "build.gradle.kts", "settings.gradle", "settings.gradle.kts");
   private static final Predicate<String> IS_TEST_ROOT =
       Pattern.compile("(^|/)tests?(/|$)").asPredicate();
   private static final Predicate<String> IS_LIBRARY_JAR =
       Pattern.compile("(?i)(^|/)libs?/.*(?<!-sources|-javadoc)\\.jar$").asPredicate();
+
+  /** An IDE's output holds old copies of the libraries, or of the project's own classes. */
+  private static final Predicate<String> IS_PACKAGED_JAR =
+      Pattern.compile("(^|/)(build|dist|out|target)/").asPredicate();
 
   private LayoutDetector() {}
 
   static ProjectLayout detectLayout(Path directory) throws IOException {
     Path root = directory.toRealPath();
     List<Path> files = DirectoryListing.listFiles(root);
-    List<String> allRoots = relativizePaths(root, SourceRoots.deriveRoots(root, files)).toList();
+    List<Path> derivedRoots = SourceRoots.deriveRoots(root, files);
+    List<String> allRoots = relativizePaths(root, derivedRoots).toList();
     List<String> mainRoots = allRoots.stream().filter(IS_TEST_ROOT.negate()).toList();
     List<String> sourceRoots = mainRoots.isEmpty() ? List.of(getDefaultRoot(root)) : mainRoots;
-    List<String> libraryJars = relativizePaths(root, files).filter(IS_LIBRARY_JAR).toList();
+    List<String> libraryJars =
+        relativizePaths(root, files).filter(IS_LIBRARY_JAR.and(IS_PACKAGED_JAR.negate())).toList();
     return new ProjectLayout(
         findBuildRoots(root, files),
+        ModuleDirectories.findDirectories(root, Set.copyOf(derivedRoots), files),
         sourceRoots,
         allRoots.stream().filter(IS_TEST_ROOT).toList(),
         sourceRoots.stream().map(LayoutDetector::getResourceRoot).toList(),
@@ -46,7 +51,7 @@ final class LayoutDetector {
   private static List<BuildRoot> findBuildRoots(Path root, List<Path> files) {
     SortedSet<Path> directories = new TreeSet<>();
     for (Path file : files) {
-      if (BUILD_FILE_NAMES.contains(file.getFileName().toString())) {
+      if (IgnoredPaths.BUILD_FILE_NAMES.contains(file.getFileName().toString())) {
         directories.add(file.getParent());
       }
     }

@@ -1,13 +1,17 @@
 package dev.cortado.tooling.testing;
 
 import dev.cortado.tooling.javac.CompilerService;
+import dev.cortado.tooling.javac.ProjectSources;
 import dev.cortado.tooling.javac.SourceFile;
 import dev.cortado.tooling.rpc.RpcServer;
 import dev.cortado.tooling.rpc.Workers;
 import dev.cortado.tooling.testing.runner.TestSelector;
+import dev.cortado.tooling.workspace.ProjectModule;
 import dev.cortado.tooling.workspace.Workspace;
 import java.nio.file.Path;
+import java.util.Comparator;
 import java.util.List;
+import java.util.Objects;
 import java.util.Optional;
 import java.util.concurrent.Executor;
 
@@ -20,7 +24,8 @@ public final class TestingMethods {
 
   record ReportParams(long offset) {}
 
-  record FrameParams(String className, String fileName) {}
+  /** The module of {@code activePath}, if not null, is preferred when several have the file. */
+  record FrameParams(String className, String fileName, String activePath) {}
 
   private TestingMethods() {}
 
@@ -57,17 +62,22 @@ public final class TestingMethods {
         FrameParams.class,
         executor,
         (params, request) ->
-            findFrameSource(compiler, params).map(workspace::relativizePath).orElse(null));
+            findFrameSource(workspace, compiler.getSources(), params)
+                .map(workspace::relativizePath)
+                .orElse(null));
   }
 
   /** Matches the declared package, which can differ from the file's directory. */
-  private static Optional<Path> findFrameSource(CompilerService compiler, FrameParams frame) {
+  private static Optional<Path> findFrameSource(
+      Workspace workspace, ProjectSources sources, FrameParams frame) {
     String className = frame.className();
     String packageName = className.substring(0, Math.max(className.lastIndexOf('.'), 0));
-    return compiler.getSources().listFiles().stream()
+    Path activeFile = workspace.resolvePath(Objects.requireNonNullElse(frame.activePath(), ""));
+    ProjectModule activeModule = sources.getLayout().getSourceSet(activeFile).module();
+    return sources.listFiles().stream()
         .filter(file -> file.header().packageName().equals(packageName))
-        .map(SourceFile::path)
-        .filter(path -> path.endsWith(frame.fileName()))
-        .findFirst();
+        .filter(file -> file.path().endsWith(frame.fileName()))
+        .max(Comparator.comparing(file -> file.sourceSet().module().equals(activeModule)))
+        .map(SourceFile::path);
   }
 }

@@ -109,6 +109,38 @@ class LayoutDetectorTest {
   }
 
   @Test
+  void derivesTheRootFromATopLevelPackageNamedBuild() throws IOException {
+    writeFile(root, "build/Step.java", "package build;");
+
+    assertThat(detectLayout().sourceRoots()).containsExactly("");
+  }
+
+  @Test
+  void separatesOnlyTheDirectoriesThatRepeatASourceFile() throws IOException {
+    writeFile(root, "first/Main.java", "");
+    writeFile(root, "second/src/Main.java", "");
+    writeFile(root, "common/src/Console.java", "");
+
+    assertThat(detectLayout().moduleDirectories()).containsExactly("first", "second");
+  }
+
+  @Test
+  void separatesTheProjectsOfAnEclipseWorkspace() throws IOException {
+    writeFile(root, "Tarea1/src/module-info.java", "module Tarea1 {}");
+    writeFile(root, "Tarea2/src/module-info.java", "module Tarea2 {}");
+
+    assertThat(detectLayout().moduleDirectories()).containsExactly("Tarea1", "Tarea2");
+  }
+
+  @Test
+  void omitsTheLibrariesThatNetBeansCopiedToDist() throws IOException {
+    writeFile(root, "dist/lib/curso-1.jar", "");
+    writeFile(root, "lib/curso-2.jar", "");
+
+    assertThat(detectLayout().libraryJars()).containsExactly("lib/curso-2.jar");
+  }
+
+  @Test
   void doesNotFollowASymbolicLinkCycle() throws IOException {
     writeFile(root, "src/Main.java", "class Main {}");
     Files.createSymbolicLink(root.resolve("loop"), root);
