@@ -52,7 +52,7 @@ test('a result for an older version of the file is discarded', async () => {
   expect(store.getState().errorCount).toBe(1);
 });
 
-test('text typed while the tooling server is being killed is analysed after its restart', async () => {
+test('text typed while the tooling server is being killed is analyzed after its restart', async () => {
   const { container, startServer, waitForDiagnostic } = await openProject();
   const server: ServerHandle = await startServer.mock.results[0].value;
 

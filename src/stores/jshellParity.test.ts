@@ -34,7 +34,7 @@ $1 * $2
 String nothing = null
 int low = 1, high = 9
 var names = new ArrayList<String>()
-names.add("Ana")
+names.add("Java")
 names
 int[] squares = {1, 4, 9}
 squares[1] = 5

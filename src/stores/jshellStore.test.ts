@@ -42,7 +42,7 @@ test("hides the server's libraries from snippets", async () => {
 
 test('completes the members of a variable', async () => {
   const { getState, evaluateInput } = await openJShell();
-  await evaluateInput('String name = "Ana"');
+  await evaluateInput('String name = "Java"');
 
   expect(await getState().findCompletions('name.toUp', new AbortController().signal)).toEqual({
     startOffset: 5,

@@ -12,7 +12,7 @@ const NON_TEXT_COLORS = [
   'scrim',
 ];
 
-/** WCAG's relative luminance of a `#rrggbb` colour. */
+/** WCAG's relative luminance of a `#rrggbb` color. */
 function getLuminance(color: string) {
   const [red, green, blue] = [1, 3, 5]
     .map((offset) => parseInt(color.slice(offset, offset + 2), 16) / 255)
@@ -30,7 +30,7 @@ test.each([
   ['light', 'card'],
   ['dark', 'background'],
   ['dark', 'card'],
-] as const)('every %s text colour has a contrast of 4.5 on %s', (colorScheme, surface) => {
+] as const)('every %s text color has a contrast of 4.5 on %s', (colorScheme, surface) => {
   const palette = palettes[colorScheme];
   const textColors = Object.keys(palette).filter(
     (name) => !NON_TEXT_COLORS.includes(name),

@@ -2,7 +2,7 @@ import { MD3DarkTheme, MD3LightTheme, configureFonts, type MD3Theme } from 'reac
 import { applyAlpha, palettes, type ColorScheme } from './palette';
 import { BACKDROP_OPACITY, fontFamilies } from './tokens';
 
-/** Maps the palette onto every Material colour role. */
+/** Maps the palette onto every Material color role. */
 export function createPaperTheme(colorScheme: ColorScheme): MD3Theme {
   const palette = palettes[colorScheme];
   return {

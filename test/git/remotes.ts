@@ -30,7 +30,7 @@ export async function startRemote(files: FileContents = MAIN_FILE, { isPrivate =
   runGit(rootDirectory, 'init', '--bare', '--initial-branch=main', repositoryPath);
   runGit(workTree, 'init');
 
-  /** Commits as a teammate would, on top of the previous call's commit. */
+  /** Commits from another clone, on top of the previous call's commit. */
   function pushFiles(newFiles: FileContents, branch = 'main') {
     writeFiles(workTree, newFiles);
     commitAll(workTree, 'Update the files');
@@ -43,7 +43,7 @@ export async function startRemote(files: FileContents = MAIN_FILE, { isPrivate =
   return { url, host: new URL(url).host, repositoryPath, gitDirectory, listener, pushFiles };
 }
 
-/** Records a clone of `remote` that Git made, which spares the test a JVM. */
+/** Records a clone of `remote` that Git made, so that the test needs no JVM. */
 export function addClonedProject(
   container: AppContainer,
   remote: { url: string; gitDirectory: string },

@@ -69,6 +69,6 @@ test('a move onto an existing file names the target', async () => {
 
 test('a move of a missing file names the source', async () => {
   await expect(
-    runtime.fileSystem.move(`${directory}/Gone.java`, `${directory}/App.java`),
-  ).rejects.toMatchObject({ code: 'FILE_NOT_FOUND', details: { name: 'Gone.java' } });
+    runtime.fileSystem.move(`${directory}/Missing.java`, `${directory}/App.java`),
+  ).rejects.toMatchObject({ code: 'FILE_NOT_FOUND', details: { name: 'Missing.java' } });
 });

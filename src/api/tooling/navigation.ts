@@ -10,7 +10,6 @@ import { defineRequest } from '../rpc/protocol';
 export interface Reference extends Location {
   /** The line that contains the reference, with its indentation. `range` indexes into it. */
   lineText: string;
-  isDeclaration: boolean;
 }
 
 export interface DocumentSymbol {

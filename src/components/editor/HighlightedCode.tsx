@@ -8,7 +8,7 @@ interface HighlightedCodeProps extends Omit<ComponentProps<typeof Text>, 'childr
   code: string;
 }
 
-/** A Java snippet as static text, in the editor's colours. */
+/** A Java snippet as static text, in the editor's colors. */
 export function HighlightedCode({ code, ...textProps }: HighlightedCodeProps): ReactNode {
   const spans = useMemo(() => highlightCode(LANGUAGES.java, code), [code]);
   return (

@@ -18,7 +18,7 @@ const VALUE_PREFIX_PATTERN = /^(\S+ ==> )/m;
 interface JShellEntryRowProps {
   entry: JShellEntry;
   isEvaluating: boolean;
-  /** Whether the variables of this and earlier entries are gone. */
+  /** Whether the variables of this and earlier entries no longer exist. */
   isSessionEnd: boolean;
 }
 

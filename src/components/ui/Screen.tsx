@@ -7,7 +7,7 @@ import { usePalette } from '@/theme/usePalette';
 
 interface ScreenProps {
   children: ReactNode;
-  /** The colour behind the system's navigation bar. */
+  /** The color behind the system's navigation bar. */
   bottomInsetColor?: PaletteColor;
 }
 

@@ -3,7 +3,7 @@ import CheckboxCircleLine from 'react-native-remix-icon/src/icons/CheckboxCircle
 import ErrorWarningLine from 'react-native-remix-icon/src/icons/ErrorWarningLine';
 import InformationLine from 'react-native-remix-icon/src/icons/InformationLine';
 
-/** The icon of each kind of message. Each key is also a palette colour. */
+/** The icon of each kind of message. Each key is also a palette color. */
 export const toneIcons = {
   info: InformationLine,
   success: CheckboxCircleLine,

@@ -13,7 +13,7 @@ const PANELS: Record<PanelTab, ComponentType> = {
   tests: TestsPanel,
 };
 
-/** Memoised because the panel's frame renders on each step of the keyboard's animation. */
+/** Memoized because the panel's frame renders on each step of the keyboard's animation. */
 export const PanelContent = memo(function PanelContent(): ReactNode {
   const ActivePanel = PANELS[useAppStore(createPanelStore, (state) => state.activeTab)];
   return <ActivePanel />;

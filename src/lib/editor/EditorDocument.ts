@@ -51,7 +51,7 @@ const readOnlyCompartment = new Compartment();
 
 /** The text, selection and undo history of one open file. It outlives the editor that shows it. */
 export class EditorDocument {
-  /** Where the editor last showed this document. While it is null, the editor centres the caret. */
+  /** Where the editor last showed this document. While it is null, the editor centers the caret. */
   scrollPosition: ScrollPosition | null = null;
 
   private currentState: EditorState;
@@ -108,13 +108,13 @@ export class EditorDocument {
     return toTextPosition(toPosition(this.state.doc, this.state.selection.main.head));
   }
 
-  /** Moves the caret to `position`, clamped to the text, and centres it if it is out of view. */
+  /** Moves the caret to `position`, clamped to the text, and centers it if it is out of view. */
   revealPosition(position: TextPosition): void {
     const offset = getOffset(this.state.doc, position);
     this.revealRange(offset, offset);
   }
 
-  /** Selects `from`..`to` and centres it if it is out of view. */
+  /** Selects `from`..`to` and centers it if it is out of view. */
   revealRange(from: number, to: number): void {
     this.scrollPosition = null;
     this.dispatch({

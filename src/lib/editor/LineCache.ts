@@ -2,7 +2,7 @@ const MAX_LINE_COUNT = 512;
 /** Each keystroke in a 1 MB line creates a 1 MB key, so the keys' total length is limited too. */
 const MAX_TOTAL_LENGTH = 4_000_000;
 
-/** Memoises a function of a line's text for the most recently used lines. */
+/** Memoizes a function of a line's text for the most recently used lines. */
 export class LineCache<Value> {
   private recentValues = new Map<string, Value>();
   private olderValues = new Map<string, Value>();

@@ -24,14 +24,14 @@ export function createGradleEditor(dsl: Dsl): BuildFileEditor {
     addDependency(text, dependency) {
       const statements = parseScript(text, dsl);
       const list = statements.find(isDependenciesBlock);
-      const neighbour = list && listBlockStatements(list).at(-1);
+      const neighbor = list && listBlockStatements(list).at(-1);
       const indentation =
-        [neighbour, ...statements.flatMap(listBlockStatements)]
+        [neighbor, ...statements.flatMap(listBlockStatements)]
           .map((statement) => findOwnIndentation(text, statement?.start))
           .find(Boolean) ?? '    ';
       const notation = `${formatLibrary(dependency)}:${dependency.version}`;
       const line =
-        indentation + CONFIGURATIONS[dependency.scope] + formatArgument(notation, dsl, neighbour);
+        indentation + CONFIGURATIONS[dependency.scope] + formatArgument(notation, dsl, neighbor);
       if (list) return appendToBlock(text, list.end - 1, [line]);
 
       const separator = text.endsWith('\n') ? '\n' : '\n\n';
@@ -84,12 +84,12 @@ export function createGradleEditor(dsl: Dsl): BuildFileEditor {
   };
 }
 
-/** In Groovy, follows the parentheses and quotes of `neighbour`. */
-function formatArgument(notation: string, dsl: Dsl, neighbour: Statement | undefined): string {
+/** In Groovy, follows the parentheses and quotes of `neighbor`. */
+function formatArgument(notation: string, dsl: Dsl, neighbor: Statement | undefined): string {
   if (dsl === 'kotlin') return `("${notation}")`;
-  const hasDoubleQuotes = neighbour && getArgumentNodes(neighbour)[0]?.text.startsWith('"');
+  const hasDoubleQuotes = neighbor && getArgumentNodes(neighbor)[0]?.text.startsWith('"');
   const literal = hasDoubleQuotes ? `"${notation}"` : `'${notation}'`;
-  return neighbour?.segments[0]?.argumentNodes && !neighbour.block ? `(${literal})` : ` ${literal}`;
+  return neighbor?.segments[0]?.argumentNodes && !neighbor.block ? `(${literal})` : ` ${literal}`;
 }
 
 function findDeclaration(statements: Statement[], dependency: ExistingDependency): Statement {

@@ -8,7 +8,7 @@ import { LOCAL_VERSION } from './GradleProject';
 const STRING_NOTATION = /^([\w.-]+):([\w.-]+)(?::([\w.+!,()[\]-]*)(?::([\w.-]*))?)?(?:@(\w+))?$/;
 const ALL_JARS_PATTERN = /^(\*\*\/)?\*\.jar$/;
 
-/** Returns the dependencies that `value` denotes, or null if it is not understood. */
+/** Returns the dependencies that `value` denotes, or null if it is not recognized. */
 export async function parseNotation(
   declaration: Declaration,
   value: Value,

@@ -41,7 +41,7 @@ export function buildJvmArguments(runtime: RuntimeInfo, options: JvmOptions): st
   ];
 }
 
-/** Users' code keeps the optimising compiler. Tools start sooner and use less memory without it. */
+/** Users' code keeps the optimizing compiler. Tools start sooner and use less memory without it. */
 function buildResourceArguments(options: JvmOptions): string[] {
   return options.kind === 'program' || options.kind === 'jshell'
     ? ['-Xms16m', `-Xmx${options.heapMb}m`]

@@ -20,8 +20,6 @@ export interface RuntimeInfo {
   javaHome: string;
   /** The JDK's feature version, such as 21, which is also the highest language level. */
   featureVersion: number;
-  /** Whether `lib/src.zip`, the source of the JDK's Javadoc, exists. */
-  hasJdkSources: boolean;
   toolingJar: string;
   mavenHome: string;
   /** The device's IANA time zone identifier. */

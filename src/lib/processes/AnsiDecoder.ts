@@ -13,7 +13,7 @@ const COLOR_NAMES = [
 
 export type AnsiColorName = (typeof COLOR_NAMES)[number];
 
-/** One of the 16 basic colours, which the theme defines, or an exact one. */
+/** One of the 16 basic colors, which the theme defines, or an exact one. */
 export type AnsiColor = { name: AnsiColorName } | { rgb: string };
 
 export interface AnsiStyle {
@@ -31,7 +31,7 @@ export interface StyledText {
 /** The start of an escape sequence, or a carriage return that a line feed may follow. */
 const INCOMPLETE_SUFFIX_PATTERN = /(?:\u001b(?:\[[\d;?]{0,64})?|\r)$/;
 
-/** Anser reports colours as RGB triples. Normal (30-37) and bright (90-97) ones share a name. */
+/** Anser reports colors as RGB triples. Normal (30-37) and bright (90-97) ones share a name. */
 const COLOR_NAMES_BY_RGB = new Map(
   [30, 90].flatMap((firstCode) =>
     COLOR_NAMES.map((name, index) => {

@@ -34,7 +34,7 @@ test('bounds every block without splitting a surrogate pair', () => {
   );
 });
 
-test('applies a colour whose escape sequence spans two chunks until its reset', () => {
+test('applies a color whose escape sequence spans two chunks until its reset', () => {
   const [{ spans }] = decodeChunks('a\u001b[', '1;31mb', 'c\u001b[0md');
 
   expect(spans).toMatchObject([
@@ -44,7 +44,7 @@ test('applies a colour whose escape sequence spans two chunks until its reset', 
   ]);
 });
 
-test('keeps an exact colour', () => {
+test('keeps an exact color', () => {
   const [{ spans }] = decodeChunks('\u001b[38;2;1;2;3mx');
 
   expect(spans[0].style?.color).toEqual({ rgb: 'rgb(1, 2, 3)' });

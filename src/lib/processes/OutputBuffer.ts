@@ -6,7 +6,7 @@ export interface OutputSpan extends StyledText {
   stream: StreamName;
 }
 
-/** A few lines that the output list renders as one row. Immutable, so rows can be memoised. */
+/** A few lines that the output list renders as one row. Immutable, so rows can be memoized. */
 export interface OutputBlock {
   key: string;
   spans: OutputSpan[];

@@ -153,7 +153,7 @@ test('recovers a buffer that could not be saved at the next launch', async () =>
   expect(readdirSync(findRecoveryDirectory(app))).toEqual([]);
 });
 
-test('keeps the text of a closed project when the disk has no room for a recovery file', async () => {
+test('keeps the text of a closed project when the disk has no space for a recovery file', async () => {
   const app = await openTestProject({ 'a.txt': 'a' });
   const { closeProject, openProject } = app.workspaceStore.getState();
   failWrites(app, '/');

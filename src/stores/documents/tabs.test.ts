@@ -22,7 +22,7 @@ test('restores the tabs and the caret at the next launch', async () => {
   expect(getDocument('b.txt')?.getCaretPosition()).toEqual({ line: 2, col: 3 });
 });
 
-test('activates the neighbour of a closed tab', async () => {
+test('activates the neighbor of a closed tab', async () => {
   const { getDocuments } = await openTestProject({ 'a.txt': '', 'b.txt': '' });
   await getDocuments().openFile('a.txt');
   await getDocuments().openFile('b.txt');

@@ -12,7 +12,7 @@ interface Placement {
 }
 
 /** Keeps a run from wrapping, and a glyph that is wider than its columns from being clipped. */
-const SPARE_COLUMNS = 2;
+const PADDING_COLUMNS = 2;
 
 export const TextRows = memo(function TextRows({
   texts,
@@ -40,11 +40,11 @@ const TextRow = memo(
               styles.segment,
               isCluster && {
                 textAlign: 'center',
-                marginLeft: (-SPARE_COLUMNS / 2) * characterWidth,
+                marginLeft: (-PADDING_COLUMNS / 2) * characterWidth,
               },
               {
                 left: geometry.getColumnLeft(column) - originX,
-                width: (width + SPARE_COLUMNS) * characterWidth,
+                width: (width + PADDING_COLUMNS) * characterWidth,
                 height: rowHeight,
                 lineHeight: rowHeight,
                 fontSize,

@@ -36,7 +36,7 @@ import {
 
 type Keymap = Record<string, (viewport: EditorViewport) => void>;
 
-/** Keys that edit the hidden field on every keyboard, and are recognised by that edit. */
+/** Keys that edit the hidden field on every keyboard, and are recognized by that edit. */
 const TEXT_KEYMAP: Keymap = {
   Enter: runFirst(insertLineBreak),
   Backspace: runFirst(deleteBackward),

@@ -11,7 +11,7 @@ function countTokenizedLines(operation) {
   return lineCount;
 }
 
-test('opening a comment recolours the lines below it', () => {
+test('opening a comment recolors the lines below it', () => {
   const document = createDocument('int a;\n'.repeat(100));
   document.highlighter.getTokens(90);
 

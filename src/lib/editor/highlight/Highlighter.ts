@@ -24,12 +24,12 @@ interface LineMemo {
 const BLOCK_LINE_COUNT = 32;
 /** A block further than this from the last checkpoint starts from a guessed state. */
 const LOOKBACK_BLOCK_COUNT = 6;
-/** 20,000 lines take seconds to parse. A greater distance is not worth the battery. */
+/** 20,000 lines take seconds to parse. A greater distance costs too much CPU time. */
 const MAX_CORRECTION_BLOCK_COUNT = 625;
 const MAX_CACHED_BLOCKS = 32;
 const MAX_COMPARISON_DEPTH = 32;
 
-/** Tokenises the lines that are asked for, starting from a parser state saved every 32 lines. */
+/** Tokenizes the lines that are asked for, starting from a parser state saved every 32 lines. */
 export class Highlighter {
   /** `checkpoints[index]` is the exact state at the start of block `index`. */
   private readonly checkpoints: ParserState[];

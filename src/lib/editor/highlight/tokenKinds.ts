@@ -1,6 +1,6 @@
 import type { StringStream } from '@codemirror/language';
 
-/** Each kind is also the name of its colour in the palette. */
+/** Each kind is also the name of its color in the palette. */
 export type TokenKind =
   'keyword' | 'type' | 'method' | 'string' | 'number' | 'annotation' | 'comment';
 

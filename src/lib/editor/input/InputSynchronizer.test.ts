@@ -58,7 +58,7 @@ describe('a write', () => {
     expect(field.text).toContain('run(x)');
   });
 
-  test('is recognised by its revision when a caret move replaces the acknowledgement', () => {
+  test('is recognized by its revision when a caret move replaces the acknowledgement', () => {
     const { document, field, flushAndGetText } = openEditor('run|');
     typeCharacter(document, '(');
     field.runCommands();
@@ -69,7 +69,7 @@ describe('a write', () => {
     expect(flushAndGetText()).toBe('run();|');
   });
 
-  test('is recognised after the timeout when only such a caret move follows', () => {
+  test('is recognized after the timeout when only such a caret move follows', () => {
     const { document, field, flushAndGetText } = openEditor('run|');
     typeCharacter(document, '(');
     field.runCommands();

@@ -66,7 +66,7 @@ export class InputSynchronizer {
     this.eventCount = change.eventCount;
     const revision = readRevision(change.text);
     this.suspendWrites(() => {
-      if (this.pendingWrite) this.settleWrite(revision === this.revision);
+      if (this.pendingWrite) this.completeWrite(revision === this.revision);
 
       const { field } = this;
       const wasTagSelected = field.selection.end === field.text.length;
@@ -94,7 +94,7 @@ export class InputSynchronizer {
         return;
       }
       this.deferredSelections.push(selection);
-      if (areSelectionsEqual(selection, this.pendingWrite.selection)) this.settleWrite(true);
+      if (areSelectionsEqual(selection, this.pendingWrite.selection)) this.completeWrite(true);
       else this.startTimeout(this.pendingWrite);
     });
   }
@@ -123,7 +123,7 @@ export class InputSynchronizer {
     this.synchronize();
   }
 
-  private settleWrite(wasAccepted: boolean): void {
+  private completeWrite(wasAccepted: boolean): void {
     const selections = wasAccepted ? this.deferredSelections.slice(-1) : this.deferredSelections;
     if (wasAccepted && this.pendingWrite) this.field = this.pendingWrite;
     clearTimeout(this.timer);
@@ -138,7 +138,7 @@ export class InputSynchronizer {
     this.timer = setTimeout(() => {
       const lastStart = this.deferredSelections.at(-1)?.start ?? Infinity;
       if (Math.abs(lastStart - selection.start) < MIN_SELECTION_SHIFT / 2) {
-        this.suspendWrites(() => this.settleWrite(true));
+        this.suspendWrites(() => this.completeWrite(true));
       } else {
         this.writeField({ text, selection, eventCount: this.eventCount });
       }

@@ -64,7 +64,7 @@ const SEQUENCES = [
   ['a letter among equal letters', 'a|aa', [commit('a')], 'aa|aa'],
   ['a missing closing bracket before another', '((a|)', [commit(')')], '((a)|)'],
   ['a closing bracket before one that balances the line', '(a|)', [commit(')')], '(a)|'],
-  ['an emoji replaced by its neighbour in Unicode', '😀|', [replaceBefore(2, '😁')], '😁|'],
+  ['an emoji replaced by its neighbor in Unicode', '😀|', [replaceBefore(2, '😁')], '😁|'],
   ['a closing bracket before one that was just inserted', 'f|', [commit('('), commit(')')], 'f()|'],
 ];
 

@@ -7,7 +7,7 @@ export interface LineStart {
 }
 
 /**
- * Maps wrapped lines to rows. Row counts are memoised on the nodes of the immutable rope. An edit
+ * Maps wrapped lines to rows. Row counts are memoized on the nodes of the immutable rope. An edit
  * replaces only the nodes on one path, so the next lookup recounts at most one leaf of 32 lines.
  */
 export class RowIndex {

@@ -77,7 +77,7 @@ export class FileSearch {
     return this.replaceMatches(await this.scan(), replacement);
   }
 
-  /** Selects the match `step` places from the first that starts at or after `offset`, cyclically. */
+  /** Selects the match `step` indexes from the first that starts at or after `offset`, cyclically. */
   private async selectMatch(offset: number, step: number): Promise<void> {
     const matches = await this.scan();
     if (matches.length === 0) return;

@@ -63,7 +63,7 @@ function findMatchesStartingIn(
   from: number,
   to: number,
 ): Match[] {
-  // CodeMirror's literal search normalises each character in JavaScript; its RegExp search is native.
+  // CodeMirror's literal search normalizes each character in JavaScript; its RegExp search is native.
   const query = new SearchQuery({
     search: text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'),
     regexp: true,

@@ -122,7 +122,7 @@ test('moves the origin without moving the text when scrolling rests at the windo
   expect(getTopLineNumber(viewport)).toBe(topLineNumber);
 });
 
-test('corrects the colours inside a very long comment after a jump', () => {
+test('corrects the colors inside a very long comment after a jump', () => {
   const { viewport } = createViewport(createDocument(`/*\n${'int a;\n'.repeat(1000)}*/`));
   viewport.document.revealPosition({ line: 900, col: 1 });
 

@@ -52,7 +52,7 @@ export class EditorViewport {
     this.isFollowingCaret = false;
     this.update(() => {
       if (document.scrollPosition) this.restoreScrollPosition(document.scrollPosition);
-      else this.centreCaret();
+      else this.centerCaret();
     });
     const unsubscribe = document.subscribe((transaction) => this.handleTransaction(transaction));
     return () => {
@@ -123,7 +123,7 @@ export class EditorViewport {
     this.update(() => {
       if (!transaction.scrollIntoView) return;
       const isJump = transaction.isUserEvent('select.reveal');
-      if (isJump && !this.isRowVisible(this.caretOffset)) this.centreCaret();
+      if (isJump && !this.isRowVisible(this.caretOffset)) this.centerCaret();
       else this.revealCaret();
     });
   }
@@ -184,7 +184,7 @@ export class EditorViewport {
     this.tiles.invalidate();
   }
 
-  private centreCaret(): void {
+  private centerCaret(): void {
     const { y } = this.geometry.getPoint(this.document.state.doc, this.caretOffset);
     this.vertical.scrollTo(y - this.options.height / 2);
     this.horizontal.scrollTo(0);
@@ -202,7 +202,7 @@ export class EditorViewport {
       clamp(this.vertical.position, y + rowHeight + margin - height, y - margin),
     );
 
-    // Jumping by a third of the width spares a scroll on each of the next keystrokes.
+    // Jumping by a third of the width avoids a scroll on each of the next keystrokes.
     this.growContentWidth(Math.round((x - gutterWidth) / characterWidth));
     const maxX = width - CARET_MARGIN;
     const visibleX = x - this.horizontal.position;

@@ -71,8 +71,8 @@ export class ScrollAxis {
   private chooseOrigin(position: number): number {
     const offset = position - this.origin;
     if (offset >= MAX_WINDOW_SIZE / 4 && offset <= (MAX_WINDOW_SIZE * 3) / 4) return this.origin;
-    const centredOrigin = roundUpToTile(position - MAX_WINDOW_SIZE / 2);
-    return clamp(centredOrigin, 0, roundUpToTile(this.contentSize - MAX_WINDOW_SIZE));
+    const centeredOrigin = roundUpToTile(position - MAX_WINDOW_SIZE / 2);
+    return clamp(centeredOrigin, 0, roundUpToTile(this.contentSize - MAX_WINDOW_SIZE));
   }
 }
 

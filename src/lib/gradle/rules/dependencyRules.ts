@@ -64,14 +64,14 @@ async function readDependency(
     return /annotationProcessor/i.test(configuration) ? project.processors : project.dependencies;
   }
 
-  let isUnderstood = true;
+  let isRecognized = true;
   for (const value of values) {
     const dependencies = await parseNotation(
       declaration,
       isPlatform(value) ? value.values[0] : value,
       scope,
     );
-    isUnderstood &&= dependencies !== null;
+    isRecognized &&= dependencies !== null;
     for (const dependency of dependencies ?? []) {
       applyOptions(declaration, dependency);
       if (isPlatform(value) && dependency.version === '') {
@@ -81,7 +81,7 @@ async function readDependency(
       }
     }
   }
-  return isUnderstood;
+  return isRecognized;
 }
 
 /** Kotlin also takes the parts of one notation as separate arguments: `api("group", "name", "1.0")`. */

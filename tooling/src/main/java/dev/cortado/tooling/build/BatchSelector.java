@@ -111,7 +111,7 @@ final class BatchSelector {
                 file ->
                     pass.includesFile(file)
                         && hasResult(pass, file, result -> !result.hasErrors()));
-    Predicate<SourceFile> isWorthRetrying =
+    Predicate<SourceFile> shouldRetry =
         file ->
             isEveryFileValid
                 || !(retriedPaths.contains(file.path())
@@ -121,7 +121,7 @@ final class BatchSelector {
             .filter(
                 file ->
                     hasResult(pass, file, result -> !result.isGenerated() && !result.hasErrors()))
-            .filter(isWorthRetrying)
+            .filter(shouldRetry)
             .toList();
     List<SourceFile> batch = files.isEmpty() ? files : createBatch(pass, files);
     batch.forEach(file -> retriedPaths.add(file.path()));

@@ -47,7 +47,7 @@ final class ClassCandidates {
   }
 
   List<Candidate> listAllClasses() {
-    return loadClasses(this::isPlausible, types::listWithImport);
+    return loadClasses(this::isRelevant, types::listWithImport);
   }
 
   List<Candidate> listPackageClasses(String packageName) {
@@ -74,7 +74,7 @@ final class ClassCandidates {
   }
 
   /** Returns the class that an unresolved {@code simpleName} most likely means. */
-  Optional<TypeElement> guessClass(String simpleName) {
+  Optional<TypeElement> findImportCandidate(String simpleName) {
     return index.listImportableClasses(site.file(), simpleName).stream().findFirst();
   }
 
@@ -106,7 +106,7 @@ final class ClassCandidates {
   }
 
   /** A prefix in lower case is probably a variable, so it matches no unfamiliar class. */
-  private boolean isPlausible(IndexedClass entry) {
+  private boolean isRelevant(IndexedClass entry) {
     String prefix = site.matcher().prefix();
     return prefix.isEmpty()
         || prefix.charAt(0) == entry.name().simpleName().charAt(0)

@@ -43,7 +43,7 @@ record QualifiedCandidates(CompletionSite site, CandidateFactory factory, ClassC
       return List.of();
     }
     String name = receiver.toString();
-    Optional<TypeElement> missingClass = classes.guessClass(name);
+    Optional<TypeElement> missingClass = classes.findImportCandidate(name);
     if (missingClass.isPresent() && site.role() != NameRole.IMPORT) {
       return listWithImport(missingClass.get());
     }

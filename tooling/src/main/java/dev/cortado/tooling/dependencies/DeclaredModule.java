@@ -3,7 +3,7 @@ package dev.cortado.tooling.dependencies;
 import java.util.List;
 
 /**
- * A module as the Maven or the Gradle reader understood it. Paths are project-relative.
+ * A module as the Maven or the Gradle reader parsed it. Paths are project-relative.
  *
  * @param coordinates the {@code groupId:artifactId:version} by which other modules depend on it
  * @param managedDependencies Maven's dependency management, or Gradle's constraints

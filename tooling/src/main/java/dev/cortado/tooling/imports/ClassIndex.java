@@ -74,7 +74,10 @@ public final class ClassIndex {
     return classes;
   }
 
-  /** Returns the classes named {@code simpleName} that {@code file} can import, likeliest first. */
+  /**
+   * Returns the classes named {@code simpleName} that {@code file} can import, highest ranked
+   * first.
+   */
   public List<TypeElement> listImportableClasses(AnalyzedFile file, String simpleName) {
     Comparator<IndexedClass> order =
         Comparator.<IndexedClass, Boolean>comparing(entry -> entry.source() != Source.PROJECT)

@@ -2,7 +2,7 @@ package dev.cortado.tooling.imports;
 
 /** An entry of the class index. */
 public record IndexedClass(ClassName name, Source source) {
-  /** Likeliest first. */
+  /** Highest ranked first. */
   public enum Source {
     PROJECT,
     LIBRARY,

@@ -8,7 +8,7 @@ import jdk.jshell.SourceCodeAnalysis.Completeness;
 import jdk.jshell.SourceCodeAnalysis.CompletionInfo;
 import jdk.jshell.SourceCodeAnalysis.Suggestion;
 
-/** Analyses what the user typed, without executing it. */
+/** Analyzes what the user typed, without executing it. */
 record InputAnalyzer(SourceCodeAnalysis analysis) {
   /** {@code isComplete} is false when text that needs more lines follows {@code snippets}. */
   record SplitInput(List<String> snippets, boolean isComplete) {}

@@ -13,7 +13,7 @@ import java.util.List;
 import java.util.Set;
 import javax.tools.Diagnostic;
 
-/** Analyses the current text again, so that no fix is based on an outdated diagnostic. */
+/** Analyzes the current text again, so that no fix is based on an outdated diagnostic. */
 record QuickFixProvider(CompilerService compiler, ClassIndex classIndex, OutlineCache outlines) {
   List<QuickFix> listFixes(Path path, Range range, int tabSize) {
     String text = compiler.readText(path);

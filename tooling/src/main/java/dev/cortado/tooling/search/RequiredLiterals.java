@@ -10,7 +10,7 @@ import java.util.regex.Pattern;
 record RequiredLiterals(List<List<String>> alternatives) {
   private static final RequiredLiterals UNKNOWN = new RequiredLiterals(List.of(List.of()));
 
-  /** The subset of regex syntax that is analysed. Analysis stops at anything else. */
+  /** The subset of regex syntax that is analyzed. Analysis stops at anything else. */
   private static final Pattern TOKEN =
       Pattern.compile(
           """

@@ -35,7 +35,7 @@ class CompletionRankingTest extends CompletionTestCase {
   }
 
   @Test
-  void ranksTheCommonClassAboveItsNamesake() {
+  void ranksTheCommonClassAboveAnotherOfTheSameName() {
     CompletionItem item = getFirstItem("class Main { List‸ }");
 
     assertThat(item.labelDetails().description()).isEqualTo("java.util");

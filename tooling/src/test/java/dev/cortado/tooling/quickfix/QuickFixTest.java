@@ -12,7 +12,7 @@ import org.junit.jupiter.params.provider.ValueSource;
 
 class QuickFixTest extends EditorTestCase {
   @Test
-  void offersTheLikeliestImportFirst() {
+  void offersTheHighestRankedImportFirst() {
     assertThat(listActions("class Main { ‸List<String> names; }"))
         .extracting(action -> action.data().name())
         .containsExactly("java.util.List", "java.awt.List");
