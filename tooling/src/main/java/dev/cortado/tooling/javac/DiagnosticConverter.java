@@ -60,14 +60,18 @@ final class DiagnosticConverter {
     if (value == null) {
       return new Argument("");
     }
-    // The template of compiler.note.proc.messager is "{0}".
-    JCDiagnostic wrapper =
-        factory.create(JCDiagnostic.DiagnosticType.NOTE, null, null, "proc.messager", value);
-    return new Argument(
-        formatMessage(wrapper), value instanceof Formattable ? value.toString() : null, null);
+    String code = value instanceof Formattable ? value.toString() : null;
+    return new Argument(formatMessage(wrapValue(value)), code, null);
+  }
+
+  /** The template of compiler.note.proc.messager is "{0}". */
+  private JCDiagnostic wrapValue(Object value) {
+    return factory.create(JCDiagnostic.DiagnosticType.NOTE, null, null, "proc.messager", value);
   }
 
   private String formatMessage(JCDiagnostic diagnostic) {
+    // Only format() clears the type variables of earlier messages, which would turn E into E#2.
+    formatter.format(wrapValue(""), Locale.ROOT);
     return formatter.formatMessage(diagnostic, Locale.ROOT);
   }
 }

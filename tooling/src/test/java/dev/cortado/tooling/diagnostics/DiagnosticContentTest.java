@@ -31,6 +31,13 @@ class DiagnosticContentTest extends ProjectTestBase {
   }
 
   @Test
+  void doesNotNumberTypeVariablesAcrossMessages() {
+    List<SourceDiagnostic> warnings = project.openFile("src/A.java", createClass("List a; Set b;"));
+
+    assertThat(warnings.get(1).message()).endsWith("Set<E>");
+  }
+
+  @Test
   void exposesNestedArgumentsForTranslation() {
     Argument fragment =
         getOnlyDiagnostic(createClass("int count = \"\";")).data().arguments().get(0);
