@@ -22,7 +22,6 @@ export function ProcessInput({ process, onSend }: ProcessInputProps): ReactNode 
   const { t } = useTranslation();
   const { javaRuntime } = useContainer().services;
   const [text, setText] = useState('');
-  const label = t('processes.input.placeholder', { name: getProcessName(process) });
 
   function sendLine(): void {
     setText('');
@@ -39,8 +38,8 @@ export function ProcessInput({ process, onSend }: ProcessInputProps): ReactNode 
     <View className="flex-row items-center gap-1 py-2 pr-1 pl-3">
       <TextBox
         className="flex-1"
-        accessibilityLabel={label}
-        placeholder={label}
+        accessibilityLabel={t('processes.input.label', { name: getProcessName(process) })}
+        placeholder={t('processes.input.placeholder')}
         returnKeyType="send"
         submitBehavior="submit"
         value={text}

@@ -92,7 +92,7 @@ test('shows the editor and a notice when the tooling server cannot start', async
 
   await renderApp({ container, location: `/workspace/${id}` });
 
-  expect(await screen.findByText('The Java tools aren’t running')).toBeOnTheScreen();
+  expect(await screen.findByText('The Java tools are not running')).toBeOnTheScreen();
   await waitFor(() => expect(getEditorText()).toBe(MAIN_SOURCE));
 });
 

@@ -1,5 +1,5 @@
 export const build = {
-  loadFailed: 'Could not read the build',
+  loadFailed: 'The build files could not be read',
   root: {
     title: 'Choose the folder to build',
     message: 'Cortado builds one folder at a time. You can change it later.',

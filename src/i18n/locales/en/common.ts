@@ -31,7 +31,7 @@ export const common = {
     cancel: 'Keep editing',
   },
   errors: {
-    CANCELLED: 'Cancelled',
+    CANCELLED: 'Canceled',
     OFFLINE: "You're offline",
     OUT_OF_MEMORY: 'The Java tools ran out of memory.',
     TOOLING_SERVER_STOPPED: 'The Java tools stopped unexpectedly. Try again.',

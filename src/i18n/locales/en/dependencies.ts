@@ -9,7 +9,7 @@ export const dependencies = {
   optionsFor: 'Options for {{name}}',
   changeVersion: 'Change version',
   showDeclaration: 'Show in build file',
-  showError: 'Show the error',
+  showError: 'Show error',
   remove: 'Remove',
   removed: 'Removed {{name}} from {{path}}',
   version: 'Version',

@@ -5,7 +5,7 @@ export const explorer = {
   copyPath: 'Copy path',
   pathCopied: 'Path copied',
   location: 'In {{location}}',
-  cannotList: 'The files can’t be listed',
+  cannotList: 'The files could not be listed',
   empty: { title: 'No files yet', message: 'Tap + to create your first class.' },
   create: {
     class: 'New class',
@@ -26,9 +26,9 @@ export const explorer = {
   name: 'Name',
   renameTitle: 'Rename {{name}}',
   deleteTitle: 'Delete {{name}}?',
-  deleteFile: 'The file will be removed from this phone. This cannot be undone.',
-  deleteDirectory: 'Everything in it will be removed from this phone. This cannot be undone.',
-  deleteLink: 'Only the link will be removed, not what it points to.',
+  deleteFile: 'The file will be deleted from this phone. This cannot be undone.',
+  deleteDirectory: 'Everything in it will be deleted from this phone. This cannot be undone.',
+  deleteLink: 'Only the link will be deleted, not what it points to.',
   linkUnavailable: '{{name}} is a link to something that is not in this project.',
   marks: {
     mainClass: 'Main class',

@@ -22,8 +22,8 @@ export const find = {
   fileCount_one: '1 file',
   fileCount_other: '{{count}} files',
   truncated: 'Showing the first 1,000 results. Narrow your search to see the rest.',
-  oversized_one: '{{name}} was skipped because it is over 16 MB.',
-  oversized_other: '{{count}} files were skipped because they are over 16 MB.',
+  oversized_one: '{{name}} was skipped because it is larger than 16 MB.',
+  oversized_other: '{{count}} files were skipped because they are larger than 16 MB.',
   matchLabel: 'Line {{line}}: {{text}}',
   errors: {
     INVALID_PATTERN: 'Invalid pattern',

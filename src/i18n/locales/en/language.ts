@@ -12,7 +12,7 @@ export const language = {
   raiseLevel: 'Use Java {{languageLevel}}',
   resolve: 'Resolve',
   noProblems: { title: 'No problems', message: 'Errors and warnings appear here as you type.' },
-  problemsHint: 'Long-press a problem to copy it or to exclude its file from the build.',
+  problemsHint: 'Touch and hold a problem to copy it or to exclude its file from the build.',
   copyMessage: 'Copy message',
   problemLabels: {
     error: 'Error: {{message}}, {{location}}',
@@ -28,7 +28,7 @@ export const language = {
   outlineEmpty: 'No declarations found',
   rename: {
     title: 'Rename {{name}}',
-    message: 'Every use in the project changes too.',
+    message: 'Every usage in the project changes too.',
     label: 'New name',
     done_one: 'Renamed in 1 file',
     done_other: 'Renamed in {{count}} files',

@@ -7,7 +7,7 @@ export const processes = {
   clearMessage: 'Their output will be deleted. Running programs keep running.',
   emptyTitle: 'No processes yet',
   emptyMessage: 'Open a project and tap Run. Programs keep running when you leave the app.',
-  missingTitle: 'This process is no longer listed',
+  missingTitle: 'This process is no longer in the list',
   missingMessage: 'Its output was cleared.',
   startedAt: 'started {{time}}',
   yesterday: 'yesterday {{time}}',
@@ -32,7 +32,8 @@ export const processes = {
     failedNotice: 'The program crashed, or Android ended it to free memory.',
   },
   input: {
-    placeholder: 'Type input for {{name}}',
+    label: 'Type input for {{name}}',
+    placeholder: 'Type input here',
     send: 'Send input',
     end: 'End input',
     endKey: 'EOF',
@@ -47,7 +48,7 @@ export const processes = {
     title_other: '{{count}} programs running',
     hint: 'Tap to see the output or stop a program',
     clone: 'Cloning a repository',
-    resolve: 'Downloading dependencies',
+    resolve: 'Downloading libraries',
   },
   errors: {
     SOURCE_NOT_IN_PROJECT: '{{name}} is not part of this project.',

@@ -33,8 +33,8 @@ export const projects = {
   renameTitle: 'Rename project',
   deleteTitle: 'Delete {{name}}?',
   deleteMessage:
-    'Its running programs will stop and all its files will be removed from this phone. This cannot be undone.',
+    'Its running programs will stop and all its files will be deleted from this phone. This cannot be undone.',
   errors: {
-    PROJECT_HAS_RUNNING_PROCESS: 'Stop this project’s running programs before renaming it.',
+    PROJECT_HAS_RUNNING_PROCESS: "Stop this project's running programs before renaming it.",
   },
 };

@@ -1,7 +1,7 @@
 export const runtime = {
   errors: {
     FILE_ACCESS_DENIED: 'Cortado does not have permission to use {{name}}.',
-    FILE_BINARY: '{{name}} is not a text file.',
+    FILE_BINARY: '{{name}} is binary or UTF-16. Cortado edits UTF-8 text.',
     FILE_CHANGED_ON_DISK: '{{name}} was changed outside the editor.',
     FILE_EXISTS: '{{name}} already exists.',
     FILE_IO_FAILED: 'A file could not be read or written: {{message}}',

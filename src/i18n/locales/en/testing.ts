@@ -6,6 +6,7 @@ export const testing = {
   runAtCursor: 'Run test at cursor',
   rerunFailed: 'Rerun failed',
   rerunNamed: 'Rerun {{name}}',
+  starting: 'Starting tests…',
   stop: 'Stop tests',
   expected: 'Expected',
   actual: 'Actual',

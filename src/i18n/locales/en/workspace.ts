@@ -4,11 +4,11 @@ export const workspace = {
   git: 'Git',
   settings: 'Settings',
   backToProjects: 'Back to Projects',
-  cannotOpenProject: 'This project can’t be opened',
-  cannotOpenFile: 'This file can’t be opened',
+  cannotOpenProject: 'This project could not be opened',
+  cannotOpenFile: 'This file could not be opened',
   noOpenFile: {
     title: 'No open files',
-    message: 'Pick a file in the package explorer, or create a new class there.',
+    message: 'Choose a file in the package explorer, or create a new class there.',
     action: 'Browse files',
   },
   tabs: {
@@ -50,12 +50,12 @@ export const workspace = {
   },
   saveFailed: { title: '{{name}} is not saved', discard: 'Discard changes' },
   encoding: {
-    title: '{{name}} is not UTF-8, so it’s read-only',
-    message: 'It’s shown as Windows-1252. If the accents look right, convert it to edit it.',
+    title: '{{name}} is not UTF-8, so it is read-only',
+    message: 'It is shown as Windows-1252. If the accents look right, convert it to edit it.',
     convert: 'Convert from Windows-1252',
   },
   tooling: {
-    title: 'The Java tools aren’t running',
+    title: 'The Java tools are not running',
     message: '{{cause}} You can still edit and save open files.',
   },
   errors: {

@@ -25,7 +25,6 @@ export const assist: typeof english = {
     insertSemicolon: "Insertar ';'",
   },
   errors: {
-    FORMAT_SYNTAX_ERROR:
-      'Corrige el error de sintaxis de la línea {{line}} y vuelve a dar formato.',
+    FORMAT_SYNTAX_ERROR: 'Corrige el error de sintaxis de la línea {{line}} y vuelve a formatear.',
   },
 };

@@ -1,9 +1,9 @@
 import type { build as english } from '../en/build';
 
 export const build: typeof english = {
-  loadFailed: 'No se pudo leer la configuración de compilación',
+  loadFailed: 'No se pudieron leer los archivos de compilación',
   root: {
-    title: 'Elige la carpeta que se compila',
+    title: 'Elige qué carpeta compilar',
     message: 'Cortado compila una carpeta a la vez. Puedes cambiarla después.',
     maven: 'Proyecto de Maven',
     gradle: 'Proyecto de Gradle',
@@ -52,6 +52,6 @@ export const build: typeof english = {
     UNSUPPORTED_PLUGIN: 'Plugin de Gradle no compatible: {{detail}}',
     UNSUPPORTED_TASK: 'Tarea de Gradle no compatible: {{detail}}',
     MAVEN_SETTINGS_INVALID: 'El archivo settings.xml de Maven no es válido: {{reason}}',
-    GOALS_REQUIRED: 'Escribe un objetivo, como verify.',
+    GOALS_REQUIRED: 'Ingresa un objetivo, como verify.',
   },
 };

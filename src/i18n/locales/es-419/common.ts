@@ -11,7 +11,7 @@ export const common: typeof english = {
   create: 'Crear',
   decrease: 'Reducir {{name}}',
   delete: 'Eliminar',
-  dismiss: 'Descartar',
+  dismiss: 'Ocultar',
   increase: 'Aumentar {{name}}',
   loading: 'Cargando',
   moreActions: 'Más acciones',
@@ -39,7 +39,7 @@ export const common: typeof english = {
     OUT_OF_MEMORY: 'Las herramientas de Java se quedaron sin memoria.',
     TOOLING_SERVER_STOPPED:
       'Las herramientas de Java se detuvieron de forma inesperada. Vuelve a intentarlo.',
-    NAME_REQUIRED: 'Escribe un nombre.',
+    NAME_REQUIRED: 'Ingresa un nombre.',
     PROJECT_NAME_TOO_LONG: 'Usa 64 caracteres o menos.',
     PROJECT_NAME_INVALID: 'Usa solo letras, dígitos, _ y -, sin espacios.',
     PROJECT_NAME_TAKEN: 'Ya existe un proyecto con este nombre.',

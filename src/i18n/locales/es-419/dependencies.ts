@@ -11,7 +11,7 @@ export const dependencies: typeof english = {
   optionsFor: 'Opciones de {{name}}',
   changeVersion: 'Cambiar versión',
   showDeclaration: 'Ver en el archivo de compilación',
-  showError: 'Ver el error',
+  showError: 'Ver error',
   remove: 'Quitar',
   removed: 'Se quitó {{name}} de {{path}}',
   version: 'Versión',

@@ -39,7 +39,7 @@ export const editor: typeof english = {
     options: 'Opciones de búsqueda',
     replace: 'Reemplazar',
     replaceAll: 'Reemplazar todo',
-    close: 'Cerrar la búsqueda',
+    close: 'Cerrar búsqueda',
     searching: 'Buscando…',
     matchCount_one: '{{count}} coincidencia',
     matchCount_other: '{{count}} coincidencias',
@@ -59,7 +59,7 @@ export const editor: typeof english = {
     done: 'Listo',
   },
   errors: {
-    LINE_NUMBER_INVALID: 'Escribe un número de línea, como 42.',
+    LINE_NUMBER_INVALID: 'Ingresa un número de línea, como 42.',
     LINE_NUMBER_OUT_OF_RANGE: 'Este archivo va de la línea 1 a la {{lineCount}}.',
     SELECTION_TOO_LARGE:
       'El portapapeles admite hasta {{limit, number}} caracteres. Selecciona menos texto.',

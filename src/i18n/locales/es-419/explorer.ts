@@ -7,7 +7,7 @@ export const explorer: typeof english = {
   copyPath: 'Copiar ruta',
   pathCopied: 'Ruta copiada',
   location: 'En {{location}}',
-  cannotList: 'No se pueden listar los archivos',
+  cannotList: 'No se pudieron listar los archivos',
   empty: { title: 'Aún no hay archivos', message: 'Toca + para crear tu primera clase.' },
   create: {
     class: 'Nueva clase',
@@ -28,9 +28,9 @@ export const explorer: typeof english = {
   name: 'Nombre',
   renameTitle: 'Renombrar {{name}}',
   deleteTitle: '¿Eliminar {{name}}?',
-  deleteFile: 'El archivo se borrará de este teléfono. No se puede deshacer.',
-  deleteDirectory: 'Todo su contenido se borrará de este teléfono. No se puede deshacer.',
-  deleteLink: 'Solo se borrará el enlace, no su destino.',
+  deleteFile: 'El archivo se eliminará de este teléfono. No se puede deshacer.',
+  deleteDirectory: 'Todo su contenido se eliminará de este teléfono. No se puede deshacer.',
+  deleteLink: 'Solo se eliminará el enlace, no su destino.',
   linkUnavailable: '{{name}} es un enlace a algo que no está en este proyecto.',
   marks: {
     mainClass: 'Clase principal',

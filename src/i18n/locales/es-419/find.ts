@@ -23,13 +23,13 @@ export const find: typeof english = {
   resultCount_other: '{{count}} resultados',
   fileCount_one: '1 archivo',
   fileCount_other: '{{count}} archivos',
-  truncated: 'Se muestran los primeros 1000 resultados. Acota la búsqueda para ver el resto.',
-  oversized_one: 'Se omitió {{name}} porque supera los 16 MB.',
-  oversized_other: 'Se omitieron {{count}} archivos porque superan los 16 MB.',
+  truncated: 'Se muestran los primeros 1,000 resultados. Acota la búsqueda para ver el resto.',
+  oversized_one: 'Se omitió {{name}} porque pesa más de 16 MB.',
+  oversized_other: 'Se omitieron {{count}} archivos porque pesan más de 16 MB.',
   matchLabel: 'Línea {{line}}: {{text}}',
   errors: {
     INVALID_PATTERN: 'Patrón no válido',
-    INVALID_FILE_MASK: 'Máscara no válida. Usa una forma como *.java, !*Test.java',
+    INVALID_FILE_MASK: 'Máscara no válida. Usa un formato como *.java, !*Test.java',
     PATTERN_TOO_COMPLEX: 'Este patrón tarda demasiado. Prueba con uno más simple.',
   },
 };

@@ -65,10 +65,10 @@ export const git: typeof english = {
     modified: 'Modificado',
     deleted: 'Eliminado',
     selectAll: 'Seleccionar todo',
-    selected: '{{selectedCount, number}} de {{totalCount, number}} seleccionados',
+    selected: 'Selección: {{selectedCount, number}} de {{totalCount, number}}',
     more_one: 'y {{count}} más',
     more_other: 'y {{count, number}} más',
-    empty: 'No hay cambios sin confirmar',
+    empty: 'No hay cambios sin commit',
     lastCommit: 'Último commit: {{subject}}',
   },
   diff: {
@@ -83,7 +83,7 @@ export const git: typeof english = {
     title_one: '¿Descartar los cambios de {{count}} archivo?',
     title_other: '¿Descartar los cambios de {{count, number}} archivos?',
     message:
-      'Los archivos vuelven al último commit y los nuevos se eliminan. Esto no se puede deshacer.',
+      'Los archivos vuelven al último commit y los nuevos se eliminan. No se puede deshacer.',
     confirm: 'Descartar',
     selection: 'Descartar los cambios seleccionados',
     file: 'Descartar cambios',
@@ -109,17 +109,17 @@ export const git: typeof english = {
       'Este archivo es distinto en {{name}}, así que perderías tus cambios. Para conservarlos, cancela y haz commit primero.',
     discarded_other:
       'Estos archivos son distintos en {{name}}, así que perderías tus cambios. Para conservarlos, cancela y haz commit primero.',
-    kept_one: 'Se conservan tus cambios sin confirmar en este archivo.',
-    kept_other: 'Se conservan tus cambios sin confirmar en estos archivos.',
+    kept_one: 'Se conservan tus cambios sin commit en este archivo.',
+    kept_other: 'Se conservan tus cambios sin commit en estos archivos.',
   },
   newBranch: {
     title: 'Nueva rama',
-    message: 'Parte de {{name}} y conserva tus cambios sin confirmar.',
+    message: 'Se crea a partir de {{name}} y conserva tus cambios sin commit.',
     name: 'Nombre de la rama',
     confirm: 'Crear',
   },
   pushToNewBranch: {
-    title: 'Subir a una rama nueva',
+    title: 'Hacer push a una rama nueva',
     message:
       'Tus commits pasan a la rama nueva, que podrás fusionar en el servidor. La rama {{name}} vuelve a seguir al servidor.',
     confirm: 'Hacer push',
@@ -141,7 +141,7 @@ export const git: typeof english = {
   nextStep: {
     token: 'Ingresar un token',
     remote: 'Cambiar la URL del remoto',
-    pushToNewBranch: 'Subir a una rama nueva',
+    pushToNewBranch: 'Hacer push a una rama nueva',
   },
   done: {
     checkout: 'Ahora estás en {{name}}',

@@ -11,7 +11,7 @@ export const jshell: typeof english = {
   nextInput: 'Fragmento siguiente',
   suggestions: 'Sugerencias',
   emptyTitle: 'Prueba Java sin crear un proyecto',
-  emptyMessage: 'Escribe una expresión, una instrucción o una declaración, o toca un ejemplo.',
+  emptyMessage: 'Escribe una expresión, una sentencia o una declaración, o toca un ejemplo.',
   startFailed: 'No se pudo iniciar JShell',
   newSession: 'Nueva sesión. Se borraron las variables anteriores.',
   declarations: {

@@ -19,7 +19,7 @@ export const language: typeof english = {
   },
   problemsHint:
     'Mantén presionado un problema para copiarlo o excluir su archivo de la compilación.',
-  copyMessage: 'Copiar el mensaje',
+  copyMessage: 'Copiar mensaje',
   problemLabels: {
     error: 'Error: {{message}}, {{location}}',
     warning: 'Advertencia: {{message}}, {{location}}',

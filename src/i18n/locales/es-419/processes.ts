@@ -9,7 +9,7 @@ export const processes: typeof english = {
   clearMessage: 'Se eliminará su salida. Los programas en ejecución no se detienen.',
   emptyTitle: 'Aún no hay procesos',
   emptyMessage:
-    'Abre un proyecto y toca Ejecutar. Los programas siguen activos al salir de la app.',
+    'Abre un proyecto y toca Ejecutar. Los programas siguen en ejecución al salir de la app.',
   missingTitle: 'Este proceso ya no está en la lista',
   missingMessage: 'Su salida se borró.',
   startedAt: 'inició {{time}}',
@@ -23,12 +23,12 @@ export const processes: typeof english = {
     running: 'en ejecución',
     exited: 'finalizado',
     killed: 'detenido',
-    failed: 'falló',
+    failed: 'fallido',
   },
   output: {
-    copy: 'Copiar la salida',
+    copy: 'Copiar salida',
     copiedTail: 'Se copió el final de la salida',
-    showEarlier: 'Mostrar la salida anterior',
+    showEarlier: 'Ver salida anterior',
     dropped: 'Se descartó la salida anterior. Solo se conservan los últimos 5 MB.',
     scrollToEnd: 'Ir al final',
     windowNotice:
@@ -36,14 +36,14 @@ export const processes: typeof english = {
     failedNotice: 'El programa falló, o Android lo cerró para liberar memoria.',
   },
   input: {
-    placeholder: 'Entrada para {{name}}',
+    label: 'Entrada para {{name}}',
+    placeholder: 'Escribe la entrada aquí',
     send: 'Enviar la entrada',
     end: 'Terminar la entrada',
     endKey: 'EOF',
   },
   permission: {
-    denied:
-      'Las notificaciones están desactivadas: los programas podrían detenerse en segundo plano.',
+    denied: 'Sin notificaciones, los programas podrían detenerse en segundo plano.',
     turnOn: 'Activar',
   },
   notification: {
@@ -52,7 +52,7 @@ export const processes: typeof english = {
     title_other: '{{count}} programas en ejecución',
     hint: 'Toca para ver la salida o detener un programa',
     clone: 'Clonando un repositorio',
-    resolve: 'Descargando dependencias',
+    resolve: 'Descargando bibliotecas',
   },
   errors: {
     SOURCE_NOT_IN_PROJECT: '{{name}} no forma parte de este proyecto.',

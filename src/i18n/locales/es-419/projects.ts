@@ -12,7 +12,7 @@ export const projects: typeof english = {
     title: 'Aún no hay proyectos',
     message: 'Escribe y ejecuta Java en tu teléfono, incluso sin conexión.',
   },
-  setup: { title: 'Preparando Java', percent: '{{percent}} %', failed: 'No se pudo preparar Java' },
+  setup: { title: 'Preparando Java', percent: '{{percent}}%', failed: 'No se pudo preparar Java' },
   buildTypes: { plain: 'Simple', maven: 'Maven', gradle: 'Gradle' },
   opened: {
     justNow: 'Abierto hace un momento',
@@ -35,7 +35,7 @@ export const projects: typeof english = {
   renameTitle: 'Renombrar proyecto',
   deleteTitle: '¿Eliminar {{name}}?',
   deleteMessage:
-    'Se detendrán sus programas en ejecución y se borrarán todos sus archivos de este teléfono. No se puede deshacer.',
+    'Se detendrán sus programas en ejecución y se eliminarán todos sus archivos de este teléfono. No se puede deshacer.',
   errors: {
     PROJECT_HAS_RUNNING_PROCESS: 'Detén los programas de este proyecto antes de renombrarlo.',
   },

@@ -5,7 +5,7 @@ export const run: typeof english = {
   build: 'Compilar',
   buildSucceeded: 'Compilación exitosa',
   compiling: 'Compilando',
-  emptyTitle: 'Aún no ejecutas nada',
+  emptyTitle: 'Aún no has ejecutado nada',
   emptyMessage: 'Toca Ejecutar para ver aquí la salida de tu programa.',
   options: 'Opciones de ejecución',
   optionsHint: 'Mantén presionado para ver las opciones de ejecución',

@@ -3,7 +3,7 @@ import type { runtime as english } from '../en/runtime';
 export const runtime: typeof english = {
   errors: {
     FILE_ACCESS_DENIED: 'Cortado no tiene permiso para usar {{name}}.',
-    FILE_BINARY: '{{name}} no es un archivo de texto.',
+    FILE_BINARY: '{{name}} es binario o está en UTF-16. Cortado edita texto UTF-8.',
     FILE_CHANGED_ON_DISK: '{{name}} se modificó fuera del editor.',
     FILE_EXISTS: '{{name}} ya existe.',
     FILE_IO_FAILED: 'No se pudo leer o escribir un archivo: {{message}}',

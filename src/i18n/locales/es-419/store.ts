@@ -21,11 +21,11 @@ export const store: typeof english = {
     title: 'Compra reembolsada',
     message: 'Los anuncios volvieron. Puedes comprar de nuevo cuando quieras.',
   },
-  ad: { badge: 'Anuncio', message: 'Así Cortado es gratis' },
+  ad: { badge: 'Anuncio', message: 'Gratis con anuncios' },
   errors: {
     PURCHASE_REFUSED: 'La tienda rechazó el pago. Revisa tu forma de pago y vuelve a intentarlo.',
     STORE_UNREACHABLE:
-      'No se puede conectar con la tienda. No se te cobró nada. Inténtalo más tarde.',
+      'No se pudo conectar con la tienda. No se te cobró nada. Inténtalo más tarde.',
     NOTHING_TO_RESTORE: 'Esta cuenta no tiene compras para restaurar.',
   },
 };

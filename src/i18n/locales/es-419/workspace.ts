@@ -6,8 +6,8 @@ export const workspace: typeof english = {
   git: 'Git',
   settings: 'Configuración',
   backToProjects: 'Volver a Proyectos',
-  cannotOpenProject: 'No se puede abrir este proyecto',
-  cannotOpenFile: 'No se puede abrir este archivo',
+  cannotOpenProject: 'No se pudo abrir este proyecto',
+  cannotOpenFile: 'No se pudo abrir este archivo',
   noOpenFile: {
     title: 'No hay archivos abiertos',
     message: 'Elige un archivo en el explorador de paquetes o crea ahí una clase nueva.',
