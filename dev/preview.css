@@ -9,6 +9,16 @@
   field-sizing: content;
 }
 
+/* react-native-web gives single-line text a maximum width of 100%, which overrides its class. */
+#root [dir='auto'][class*='max-w-'] {
+  max-width: revert-layer !important;
+}
+
+/* react-native-web ignores a text field's `selectionColor`. */
+#root ::selection {
+  background: color-mix(in srgb, var(--color-primary) 35%, transparent);
+}
+
 #root * {
   scrollbar-width: none;
 }

@@ -9,6 +9,8 @@ interface EditorPopupProps {
   /** The popup takes the other side if `maxHeight` does not fit on this one and more fits there. */
   side?: 'above' | 'below';
   maxHeight?: number;
+  /** If neither side has this much space, the popup covers the row. */
+  minSpace?: number;
   isFullWidth?: boolean;
   /** Space to leave free below the row, as for selection handles. */
   clearanceBelow?: number;
@@ -25,6 +27,7 @@ export function EditorPopup({
   offset,
   side = 'below',
   maxHeight = 240,
+  minSpace,
   isFullWidth = false,
   clearanceBelow = 0,
   children,
@@ -38,23 +41,31 @@ export function EditorPopup({
   if (!isVisible) return null;
 
   const top = y + rowHeight + ROW_GAP + clearanceBelow;
-  const space = { above: y - 2 * ROW_GAP, below: height - top - ROW_GAP };
+  const space = {
+    above: y - 2 * ROW_GAP,
+    below: height - top - ROW_GAP,
+    over: height - 2 * ROW_GAP,
+  };
   const otherSide = side === 'above' ? 'below' : 'above';
   const chosenSide = space[side] >= Math.min(maxHeight, space[otherSide]) ? side : otherSide;
+  const coversRow = minSpace !== undefined && space[chosenSide] < minSpace;
+  const placement = coversRow ? 'over' : chosenSide;
+  const positions = {
+    above: { bottom: height - y + ROW_GAP },
+    below: { top },
+    over: { top: ROW_GAP },
+  };
 
   // The spacer shrinks until the card fits, so nothing needs to be measured.
   return (
-    <View
-      testID="editor-popup"
-      style={[styles.row, chosenSide === 'below' ? { top } : { bottom: height - y + ROW_GAP }]}
-    >
+    <View testID="editor-popup" style={[styles.row, positions[placement]]}>
       {!isFullWidth && <View style={[styles.spacer, { width: Math.max(x - LEADING_INSET, 0) }]} />}
       <View
         className="max-w-full overflow-hidden rounded-xl border border-border bg-popover"
         style={[
           styles.card,
           isFullWidth && styles.fullWidth,
-          { maxHeight: Math.min(maxHeight, space[chosenSide]) },
+          { maxHeight: Math.min(maxHeight, space[placement]) },
         ]}
       >
         {children}

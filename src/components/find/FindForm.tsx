@@ -67,24 +67,25 @@ export function FindForm(): ReactNode {
         ref={queryRef}
         selectTextOnFocus
         className={isShort ? 'flex-1' : undefined}
-        placeholder={t('find.query')}
+        accessibilityLabel={t('find.query')}
+        placeholder={isShort ? t('workspace.find') : t('find.query')}
         value={options.query}
         isInvalid={hasErrorCode(error, 'INVALID_PATTERN', 'PATTERN_TOO_COMPLEX')}
         trailing={toggles}
         onChangeText={(query) => updateOptions({ query })}
         onSubmitEditing={() => void runSearch()}
       />
-      <View className={`flex-row gap-2 ${isShort ? 'flex-1' : ''}`}>
+      <View className={`flex-row gap-2 ${isShort ? '' : 'flex-wrap'}`}>
         <SegmentedControl
           label={t('find.scope')}
-          className="flex-1"
+          className="grow"
           options={FIND_SCOPES.map((scope) => ({ value: scope, label: t(`find.scopes.${scope}`) }))}
           value={options.scope}
           onChange={(scope) => updateOptions({ scope })}
         />
         <TextBox
           isMonospace
-          className="w-28"
+          className="w-28 grow"
           returnKeyType="search"
           accessibilityLabel={t('find.fileMask')}
           accessibilityHint={t('find.fileMaskHint')}

@@ -6,7 +6,7 @@ import SearchLine from 'react-native-remix-icon/src/icons/SearchLine';
 import { useAppStore } from '@/hooks/useAppStore';
 import { describeError } from '@/i18n/describeError';
 import { hasErrorCode } from '@/lib/errors';
-import type { FindResult } from '@/lib/find/findMatch';
+import type { FindOptions, FindResult } from '@/lib/find/findMatch';
 import { getFileName } from '@/lib/paths';
 import { createFindStore } from '@/stores/findStore';
 import { EmptyState } from '../ui/EmptyState';
@@ -84,16 +84,18 @@ function FindResults(): ReactNode {
 }
 
 function Summary({
+  options,
   matches,
   isTruncated,
   oversizedPaths,
   isSearching,
-}: FindResult & { isSearching: boolean }): ReactNode {
+}: FindResult & { options: FindOptions; isSearching: boolean }): ReactNode {
   const { t } = useTranslation();
   const counts = {
     results: t('find.resultCount', { count: matches.length }),
     files: t('find.fileCount', { count: new Set(matches.map(({ path }) => path)).size }),
   };
+  const summary = options.scope === 'files' ? counts.files : t('find.summary', counts);
   return (
     <>
       <View className="flex-row items-center gap-2 px-4 py-2">
@@ -103,7 +105,7 @@ function Summary({
           color={isTruncated ? 'warning' : 'muted'}
           className="flex-1"
         >
-          {isTruncated ? t('find.truncated') : t('find.summary', counts)}
+          {isTruncated ? t('find.truncated') : summary}
         </Text>
         {isSearching && <Spinner size={14} />}
       </View>

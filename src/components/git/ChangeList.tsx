@@ -69,7 +69,7 @@ export function ChangeList({ header, status, controller, onOpenFile }: ChangeLis
           </>
         }
         ListEmptyComponent={
-          <View className="py-8">
+          <View className="h-60">
             <EmptyState
               icon={CheckLine}
               title={t('git.changes.empty')}

@@ -15,7 +15,8 @@ interface RepositoryViewProps extends RepositoryProps {
 
 export function RepositoryView({ status, controller, onDismiss }: RepositoryViewProps): ReactNode {
   const { t } = useTranslation();
-  const [tab, setTab] = useState<'refs' | 'changes'>('refs');
+  const hasCommits = status.lastCommitSubject !== undefined;
+  const [tab, setTab] = useState<'refs' | 'changes'>(hasCommits ? 'refs' : 'changes');
   const tabs = [
     { value: 'refs', label: t('git.refs.tab') },
     { value: 'changes', label: t('git.changes.tab', { count: status.changes.length }) },

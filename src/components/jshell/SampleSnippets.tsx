@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import TerminalBoxLine from 'react-native-remix-icon/src/icons/TerminalBoxLine';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { createJShellStore } from '@/stores/jshellStore';
 import { HighlightedCode } from '../editor/HighlightedCode';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import { EmptyState } from '../ui/EmptyState';
 import { showErrorToast } from '../ui/toast';
 import { Touchable } from '../ui/Touchable';
 
@@ -27,17 +26,11 @@ export function SampleSnippets(): ReactNode {
   );
 
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerClassName="grow items-center justify-center gap-1.5 px-6 py-4"
+    <EmptyState
+      icon={TerminalBoxLine}
+      title={t('jshell.emptyTitle')}
+      message={t('jshell.emptyMessage')}
     >
-      <Icon icon={TerminalBoxLine} size={28} color="accent" />
-      <Text role="heading" variant="header" className="mt-1 text-center">
-        {t('jshell.emptyTitle')}
-      </Text>
-      <Text color="muted" className="max-w-[290px] text-center">
-        {t('jshell.emptyMessage')}
-      </Text>
       <View className="mt-4 w-full max-w-[340px] gap-2">
         {SAMPLE_SNIPPETS.map((snippet) => (
           <Touchable
@@ -50,6 +43,6 @@ export function SampleSnippets(): ReactNode {
           </Touchable>
         ))}
       </View>
-    </ScrollView>
+    </EmptyState>
   );
 }

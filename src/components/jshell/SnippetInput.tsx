@@ -113,6 +113,7 @@ export function SnippetInput(): ReactNode {
         </View>
       )}
       <Menu
+        isMonospace
         visible={isHistoryOpen}
         title={t('jshell.history')}
         items={[...history].reverse().map((input) => ({

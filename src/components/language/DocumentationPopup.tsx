@@ -17,6 +17,8 @@ import { Text } from '../ui/Text';
 import { JavadocMarkdown } from './JavadocMarkdown';
 
 const MAX_HEIGHT = 380;
+/** The signature and about four lines of text. */
+const MIN_READABLE_HEIGHT = 180;
 
 export function DocumentationPopup({
   offset,
@@ -30,7 +32,7 @@ export function DocumentationPopup({
   useBackHandler(true, followedLinks.length > 0 ? goBack : onDismiss);
 
   return (
-    <EditorPopup offset={offset} maxHeight={MAX_HEIGHT} isFullWidth>
+    <EditorPopup offset={offset} maxHeight={MAX_HEIGHT} minSpace={MIN_READABLE_HEIGHT} isFullWidth>
       <DocumentationPage
         key={followedLinks.length}
         link={followedLinks.at(-1)}

@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useContainer } from '@/hooks/useContainer';
 import type { EditorDocument } from '@/lib/editor/EditorDocument';
 import { createDocumentsStore, selectActiveTab } from '@/stores/documentsStore';
+import { createPanelStore } from '@/stores/panelStore';
 import { DiagnosticTooltip, type TooltipTarget } from './DiagnosticTooltip';
 import { DocumentationPopup } from './DocumentationPopup';
 import { OutlineSheet } from './OutlineSheet';
@@ -19,9 +20,11 @@ interface LanguageOverlayProps {
   onDismiss: () => void;
 }
 
-/** A popup or sheet about the selection. An edit, a caret move or a tab switch dismisses it. */
+/** A popup or sheet about the selection. An edit, a caret move, a tab switch or the panel dismisses it. */
 export function LanguageOverlay({ target, document, onDismiss }: LanguageOverlayProps): ReactNode {
-  const documentsStore = useContainer().get(createDocumentsStore);
+  const container = useContainer();
+  const documentsStore = container.get(createDocumentsStore);
+  const panelStore = container.get(createPanelStore);
 
   useEffect(
     () =>
@@ -36,6 +39,13 @@ export function LanguageOverlay({ target, document, onDismiss }: LanguageOverlay
         if (selectActiveTab(state)?.document !== document) onDismiss();
       }),
     [documentsStore, document, onDismiss],
+  );
+  useEffect(
+    () =>
+      panelStore.subscribe((state, previousState) => {
+        if (state.showCount > previousState.showCount) onDismiss();
+      }),
+    [panelStore, onDismiss],
   );
 
   switch (target.kind) {

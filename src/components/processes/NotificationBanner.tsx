@@ -46,5 +46,5 @@ export function WorkspaceNotificationBanner(): ReactNode {
     (state) => selectRunningCount(state) > 0,
   );
   if (isWarningDismissed || !hasRunningProcess) return null;
-  return <NotificationBanner className="m-2" onDismiss={dismissWarning} />;
+  return <NotificationBanner className="mx-2 my-1" onDismiss={dismissWarning} />;
 }

@@ -73,9 +73,9 @@ function renderText(text: string, onFramePress: OutputBlockViewProps['onFramePre
   );
 }
 
-/** Narrows a stack frame's tab, and keeps a long frame from wrapping directly after `at`. */
+/** Narrows a stack frame's tab, and keeps a long frame from wrapping directly before or after `at`. */
 function compactFrames(text: string): string {
-  return text.replace(/^\t(at|\.\.\.) /gm, '  $1\u00a0');
+  return text.replace(/^\t(at|\.\.\.) /gm, '\u00a0\u00a0$1\u00a0');
 }
 
 function getSpanStyle({ stream, style }: OutputSpan, palette: Palette): TextStyle {

@@ -26,7 +26,7 @@ export function ProcessRow({ process }: { process: ProcessRecord }): ReactNode {
   return (
     <Row
       title={
-        <View className="flex-row items-center gap-2">
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
           <Text variant="codeHeader" numberOfLines={1} className="shrink">
             {getProcessName(process)}
           </Text>

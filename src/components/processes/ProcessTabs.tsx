@@ -41,7 +41,12 @@ export function ProcessTabs({ selectedProcess }: { selectedProcess: ProcessRecor
         onContentSizeChange={revealNewTab}
       >
         {processes.map((process) => (
-          <ProcessTab key={process.id} process={process} isSelected={process === selectedProcess} />
+          <ProcessTab
+            key={process.id}
+            process={process}
+            isSelected={process === selectedProcess}
+            runNumber={getRunNumber(process, processes)}
+          />
         ))}
       </ScrollView>
       <CopyOutputButton processId={selectedProcess.id} />
@@ -60,13 +65,21 @@ export function ProcessTabs({ selectedProcess }: { selectedProcess: ProcessRecor
   );
 }
 
-function ProcessTab({
-  process,
-  isSelected,
-}: {
+/** Returns the 1-based position of `process` among those of its name, or null if the name is unique. */
+function getRunNumber(process: ProcessRecord, processes: ProcessRecord[]): number | null {
+  const sameNameProcesses = processes.filter(
+    (other) => getProcessName(other) === getProcessName(process),
+  );
+  return sameNameProcesses.length > 1 ? sameNameProcesses.indexOf(process) + 1 : null;
+}
+
+interface ProcessTabProps {
   process: ProcessRecord;
   isSelected: boolean;
-}): ReactNode {
+  runNumber: number | null;
+}
+
+function ProcessTab({ process, isSelected, runNumber }: ProcessTabProps): ReactNode {
   const { t } = useTranslation();
   const selectTab = useAppStore(createProcessStore, (state) => state.selectTab);
   const name = getProcessName(process);
@@ -94,6 +107,11 @@ function ProcessTab({
       >
         {name}
       </Text>
+      {runNumber !== null && (
+        <Text variant="codeCaption" color="muted">
+          {runNumber}
+        </Text>
+      )}
     </Touchable>
   );
 }

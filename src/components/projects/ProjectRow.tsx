@@ -43,7 +43,7 @@ export function ProjectRow({ project, onLongPress }: ProjectRowProps): ReactNode
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
       leading={
         <View className="size-10 items-center justify-center rounded-lg border border-border bg-card">
-          <Icon icon={project.gitRemote === null ? Folder3Line : GitRepositoryLine} />
+          <Icon icon={project.currentRef === null ? Folder3Line : GitRepositoryLine} />
         </View>
       }
       title={

@@ -39,7 +39,7 @@ export function StoreScreen(): ReactNode {
   return (
     <Screen>
       <Header title={t('store.title')} />
-      <ScrollView contentContainerClassName="grow items-center justify-center p-6">
+      <ScrollView contentContainerClassName="grow items-center justify-center p-4">
         <Logo />
         <Text role="heading" variant="title" className="mt-6 text-center">
           {t('store.product')}

@@ -36,6 +36,11 @@ export function TestSummary(): ReactNode {
           className="flex-1 flex-row flex-wrap items-center gap-x-3"
         >
           {isRunning && <Spinner size={16} />}
+          {isRunning && statuses.length === 0 && (
+            <Text variant="caption" color="muted">
+              {t('testing.starting')}
+            </Text>
+          )}
           {statuses.map((status) => (
             <Text
               key={status}

@@ -41,13 +41,13 @@ export function Banner({
       style={{ borderColor: applyAlpha(tint, 0.35), backgroundColor: applyAlpha(tint, 0.09) }}
     >
       <Icon icon={icon} color={tone} />
-      <View className="flex-1 items-start">
-        <View accessible role="alert" aria-live="polite" className="self-stretch">
+      <View className="flex-1 flex-row flex-wrap justify-between gap-x-3 gap-y-2">
+        <View accessible role="alert" aria-live="polite" className="max-w-full">
           {title !== undefined && <Text className="font-sans-semibold">{title}</Text>}
           <Text>{message}</Text>
         </View>
         {action && (
-          <View className="-mb-2 -ml-3 flex-row flex-wrap self-stretch">
+          <View className="-mx-3 -my-2 shrink flex-row flex-wrap items-center">
             <Button variant="link" size="small" className="max-w-full" {...action} />
             {secondaryAction && (
               <Button variant="link" size="small" className="max-w-full" {...secondaryAction} />

@@ -77,8 +77,9 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: radii.control },
-  largeContent: { minHeight: 47 },
+  // Every variant has the outline's border width, so that buttons in a row are equally tall.
+  button: { borderRadius: radii.control, borderWidth: 1 },
+  largeContent: { minHeight: 46 },
   smallContent: { minHeight: 36, paddingHorizontal: 4 },
   label: { fontFamily: fontFamilies.sansMedium, marginVertical: 6 },
   largeLabel: { fontSize: 15 },

@@ -21,12 +21,20 @@ interface MenuProps {
   visible?: boolean;
   title?: string;
   items: MenuItem[];
+  /** For labels that are code. */
+  isMonospace?: boolean;
   /** Also called just before the chosen item's `onPress`. */
   onDismiss: () => void;
 }
 
 /** A list of actions at the bottom of the screen, within the thumb's reach. */
-export function Menu({ visible = true, title, items, onDismiss }: MenuProps): ReactNode {
+export function Menu({
+  visible = true,
+  title,
+  items,
+  isMonospace = false,
+  onDismiss,
+}: MenuProps): ReactNode {
   if (!visible) return null;
 
   function chooseItem(item: MenuItem): void {
@@ -60,7 +68,10 @@ export function Menu({ visible = true, title, items, onDismiss }: MenuProps): Re
           >
             {item.icon && <Icon icon={item.icon} color={item.isDestructive ? 'error' : 'muted'} />}
             <View className="flex-1">
-              <Text variant="label" color={item.isDestructive ? 'error' : 'foreground'}>
+              <Text
+                variant={isMonospace ? 'code' : 'label'}
+                color={item.isDestructive ? 'error' : 'foreground'}
+              >
                 {item.label}
               </Text>
               {item.description !== undefined && (

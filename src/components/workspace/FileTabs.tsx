@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import CloseCircleLine from 'react-native-remix-icon/src/icons/CloseCircleLine';
 import CloseLine from 'react-native-remix-icon/src/icons/CloseLine';
+import ContractLeftRightLine from 'react-native-remix-icon/src/icons/ContractLeftRightLine';
 import LockLine from 'react-native-remix-icon/src/icons/LockLine';
 import { useAppStore } from '@/hooks/useAppStore';
 import { getFileName, getParentPath, joinPath } from '@/lib/paths';
@@ -54,13 +56,22 @@ export function FileTabs({ className }: { className?: string }): ReactNode {
           title={menuTab.isLibrarySource ? menuTab.title : menuTab.path}
           onDismiss={() => setMenuTab(null)}
           items={[
-            { label: t('workspace.tabs.close'), onPress: () => closeTabs([menuTab]) },
+            {
+              label: t('workspace.tabs.close'),
+              icon: CloseLine,
+              onPress: () => closeTabs([menuTab]),
+            },
             {
               label: t('workspace.tabs.closeOthers'),
+              icon: ContractLeftRightLine,
               disabled: tabs.length === 1,
               onPress: () => closeTabs(tabs.filter(({ path }) => path !== menuTab.path)),
             },
-            { label: t('workspace.tabs.closeAll'), onPress: () => closeTabs(tabs) },
+            {
+              label: t('workspace.tabs.closeAll'),
+              icon: CloseCircleLine,
+              onPress: () => closeTabs(tabs),
+            },
           ]}
         />
       )}

@@ -24,6 +24,6 @@ export function Notice({ actions, ...props }: NoticeProps): ReactNode {
     onPress: () => void run(item),
   }));
   return (
-    <Banner {...props} className="mx-2 mt-2" action={action} secondaryAction={secondaryAction} />
+    <Banner {...props} className="mx-2 my-1" action={action} secondaryAction={secondaryAction} />
   );
 }

@@ -52,7 +52,7 @@ export function PanelHeader(): ReactNode {
         aria-selected={isActive}
         aria-label={t(`workspace.panel.${tab}`)}
         accessibilityHint={counts.map(({ description }) => description).join(', ')}
-        className="h-11 flex-row items-center gap-1.5 rounded-t-lg px-3"
+        className="h-11 flex-row items-center gap-1.5 rounded-t-lg px-2.5"
         onPress={() => {
           playHaptic('selection');
           showPanel(tab);
