@@ -10,7 +10,7 @@ import { createDiagnosticsStore } from './diagnosticsStore';
 import { createDocumentsStore } from './documentsStore';
 import { createPanelStore } from './panelStore';
 import { createProjectQueue } from './projectQueue';
-import { createProjectsStore } from './projectsStore';
+import { onActiveProjectChange } from './projectsStore';
 import { createToolingClient } from './toolingClient';
 
 /** The failures whose causes the Problems panel lists. */
@@ -122,9 +122,6 @@ export function createCompileStore(container: AppContainer): StoreApi<CompileSta
     },
   }));
 
-  container.get(createProjectsStore).subscribe((state, previousState) => {
-    if (state.activeProjectId !== previousState.activeProjectId)
-      store.getState().cancelCompilation();
-  });
+  onActiveProjectChange(container, () => store.getState().cancelCompilation());
   return store;
 }

@@ -87,14 +87,14 @@ export function createProjectOperations(container: AppContainer): ProjectOperati
 
     async deleteProject(project) {
       await processStore.getState().stopProjectProcesses(project.id);
-      const { closeProject, forgetProject } = container.get(createWorkspaceStore).getState();
+      const { closeProject, deleteProjectState } = container.get(createWorkspaceStore).getState();
       await closeProject(project.id);
       // The files go first: on a full disk, even removing a stored record fails.
       await queue.enqueue(project.id, async () => {
         await fileSystem.deleteTree(project.rootPath);
         await fileSystem.deleteTree(getProjectCacheDirectory(directories, project.rootPath));
       });
-      await forgetProject(project.id);
+      await deleteProjectState(project.id);
       await processStore.getState().removeFinishedProcesses(project.id);
       await projectsStore.getState().removeProject(project.id);
     },

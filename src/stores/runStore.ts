@@ -11,7 +11,7 @@ import type { AppContainer } from './container';
 import { createDocumentsStore } from './documentsStore';
 import { createPanelStore } from './panelStore';
 import { assertProcessCapacity, createProcessStore } from './processStore';
-import { createProjectsStore, getActiveProject } from './projectsStore';
+import { createProjectsStore, getActiveProject, onActiveProjectChange } from './projectsStore';
 
 /** A build that takes longer shows its progress in the Run panel. */
 const SLOW_BUILD_MS = 1000;
@@ -179,9 +179,7 @@ export function createRunStore(container: AppContainer): StoreApi<RunState> {
     },
   }));
 
-  projectsStore.subscribe((state, previousState) => {
-    if (state.activeProjectId !== previousState.activeProjectId) store.getState().dismissPrompt();
-  });
+  onActiveProjectChange(container, () => store.getState().dismissPrompt());
   return store;
 }
 

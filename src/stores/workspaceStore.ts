@@ -31,7 +31,7 @@ export interface WorkspaceState {
   /** Saves the buffers and stops the tooling server. With a `projectId`, only if that project is open. */
   closeProject(projectId?: string): Promise<void>;
   /** Removes the tabs and recovery files of a closed project that is being deleted. */
-  forgetProject(projectId: string): Promise<void>;
+  deleteProjectState(projectId: string): Promise<void>;
   restartTooling(): Promise<void>;
   /** Applies the changes that the watcher may have missed, as in the background. Never rejects. */
   rescanProject(): Promise<void>;
@@ -62,7 +62,7 @@ export function createWorkspaceStore(container: AppContainer): StoreApi<Workspac
         set({ projectError: null });
       }),
 
-    async forgetProject(projectId) {
+    async deleteProjectState(projectId) {
       await createTabStorage(projectId).remove();
       await fileSystem.deleteTree(getRecoveryDirectory(javaRuntime.directories.data, projectId));
     },

@@ -58,7 +58,11 @@ export function buildTile(rows: Row[], { document, bracketOffsets, columns }: Ti
 export function reuseUnchangedParts(previous: Tile, tile: Tile): Tile {
   const merged = {
     ...tile,
-    texts: reuseArray(previous.texts, tile.texts, (a, b) => a.signature === b.signature),
+    texts: reuseArray(
+      previous.texts,
+      tile.texts,
+      (left, right) => left.signature === right.signature,
+    ),
     labels: reuseArray(previous.labels, tile.labels, shallow),
     decorations: reuseArray(previous.decorations, tile.decorations, shallow),
   };

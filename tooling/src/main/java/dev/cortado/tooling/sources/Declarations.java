@@ -53,7 +53,9 @@ public final class Declarations {
     }
     String memberKey = ownerKey + "#" + element.getSimpleName();
     return element instanceof ExecutableElement method
-        ? memberKey + joinTypes(method.getParameters().stream().map(p -> getTypeKey(p.asType())))
+        ? memberKey
+            + joinTypes(
+                method.getParameters().stream().map(parameter -> getTypeKey(parameter.asType())))
         : memberKey;
   }
 
@@ -66,7 +68,8 @@ public final class Declarations {
         paths.put(key, path);
         indexMembers(path, type.getMembers(), key, paths);
       } else if (member instanceof MethodTree method) {
-        Stream<String> types = method.getParameters().stream().map(p -> getTypeKey(p.getType()));
+        Stream<String> types =
+            method.getParameters().stream().map(parameter -> getTypeKey(parameter.getType()));
         paths.put(ownerKey + "#" + method.getName() + joinTypes(types), path);
       } else if (member instanceof VariableTree field) {
         paths.put(ownerKey + "#" + field.getName(), path);
