@@ -22,9 +22,12 @@ final class DirectoryRepositories implements WorkspaceReader {
   private final WorkspaceRepository repository = new WorkspaceRepository();
   private final Set<File> directories = new CopyOnWriteArraySet<>();
 
-  /** Ignores a {@code url} of any other scheme. It may be percent-encoded or not. */
+  /**
+   * Ignores a {@code url} that is null, as in an invalid POM, or has another scheme. It may be
+   * percent-encoded or not.
+   */
   void addRepository(String url) {
-    if (url.startsWith(FILE_SCHEME)) {
+    if (url != null && url.startsWith(FILE_SCHEME)) {
       String encodedPath =
           url.substring(FILE_SCHEME.length())
               .replaceAll("%(?!\\p{XDigit}{2})", "%25")
