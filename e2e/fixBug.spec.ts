@@ -8,7 +8,7 @@ import { registerCleanup } from '../test/support/cleanup';
 import { createTemporaryDirectory } from '../test/support/files';
 import { startMavenRepository } from '../test/support/mavenRepository';
 import { chooseMenuItem, dataDirectory, pressButton, test } from './support/app';
-import { pasteInEditor, tapEditor } from './support/editor';
+import { longPressEditor, pasteInEditor, tapEditor } from './support/editor';
 
 const FAILING_CALL = { line: 17, col: 33 };
 const METHOD_NAME = { line: 31, col: 19 };
@@ -34,18 +34,20 @@ test('a developer clones a project, fixes a failing test and pushes the fix', as
   });
 
   await test.step('run the tests and open the failure', async () => {
-    await runEditorAction(page, { line: 1, col: 1 }, 'Run tests in StudentTest');
+    await tapEditor(page, { line: 1, col: 1 });
+    await pressButton(page, 'Editor menu');
+    await chooseMenuItem(page, 'Run tests in StudentTest');
     await pressButton(page, `Open StudentTest.java:${FAILING_CALL.line}`);
   });
 
   await test.step('go to the definition and fix it', async () => {
-    await runEditorAction(page, FAILING_CALL, 'Go to definition');
+    await runSymbolAction(page, FAILING_CALL, 'Go to definition');
     await tapEditor(page, INTEGER_DIVISION);
     await pasteInEditor(page, '(double) ');
   });
 
   await test.step('rename the method', async () => {
-    await runEditorAction(page, METHOD_NAME, 'Rename symbol');
+    await runSymbolAction(page, METHOD_NAME, 'Rename symbol');
     await fillField(page, 'New name', 'getAverage');
     await pressButton(page, 'Rename');
     await expect(page.getByText('Renamed in 3 files')).toBeVisible();
@@ -96,8 +98,8 @@ function fillField(page: Page, name: string, text: string) {
   return page.getByRole('textbox', { name, exact: true }).fill(text);
 }
 
-async function runEditorAction(page: Page, position: { line: number; col: number }, name: string) {
-  await tapEditor(page, position);
-  await pressButton(page, 'Editor menu');
+async function runSymbolAction(page: Page, position: { line: number; col: number }, name: string) {
+  await longPressEditor(page, position);
+  await pressButton(page, 'More actions');
   await chooseMenuItem(page, name);
 }
