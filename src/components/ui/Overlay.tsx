@@ -38,9 +38,7 @@ export function Overlay({ alignment, onDismiss, children }: OverlayProps): React
           style={{ backgroundColor: applyAlpha(palette.scrim, BACKDROP_OPACITY) }}
           onPress={onDismiss}
         />
-        <View
-          style={[styles.frame, { justifyContent: alignment, marginTop: insets.top, marginBottom }]}
-        >
+        <View style={[styles.frame, styles[alignment], { marginTop: insets.top, marginBottom }]}>
           <View className="w-full max-w-[420px] shrink overflow-hidden rounded-2xl border border-border bg-popover">
             {children}
           </View>
@@ -59,5 +57,8 @@ function FadingLayer({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, alignItems: 'center', padding: 16, pointerEvents: 'box-none' },
+  frame: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  center: { justifyContent: 'center', padding: 16 },
+  // Less than the screen margin, so that a menu covers a screen's bottom button.
+  'flex-end': { justifyContent: 'flex-end', padding: 8 },
 });

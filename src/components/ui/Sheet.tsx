@@ -11,8 +11,8 @@ import { BACKDROP_OPACITY, SHEET_SPRING, radii } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
 import { ModalPortal } from './ModalPortal';
 
-/** The part of the backdrop that stays visible above the tallest sheet. */
-const MIN_BACKDROP_HEIGHT = 24;
+/** The part of the backdrop that stays visible above the tallest sheet: a screen's header. */
+const MIN_BACKDROP_HEIGHT = 52;
 
 interface SheetProps {
   visible?: boolean;
