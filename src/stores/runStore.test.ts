@@ -212,7 +212,7 @@ describe('launch', () => {
   });
 });
 
-test('reports a tooling server that dies during the build, and runs on the next attempt', async () => {
+test('reports a tooling server that is killed during the build, and runs on the next attempt', async () => {
   const container = await createTestContainer();
   const { javaRuntime } = container.services;
   const { startServer } = javaRuntime;
