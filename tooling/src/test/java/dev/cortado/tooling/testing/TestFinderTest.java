@@ -69,7 +69,7 @@ class TestFinderTest {
 
   @Test
   void findsTheSourceOfAFrameWhosePackageDiffersFromItsDirectory() {
-    FrameParams frame = new FrameParams("school.Grade$1", "Grade.java");
+    FrameParams frame = new FrameParams("school.Grade$1", "Grade.java", null);
 
     assertThat(server.sendRequest("testing/findFrameSource", frame, String.class))
         .isEqualTo("src/Grade.java");
@@ -77,7 +77,7 @@ class TestFinderTest {
 
   @Test
   void findsNoSourceForALibraryFrameWithTheSameFileName() {
-    FrameParams frame = new FrameParams("org.library.Grade", "Grade.java");
+    FrameParams frame = new FrameParams("org.library.Grade", "Grade.java", null);
 
     assertThat(server.sendRequest("testing/findFrameSource", frame, String.class)).isNull();
   }
