@@ -13,6 +13,7 @@ import org.eclipse.jgit.api.CreateBranchCommand.SetupUpstreamMode;
 import org.eclipse.jgit.api.Git;
 import org.eclipse.jgit.api.MergeCommand.FastForwardMode;
 import org.eclipse.jgit.api.errors.GitAPIException;
+import org.eclipse.jgit.lib.Constants;
 import org.eclipse.jgit.lib.ObjectId;
 import org.eclipse.jgit.lib.Ref;
 import org.eclipse.jgit.lib.Repository;
@@ -25,6 +26,10 @@ import org.eclipse.jgit.treewalk.filter.TreeFilter;
  * ones that the caller lists in {@code discardedPaths}. Any other conflict changes nothing.
  */
 final class Checkouts {
+  private static final int TARGET_TREE_INDEX = 1;
+  private static final long BLOCK_BYTES = 4096;
+  private static final long RESERVED_BYTES = 1024 * 1024;
+
   private Checkouts() {}
 
   /** Returns the changed files that checking out {@code refName} would overwrite. */
@@ -44,7 +49,7 @@ final class Checkouts {
     if (localName != null) {
       Branches.checkNewBranchName(repository, localName);
     }
-    discardConflicts(repository, refName, discardedPaths);
+    prepareWorkingTree(repository, refName, discardedPaths);
     Git.wrap(repository).checkout().setName(refName).call();
     if (localName != null) {
       // Only now: an unborn HEAD can name this branch, and would move without its files.
@@ -69,7 +74,7 @@ final class Checkouts {
       throw new ToolingException(
           "GIT_BRANCH_DIVERGED", "Branch " + branch + " is not an ancestor of " + upstream.name());
     }
-    discardConflicts(repository, upstream.fullName(), discardedPaths);
+    prepareWorkingTree(repository, upstream.fullName(), discardedPaths);
     Git.wrap(repository)
         .merge()
         .include(getRef(repository, upstream.fullName()))
@@ -88,16 +93,36 @@ final class Checkouts {
         .call();
   }
 
-  private static void discardConflicts(
+  private static void prepareWorkingTree(
       Repository repository, String refName, Set<String> discardedPaths)
       throws IOException, GitAPIException {
     WorkingTree.checkNoOperationInProgress(repository);
+    checkStorage(repository, getRef(repository, refName));
     List<String> conflicts = findConflicts(repository, refName);
     if (!discardedPaths.containsAll(conflicts)) {
       throw createConflictFailure(conflicts);
     }
     if (!conflicts.isEmpty()) {
       WorkingTree.discardChanges(repository, Set.copyOf(conflicts));
+    }
+  }
+
+  /** JGit does not undo a checkout that fills the disk halfway. */
+  private static void checkStorage(Repository repository, Ref target) throws IOException {
+    long requiredBytes = RESERVED_BYTES + repository.getIndexFile().length();
+    try (TreeWalk walk = createUpdateWalk(repository, target)) {
+      while (walk.next()) {
+        if (walk.getFileMode(TARGET_TREE_INDEX).getObjectType() == Constants.OBJ_BLOB) {
+          ObjectId blobId = walk.getObjectId(TARGET_TREE_INDEX);
+          requiredBytes +=
+              BLOCK_BYTES + walk.getObjectReader().getObjectSize(blobId, Constants.OBJ_BLOB);
+        }
+      }
+    }
+    long usableBytes = repository.getWorkTree().getUsableSpace();
+    if (usableBytes < requiredBytes) {
+      throw new ToolingException(
+          "LOW_STORAGE", "usableBytes " + usableBytes + " is under requiredBytes " + requiredBytes);
     }
   }
 
@@ -118,22 +143,28 @@ final class Checkouts {
 
   private static NavigableSet<String> listUpdatedPaths(Repository repository, Ref target)
       throws IOException {
-    ObjectId headTree = repository.resolve("HEAD^{tree}");
     NavigableSet<String> paths = new TreeSet<>();
-    try (TreeWalk walk = new TreeWalk(repository)) {
-      if (headTree == null) {
-        walk.addTree(new EmptyTreeIterator());
-      } else {
-        walk.addTree(headTree);
-      }
-      walk.addTree(repository.parseCommit(target.getObjectId()).getTree());
-      walk.setRecursive(true);
-      walk.setFilter(TreeFilter.ANY_DIFF);
+    try (TreeWalk walk = createUpdateWalk(repository, target)) {
       while (walk.next()) {
         paths.add(walk.getPathString());
       }
     }
     return paths;
+  }
+
+  /** Walks the files that differ between HEAD and {@code target}. */
+  private static TreeWalk createUpdateWalk(Repository repository, Ref target) throws IOException {
+    ObjectId headTree = repository.resolve("HEAD^{tree}");
+    TreeWalk walk = new TreeWalk(repository);
+    if (headTree == null) {
+      walk.addTree(new EmptyTreeIterator());
+    } else {
+      walk.addTree(headTree);
+    }
+    walk.addTree(repository.parseCommit(target.getObjectId()).getTree());
+    walk.setRecursive(true);
+    walk.setFilter(TreeFilter.ANY_DIFF);
+    return walk;
   }
 
   /** Whether {@code path} is one of {@code paths}, lies under one, or is a parent of one. */

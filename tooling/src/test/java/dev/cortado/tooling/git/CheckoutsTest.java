@@ -2,7 +2,10 @@ package dev.cortado.tooling.git;
 
 import static org.assertj.core.api.Assertions.assertThat;
 
+import java.io.File;
 import java.util.Set;
+import org.eclipse.jgit.lib.Repository;
+import org.eclipse.jgit.storage.file.FileRepositoryBuilder;
 import org.junit.jupiter.api.Test;
 
 class CheckoutsTest extends GitFixture {
@@ -58,6 +61,26 @@ class CheckoutsTest extends GitFixture {
 
     assertFailsWith(
         "GIT_CHANGES_CONFLICT", () -> Checkouts.checkOutRef(repository, TOPIC, Set.of()));
+
+    assertThat(runGit("status", "--short", "--branch")).isEqualTo("## main\n M A.txt");
+  }
+
+  @Test
+  void changesNothingWhenTheTargetExceedsTheFreeSpace() throws Exception {
+    commitOnBranch("topic", "A.txt", "x".repeat(3_000_000));
+    writeFile("A.txt", "edited\n");
+    File workTree =
+        new File(repository.getWorkTree().getPath()) {
+          @Override
+          public long getUsableSpace() {
+            return 2_000_000;
+          }
+        };
+
+    try (Repository nearlyFull = new FileRepositoryBuilder().setWorkTree(workTree).build()) {
+      assertFailsWith(
+          "LOW_STORAGE", () -> Checkouts.checkOutRef(nearlyFull, TOPIC, Set.of("A.txt")));
+    }
 
     assertThat(runGit("status", "--short", "--branch")).isEqualTo("## main\n M A.txt");
   }
