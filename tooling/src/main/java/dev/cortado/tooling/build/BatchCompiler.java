@@ -89,7 +89,10 @@ final class BatchCompiler {
     Map<Path, List<SourceDiagnostic>> diagnosticsByPath = new HashMap<>();
     for (SourceFile file : batch) {
       Path path = file.path();
-      List<SourceDiagnostic> diagnostics = new ArrayList<>(compilation.listDiagnostics(path));
+      // In another encoding, such as UTF-16, javac's errors would bury the one that names the
+      // cause.
+      List<SourceDiagnostic> diagnostics =
+          new ArrayList<>(file.isValidUtf8() ? compilation.listDiagnostics(path) : List.of());
       diagnostics.addAll(
           SourceChecks.checkFile(
               request.sources().getLayout(), file, compilation.getAnalyzedFile(path)));

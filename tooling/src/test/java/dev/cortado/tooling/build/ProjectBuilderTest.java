@@ -62,6 +62,24 @@ class ProjectBuilderTest extends ProjectTestBase {
   }
 
   @Test
+  void countsNoByteOrderMarkOrCarriageReturnInAColumn() throws Exception {
+    project.writeFile("src/A.java", "\uFEFFclass A { X first;\r\n  Y second; }\r\n");
+
+    assertThat(project.buildProject(Map.of()).diagnostics())
+        .extracting(error -> error.line() + ":" + error.col())
+        .containsExactly("1:11", "2:3");
+  }
+
+  @Test
+  void reportsOnlyTheEncodingOfAUtf16File() throws Exception {
+    Files.createDirectory(project.resolvePath("src"));
+    Files.writeString(project.resolvePath("src/A.java"), "class A {}", StandardCharsets.UTF_16);
+
+    assertThat(project.listBuildErrors())
+        .containsExactly("src/A.java:1:cortado.err.invalid.encoding");
+  }
+
+  @Test
   void failsOnAFileThatIsNotUtf8() throws Exception {
     Files.createDirectory(project.resolvePath("src"));
     Files.writeString(
