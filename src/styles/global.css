@@ -4,7 +4,7 @@
 @source '../../app';
 @source '../../src';
 
-/* Declares the colour classes. ThemeProvider assigns their values from src/theme/palette.ts. */
+/* Declares the color classes. ThemeProvider assigns their values from src/theme/palette.ts. */
 @theme {
   --color-*: initial;
   --color-background: transparent;
