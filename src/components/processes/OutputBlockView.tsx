@@ -14,7 +14,7 @@ const STREAM_COLORS: Record<OutputSpan['stream'], PaletteColor> = {
   stdin: 'success',
 };
 
-/** Theme colours, which stay readable on both the dark and the light background. */
+/** Theme colors, which stay readable on both the dark and the light background. */
 const ANSI_COLORS: Record<AnsiColorName, PaletteColor> = {
   black: 'muted',
   red: 'error',

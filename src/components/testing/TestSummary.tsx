@@ -16,7 +16,7 @@ import { TEST_STATUS_COLORS } from './TestStatusIcon';
 
 const FINAL_STATUSES = ['failed', 'passed', 'skipped'] as const;
 
-/** The run's counts and actions, above a bar that fills with each result's colour. */
+/** The run's counts and actions, above a bar that fills with each result's color. */
 export function TestSummary(): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();

@@ -17,7 +17,7 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-/** Fills its parent with a centred message, and scrolls when the parent is too short. */
+/** Fills its parent with a centered message, and scrolls when the parent is too short. */
 export function EmptyState({ icon, title, message, action, children }: EmptyStateProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   const [showsIcon, setShowsIcon] = useState(true);

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import FileCodeLine from 'react-native-remix-icon/src/icons/FileCodeLine';
 import FileForbidLine from 'react-native-remix-icon/src/icons/FileForbidLine';
 import { useAppStore } from '@/hooks/useAppStore';
@@ -25,6 +26,7 @@ export function EditorArea({ onOpenDrawer }: EditorAreaProps): ReactNode {
   const path = useAppStore(createDocumentsStore, (state) => state.activePath);
   const document = useAppStore(createDocumentsStore, (state) => selectActiveTab(state)?.document);
   const loadError = useAppStore(createDocumentsStore, (state) => selectActiveTab(state)?.loadError);
+  useBlurOnDeletion();
 
   if (path === null) {
     return (
@@ -58,5 +60,22 @@ export function EditorArea({ onOpenDrawer }: EditorAreaProps): ReactNode {
       onFind={container.get(createFindStore).getState().openFind}
       onFocus={container.get(createPanelStore).getState().collapsePanel}
     />
+  );
+}
+
+/** A deleted file's tab closes unasked, so the next keystrokes would edit the adjacent tab's file. */
+function useBlurOnDeletion(): void {
+  const documentsStore = useContainer().get(createDocumentsStore);
+  useEffect(
+    () =>
+      documentsStore.subscribe(({ closedPaths, restorablePaths }, previousState) => {
+        if (
+          closedPaths.length > previousState.closedPaths.length ||
+          restorablePaths.length > previousState.restorablePaths.length
+        ) {
+          Keyboard.dismiss();
+        }
+      }),
+    [documentsStore],
   );
 }

@@ -1,6 +1,6 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, rmSync } from 'node:fs';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, Keyboard } from 'react-native';
 import { AppError } from '@/lib/errors';
 import { createDocumentsStore } from '@/stores/documentsStore';
 import { getEditorText } from '../../../test/support/editor';
@@ -41,6 +41,16 @@ test('a conflict prompt replaces the text on "Load disk version"', async () => {
   await pressControl('button', 'Load disk version');
 
   await waitFor(() => expect(getEditorText()).toBe('// theirs'));
+});
+
+test('dismisses the keyboard when the open file is deleted on disk', async () => {
+  const { project } = await renderMainFile();
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  rmSync(`${project.rootPath}/${MAIN_PATH}`);
+
+  await screen.findByText('No open files');
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 test('saves in the background, where no timer fires', async () => {
