@@ -7,7 +7,6 @@ import java.nio.file.Path;
 import java.util.List;
 import java.util.Map;
 import org.apache.maven.model.building.ModelBuilder;
-import org.apache.maven.model.building.ModelCache;
 import org.apache.maven.settings.Mirror;
 import org.apache.maven.settings.Settings;
 import org.apache.maven.settings.building.DefaultSettingsBuilderFactory;
@@ -64,10 +63,6 @@ public final class RepositorySession implements AutoCloseable {
 
   public ModelBuilder getModelBuilder() {
     return components.getModelBuilder();
-  }
-
-  public ModelCache createModelCache() {
-    return components.getModelCacheFactory().createCache(session);
   }
 
   /** Returns {@code declared} and then Maven Central, each replaced by its mirror if it has one. */

@@ -1,5 +1,6 @@
 package dev.cortado.tooling.testing;
 
+import dev.cortado.tooling.imports.ClassName;
 import dev.cortado.tooling.javac.CompilerService;
 import dev.cortado.tooling.javac.ProjectSources;
 import dev.cortado.tooling.javac.SourceFile;
@@ -70,8 +71,7 @@ public final class TestingMethods {
   /** Matches the declared package, which can differ from the file's directory. */
   private static Optional<Path> findFrameSource(
       Workspace workspace, ProjectSources sources, FrameParams frame) {
-    String className = frame.className();
-    String packageName = className.substring(0, Math.max(className.lastIndexOf('.'), 0));
+    String packageName = ClassName.parseName(frame.className()).packageName();
     Path activeFile = workspace.resolvePath(Objects.requireNonNullElse(frame.activePath(), ""));
     ProjectModule activeModule = sources.getLayout().getSourceSet(activeFile).module();
     return sources.listFiles().stream()
