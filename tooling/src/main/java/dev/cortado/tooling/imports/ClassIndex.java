@@ -54,7 +54,9 @@ public final class ClassIndex {
     workspace.onModelChange(
         model -> {
           classesByJar.clear();
-          CompletableFuture.delayedExecutor(SCAN_DELAY_SECONDS, TimeUnit.SECONDS, executor)
+          // On a slow device the first batch outlasts the delay, so the scans also wait for it.
+          CompletableFuture.delayedExecutor(
+                  SCAN_DELAY_SECONDS, TimeUnit.SECONDS, compiler.getBackgroundExecutor())
               .execute(() -> startScans(model));
         });
   }

@@ -4,6 +4,7 @@ import com.sun.source.util.DocTrees;
 import com.sun.tools.javac.api.JavacTaskImpl;
 import com.sun.tools.javac.api.JavacTool;
 import dev.cortado.tooling.rpc.Workers;
+import dev.cortado.tooling.workspace.ProjectModel;
 import dev.cortado.tooling.workspace.Workspace;
 import java.nio.file.Path;
 import java.util.List;
@@ -21,6 +22,8 @@ public final class CompilerService {
   private final SourceIndex sourceIndex;
   private final Executor interactiveExecutor = Workers.createSerialExecutor("interactive");
   private final Executor backgroundExecutor = Workers.createSerialExecutor("compiler");
+  private final Executor preloadExecutor = Workers.createSerialExecutor("javac-preload");
+  private final LibraryCache backgroundLibraries = new LibraryCache();
   private final CompiledSourceStore compiledSources;
   private final JavacRunner interactiveRunner;
   private final JavacRunner backgroundRunner;
@@ -31,7 +34,8 @@ public final class CompilerService {
     sourceIndex = new SourceIndex(workspace);
     compiledSources = new CompiledSourceStore(workspace);
     interactiveRunner = new JavacRunner(compiledSources, new LibraryCache());
-    backgroundRunner = new JavacRunner(compiledSources, new LibraryCache());
+    backgroundRunner = new JavacRunner(compiledSources, backgroundLibraries);
+    workspace.onModelChange(model -> preloadExecutor.execute(() -> preloadJavac(model)));
   }
 
   /** Returns the serial executor for work on the whole project, such as a build or a rename. */
@@ -136,6 +140,12 @@ public final class CompilerService {
         file ->
             action.apply(
                 new AnalyzedFile(path, text, file.unit(), file.task(), file.diagnostics())));
+  }
+
+  /** Opens the JDK's API and initializes javac while the background executor reads the sources. */
+  private void preloadJavac(ProjectModel model) {
+    backgroundLibraries.preloadPlatform(SourceSet.getEffectiveLevel(model));
+    parseText("");
   }
 
   private synchronized <R> R runAnalysis(

@@ -123,7 +123,8 @@ final class SourceIndex {
       return;
     }
     SourceFile file = SourceFile.scanText(path, layout.getSourceSet(path), text, isValidUtf8, null);
-    if (!file.equals(savedFiles.put(path, file))) {
+    SourceFile previous = savedFiles.put(path, file);
+    if (previous == null || !file.equals(previous)) {
       applyBuffer(path);
     }
   }

@@ -13,7 +13,7 @@ public record SourceSet(
 
   /** Returns the source sets of {@code model} in build order, with all main sets first. */
   static List<SourceSet> listSourceSets(ProjectModel model) {
-    int level = Math.min(model.languageLevel(), MAX_LANGUAGE_LEVEL);
+    int level = getEffectiveLevel(model);
     boolean allowsProcessors = model.allowAnnotationProcessors();
     return Stream.of(false, true)
         .flatMap(
@@ -21,6 +21,10 @@ public record SourceSet(
                 model.modules().stream()
                     .map(module -> new SourceSet(module, isTest, level, allowsProcessors)))
         .toList();
+  }
+
+  static int getEffectiveLevel(ProjectModel model) {
+    return Math.min(model.languageLevel(), MAX_LANGUAGE_LEVEL);
   }
 
   /** Returns a name that is unique in the project and independent of the class path and level. */

@@ -93,7 +93,8 @@ public final class Workspace implements AutoCloseable {
   }
 
   void setModel(ProjectModel model) {
-    if (!model.equals(this.model)) {
+    // The first call of a record's equals generates code, which would delay start-up.
+    if (this.model == null || !model.equals(this.model)) {
       this.model = model;
       modelListeners.forEach(listener -> listener.accept(model));
     }
