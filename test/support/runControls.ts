@@ -14,6 +14,7 @@ export async function renderProgramWorkspace(statements: string) {
 
 /** Taps Run and waits until the program has started or was refused. */
 export async function tapRun() {
-  fireEvent.press(await screen.findByRole('button', { name: 'Run' }));
-  await waitFor(() => screen.getByRole('button', { name: 'Run', busy: false }));
+  const runButton = await screen.findByRole('button', { name: 'Run' });
+  fireEvent.press(runButton);
+  await waitFor(() => expect(runButton).not.toBeBusy());
 }
