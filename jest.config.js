@@ -8,7 +8,9 @@ const moduleNameMapper = {
 };
 
 module.exports = {
-  globalSetup: '<rootDir>/test/support/buildJars.ts',
+  globalSetup: '<rootDir>/test/support/globalSetup.js',
+  // The default would run one test at a time on two cores.
+  maxWorkers: '100%',
   testTimeout: 120_000,
   projects: [
     {

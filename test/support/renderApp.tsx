@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { Toast } from 'toastify-react-native';
@@ -19,7 +19,7 @@ export async function renderApp(options: { location?: string; container?: TestCo
 
   /** Ends this JavaScript instance of the app. Its services, and so its programs, live on. */
   async function closeApp() {
-    Toast.hide();
+    act(() => Toast.hide());
     unmount();
     await container.dispose();
   }

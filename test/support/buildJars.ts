@@ -1,1 +1,0 @@
-export { buildOutdatedJars as default } from '../../dev/javaBuild';
