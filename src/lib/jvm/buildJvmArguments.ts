@@ -2,11 +2,20 @@ import type { RuntimeInfo } from './runtimeInfo';
 
 export type JvmLocale = 'en' | 'es-419';
 
+/** The kind `clone` is a tooling server with no project, which never runs javac. */
 export type JvmOptions =
   | { kind: 'program' | 'jshell'; locale: JvmLocale; heapMb: number }
-  | { kind: 'tooling' | 'maven'; locale: JvmLocale };
+  | { kind: 'tooling' | 'clone' | 'maven'; locale: JvmLocale };
 
 const TOOL_HEAP_MB = 512;
+
+/** C1 compiles a method after 30 calls instead of 200. Snippets are too small to make javac hot. */
+const EARLY_C1_ARGUMENTS = [
+  '-XX:Tier0InvokeNotifyFreqLog=4',
+  '-XX:Tier3InvocationThreshold=30',
+  '-XX:Tier3MinInvocationThreshold=15',
+  '-XX:Tier3CompileThreshold=300',
+];
 
 /** Both locales parse `3.5` as a decimal number. */
 const LOCALE_ARGUMENTS: Record<JvmLocale, string[]> = {
@@ -23,7 +32,7 @@ const ENCODING_ARGUMENTS = ['file', 'sun.jnu', 'stdin', 'stdout', 'stderr'].map(
  * main class. A server's class path must start with `runtime.toolingJar`, or CDS is disabled.
  */
 export function buildJvmArguments(runtime: RuntimeInfo, options: JvmOptions): string[] {
-  const isServer = options.kind === 'tooling' || options.kind === 'jshell';
+  const isServer = options.kind !== 'program' && options.kind !== 'maven';
   const cdsArchive = isServer ? runtime.serverCdsArchive : runtime.programCdsArchive;
   return [
     ...buildResourceArguments(options),
@@ -41,9 +50,17 @@ export function buildJvmArguments(runtime: RuntimeInfo, options: JvmOptions): st
   ];
 }
 
-/** Users' code keeps the optimizing compiler. Tools start sooner and use less memory without it. */
+/** Users' code and a clone's SHA-1 keep C2. Other tools start sooner and use less memory without it. */
 function buildResourceArguments(options: JvmOptions): string[] {
-  return options.kind === 'program' || options.kind === 'jshell'
-    ? ['-Xms16m', `-Xmx${options.heapMb}m`]
-    : ['-Xms32m', `-Xmx${TOOL_HEAP_MB}m`, '-XX:TieredStopAtLevel=1'];
+  switch (options.kind) {
+    case 'program':
+      return ['-Xms16m', `-Xmx${options.heapMb}m`];
+    case 'jshell':
+      return ['-Xms64m', `-Xmx${options.heapMb}m`, ...EARLY_C1_ARGUMENTS];
+    case 'clone':
+      return ['-Xms32m', `-Xmx${TOOL_HEAP_MB}m`, '-XX:CompileThresholdScaling=0.2'];
+    case 'tooling':
+    case 'maven':
+      return ['-Xms32m', `-Xmx${TOOL_HEAP_MB}m`, '-XX:TieredStopAtLevel=1'];
+  }
 }

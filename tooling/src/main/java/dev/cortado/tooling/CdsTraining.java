@@ -1,5 +1,6 @@
 package dev.cortado.tooling;
 
+import dev.cortado.tooling.jshell.JShellWarmUp;
 import dev.cortado.tooling.rpc.Workers;
 import java.io.IOException;
 import java.nio.channels.Channels;
@@ -8,7 +9,6 @@ import java.nio.file.Files;
 import java.nio.file.Path;
 import java.util.List;
 import java.util.Map;
-import jdk.jshell.JShell;
 import org.eclipse.lsp4j.jsonrpc.Endpoint;
 import org.eclipse.lsp4j.jsonrpc.RemoteEndpoint;
 import org.eclipse.lsp4j.jsonrpc.json.MessageJsonHandler;
@@ -55,8 +55,10 @@ public final class CdsTraining {
           exception.printStackTrace();
           System.exit(1);
         });
-    editAndBuildProject(startServer(), Files.createTempDirectory("training"));
-    evaluateSnippets();
+    Endpoint server = startServer();
+    editAndBuildProject(server, Files.createTempDirectory("training"));
+    server.request("git/prepareClone", Map.of()).join();
+    JShellWarmUp.loadClasses();
     System.exit(0);
   }
 
@@ -74,12 +76,6 @@ public final class CdsTraining {
       server.request("textDocument/hover", params).join();
     }
     server.request("build/compile", Map.of()).join();
-  }
-
-  private static void evaluateSnippets() {
-    try (JShell shell = JShell.builder().executionEngine("local").build()) {
-      List.of("import java.util.*;", "2 + 3", "List.of(\"a\" + $2)").forEach(shell::eval);
-    }
   }
 
   private static Endpoint startServer() throws IOException {

@@ -4,15 +4,19 @@ import dev.cortado.tooling.git.WorkingTree.Identity;
 import java.io.IOException;
 import java.nio.file.Files;
 import java.nio.file.Path;
+import java.util.HashSet;
+import java.util.Random;
 import java.util.Set;
+import java.util.stream.Collectors;
 import org.eclipse.jgit.api.errors.GitAPIException;
 import org.eclipse.jgit.lib.Repository;
 import org.eclipse.jgit.util.FileUtils;
 
-/** Loads JGit and compiles its hashing while the user fills in the Clone form. */
+/** JIT-compiles JGit's hashing, delta resolution and checkout while the user fills in the form. */
 final class CloneWarmUp {
-  private static final String FILE_NAME = "data";
-  private static final int FILE_SIZE_BYTES = 256 * 1024;
+  private static final int FILE_COUNT = 64;
+  private static final int LINE_COUNT = 1000;
+  private static final int CLONE_COUNT = 4;
 
   private CloneWarmUp() {}
 
@@ -21,16 +25,34 @@ final class CloneWarmUp {
     try {
       Path origin = directory.resolve("origin");
       Repositories.createRepository(origin);
-      Files.write(origin.resolve(FILE_NAME), new byte[FILE_SIZE_BYTES]);
+      Set<String> paths = writeSimilarFiles(origin);
       try (Repository repository = Repositories.openRepository(origin)) {
-        WorkingTree.commitChanges(repository, Set.of(FILE_NAME), "Warm up", new Identity("", ""));
+        WorkingTree.commitChanges(repository, paths, "Warm up", new Identity("", ""));
       }
-      Repositories.createCloneCommand(directory.resolve("clone"))
-          .setURI(origin.toString())
-          .call()
-          .close();
+      for (int index = 0; index < CLONE_COUNT; index++) {
+        Repositories.createCloneCommand(directory.resolve("clone" + index))
+            .setURI(origin.toString())
+            .call()
+            .close();
+      }
     } finally {
       FileUtils.delete(directory.toFile(), FileUtils.RECURSIVE | FileUtils.IGNORE_ERRORS);
     }
+  }
+
+  /**
+   * Similar files are packed as deltas. Their text is random so that it takes the same branches of
+   * SHA-1 collision detection as real files, since C2 omits the branches that were never taken.
+   */
+  private static Set<String> writeSimilarFiles(Path root) throws IOException {
+    String text =
+        new Random(0).ints(LINE_COUNT).mapToObj(String::valueOf).collect(Collectors.joining("\n"));
+    Set<String> paths = new HashSet<>();
+    for (int index = 0; index < FILE_COUNT; index++) {
+      String path = "file" + index;
+      Files.writeString(root.resolve(path), text.substring(index));
+      paths.add(path);
+    }
+    return paths;
   }
 }

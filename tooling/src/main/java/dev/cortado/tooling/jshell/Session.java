@@ -25,6 +25,7 @@ final class Session {
   private final SnippetExecutionControl executionControl = new SnippetExecutionControl();
   private final JShell shell;
   private int nextSnippetNumber;
+  private boolean hasUserSnippet;
 
   Session() {
     shell =
@@ -41,8 +42,18 @@ final class Session {
     return new InputAnalyzer(shell.sourceCodeAnalysis());
   }
 
+  /** Does nothing after the user's first snippet, whose declarations {@code block} could use. */
+  void evaluateWarmUpBlock(String block) {
+    if (!hasUserSnippet) {
+      executionControl.setRequest(new RequestContext(progress -> {}));
+      shell.eval(block);
+      nextSnippetNumber = 1;
+    }
+  }
+
   /** Evaluates {@code source}, which is one complete snippet with or without its semicolon. */
   Evaluation evaluateSnippet(String source, RequestContext request) {
+    hasUserSnippet = true;
     executionControl.setRequest(request);
     request.onCancel(shell::stop);
     List<SnippetEvent> events;
