@@ -21,6 +21,7 @@ import org.eclipse.lsp4j.jsonrpc.services.ServiceEndpoints;
  * them in the CDS archive that the tooling server and the JShell server start from.
  */
 public final class CdsTraining {
+  private static final String SOURCE_PATH = "src/Main.java";
   private static final String SOURCE =
       """
       import java.util.*;
@@ -38,6 +39,35 @@ public final class CdsTraining {
           try (Scanner scanner = new Scanner(System.in)) {
             names.forEach(name -> System.out.printf("%s %d%n", name, scanner.nextInt()));
           }
+          if (names != null) System.out.println(new model.Item<>(model.Item.MAX_SIZE));
+        }
+      }
+      """;
+
+  /** javac reads this as source, then as a class file. Its unused import causes a warning. */
+  private static final String DEPENDENCY_SOURCE =
+      """
+      package model;
+
+      import static java.util.Objects.requireNonNull;
+
+      import java.util.List;
+      import java.util.Map;
+
+      /** An element of a {@link List}. */
+      public class Item<T> {
+        public static final int MAX_SIZE = 8;
+        private final T value;
+
+        @Deprecated
+        public Item(T value) {
+          this.value = requireNonNull(value);
+        }
+
+        @Override
+        @SuppressWarnings("unchecked")
+        public String toString() {
+          return value instanceof List ? ((List<String>) value).get(0) : "";
         }
       }
       """;
@@ -56,15 +86,18 @@ public final class CdsTraining {
           System.exit(1);
         });
     Endpoint server = startServer();
-    editAndBuildProject(server, Files.createTempDirectory("training"));
+    Path root = Files.createTempDirectory("training");
+    editAndBuildProject(server, root);
+    reopenProjectWithError(startServer(), root);
     server.request("git/prepareClone", Map.of()).join();
     JShellWarmUp.loadClasses();
     System.exit(0);
   }
 
   private static void editAndBuildProject(Endpoint server, Path root) throws IOException {
-    Path file = Files.createDirectory(root.resolve("src")).resolve("Main.java");
-    String uri = Files.writeString(file, SOURCE).toUri().toString();
+    Path packageDirectory = Files.createDirectories(root.resolve("src/model"));
+    Files.writeString(packageDirectory.resolve("Item.java"), DEPENDENCY_SOURCE);
+    String uri = Files.writeString(root.resolve(SOURCE_PATH), SOURCE).toUri().toString();
     Map<String, Object> document = Map.of("uri", uri, "version", 1, "text", SOURCE);
 
     server.request("initialize", Map.of("rootUri", root.toUri().toString())).join();
@@ -75,6 +108,17 @@ public final class CdsTraining {
       server.request("textDocument/completion", params).join();
       server.request("textDocument/hover", params).join();
     }
+    server.request("build/compile", Map.of()).join();
+  }
+
+  /** Loads the classes that read cached results and that report an error. */
+  private static void reopenProjectWithError(Endpoint server, Path root) {
+    String uri = root.resolve(SOURCE_PATH).toUri().toString();
+    String text = SOURCE.replace("args.length", "undefinedName");
+    Map<String, Object> document = Map.of("uri", uri, "version", 1, "text", text);
+
+    server.request("initialize", Map.of("rootUri", root.toUri().toString())).join();
+    server.notify("textDocument/didOpen", Map.of("textDocument", document));
     server.request("build/compile", Map.of()).join();
   }
 
