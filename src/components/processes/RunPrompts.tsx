@@ -5,6 +5,7 @@ import FlaskLine from 'react-native-remix-icon/src/icons/FlaskLine';
 import TerminalLine from 'react-native-remix-icon/src/icons/TerminalLine';
 import type { MainClass } from '@/api/tooling/build';
 import { useAppStore } from '@/hooks/useAppStore';
+import { getParentPath } from '@/lib/paths';
 import type { Project } from '@/lib/projects/project';
 import { hasTestRoots } from '@/lib/testing/sourceKinds';
 import { createBuildModelStore } from '@/stores/buildModelStore';
@@ -37,7 +38,7 @@ export function RunPrompts(): ReactNode {
           title={t('run.chooseMainClass')}
           items={prompt.candidates.map((candidate) => ({
             label: candidate.className,
-            description: candidate.path,
+            description: getParentPath(candidate.path) || undefined,
             isSelected: candidate.className === project.mainClass,
             onPress: () => chooseMainClass(candidate, prompt.shouldRun).catch(showErrorToast),
           }))}
