@@ -2,10 +2,9 @@ import type { RuntimeInfo } from './runtimeInfo';
 
 export type JvmLocale = 'en' | 'es-419';
 
-/** The kind `clone` is a tooling server with no project, which never runs javac. */
 export type JvmOptions =
   | { kind: 'program' | 'jshell'; locale: JvmLocale; heapMb: number }
-  | { kind: 'tooling' | 'clone' | 'maven'; locale: JvmLocale };
+  | { kind: 'tooling' | 'maven'; locale: JvmLocale };
 
 const TOOL_HEAP_MB = 512;
 
@@ -32,7 +31,7 @@ const ENCODING_ARGUMENTS = ['file', 'sun.jnu', 'stdin', 'stdout', 'stderr'].map(
  * main class. A server's class path must start with `runtime.toolingJar`, or CDS is disabled.
  */
 export function buildJvmArguments(runtime: RuntimeInfo, options: JvmOptions): string[] {
-  const isServer = options.kind !== 'program' && options.kind !== 'maven';
+  const isServer = options.kind === 'tooling' || options.kind === 'jshell';
   const cdsArchive = isServer ? runtime.serverCdsArchive : runtime.programCdsArchive;
   return [
     ...buildResourceArguments(options),
@@ -50,15 +49,13 @@ export function buildJvmArguments(runtime: RuntimeInfo, options: JvmOptions): st
   ];
 }
 
-/** Users' code and a clone's SHA-1 keep C2. Other tools start sooner and use less memory without it. */
+/** Users' code keeps the optimizing compiler. Tools start sooner and use less memory without it. */
 function buildResourceArguments(options: JvmOptions): string[] {
   switch (options.kind) {
     case 'program':
       return ['-Xms16m', `-Xmx${options.heapMb}m`];
     case 'jshell':
       return ['-Xms64m', `-Xmx${options.heapMb}m`, ...EARLY_C1_ARGUMENTS];
-    case 'clone':
-      return ['-Xms32m', `-Xmx${TOOL_HEAP_MB}m`, '-XX:CompileThresholdScaling=0.2'];
     case 'tooling':
     case 'maven':
       return ['-Xms32m', `-Xmx${TOOL_HEAP_MB}m`, '-XX:TieredStopAtLevel=1'];

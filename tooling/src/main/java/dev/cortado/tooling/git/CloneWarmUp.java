@@ -40,10 +40,7 @@ final class CloneWarmUp {
     }
   }
 
-  /**
-   * Similar files are packed as deltas. Their text is random so that it takes the same branches of
-   * SHA-1 collision detection as real files, since C2 omits the branches that were never taken.
-   */
+  /** Similar files are packed as deltas, and random text runs all of SHA-1's collision check. */
   private static Set<String> writeSimilarFiles(Path root) throws IOException {
     String text =
         new Random(0).ints(LINE_COUNT).mapToObj(String::valueOf).collect(Collectors.joining("\n"));
