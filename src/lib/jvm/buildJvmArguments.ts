@@ -8,14 +8,6 @@ export type JvmOptions =
 
 const TOOL_HEAP_MB = 512;
 
-/** C1 compiles a method after 30 calls instead of 200. Snippets are too small to make javac hot. */
-const EARLY_C1_ARGUMENTS = [
-  '-XX:Tier0InvokeNotifyFreqLog=4',
-  '-XX:Tier3InvocationThreshold=30',
-  '-XX:Tier3MinInvocationThreshold=15',
-  '-XX:Tier3CompileThreshold=300',
-];
-
 /** Both locales parse `3.5` as a decimal number. */
 const LOCALE_ARGUMENTS: Record<JvmLocale, string[]> = {
   en: ['-Duser.language=en', '-Duser.country=US'],
@@ -55,7 +47,7 @@ function buildResourceArguments(options: JvmOptions): string[] {
     case 'program':
       return ['-Xms16m', `-Xmx${options.heapMb}m`];
     case 'jshell':
-      return ['-Xms64m', `-Xmx${options.heapMb}m`, ...EARLY_C1_ARGUMENTS];
+      return ['-Xms64m', `-Xmx${options.heapMb}m`];
     case 'tooling':
     case 'maven':
       return ['-Xms32m', `-Xmx${TOOL_HEAP_MB}m`, '-XX:TieredStopAtLevel=1'];
