@@ -35,6 +35,16 @@ function isCaretInView(viewport) {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
+test('the target of a jump stays centered when the viewport shrinks', () => {
+  const document = createNumberedDocument(200);
+  const { viewport } = createViewport(document);
+  document.revealPosition({ line: 100, col: 1 });
+
+  viewport.setOptions({ ...viewport.options, height: 200 });
+
+  expect(viewport.getPoint(document.state.selection.main.head).y).toBeCloseTo(100);
+});
+
 test('tiles hold every line once', () => {
   const { viewport } = createViewport(createNumberedDocument(30));
 

@@ -28,8 +28,8 @@ export class EditorViewport {
   private drawnColumns: Range = { from: 0, to: 0 };
   /** The widest row seen so far. Measuring every line would make opening a file slow. */
   private columnCount = 0;
-  /** Whether a smaller viewport, as when the keyboard opens, must keep the caret in view. */
-  private isFollowingCaret = false;
+  /** Where a resize, such as the first layout or the keyboard opening, must keep the caret. */
+  private caretTracking: 'none' | 'visible' | 'centered' = 'none';
   private scrollIdleTimer: ReturnType<typeof setTimeout> | undefined;
   private highlightTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -49,7 +49,7 @@ export class EditorViewport {
     this.document = document;
     this.columnCount = 0;
     this.isScrolling = false;
-    this.isFollowingCaret = false;
+    this.caretTracking = 'none';
     this.update(() => {
       if (document.scrollPosition) this.restoreScrollPosition(document.scrollPosition);
       else this.centerCaret();
@@ -70,7 +70,8 @@ export class EditorViewport {
     this.options = options;
     this.update(() => {
       this.restoreScrollPosition(scrollPosition);
-      if (this.isFollowingCaret) this.revealCaret();
+      if (this.caretTracking === 'centered') this.centerCaret();
+      else if (this.caretTracking === 'visible') this.revealCaret();
     });
   }
 
@@ -100,7 +101,7 @@ export class EditorViewport {
   }
 
   scrollBy({ x, y }: Point): void {
-    this.isFollowingCaret = false;
+    this.caretTracking = 'none';
     this.horizontal.scrollTo(this.horizontal.position + x);
     this.vertical.scrollTo(this.vertical.position + y);
     this.publish();
@@ -109,7 +110,7 @@ export class EditorViewport {
   handleNativeScroll(axis: ScrollAxis, offset: number): void {
     if (!axis.handleNativeScroll(offset)) return;
     this.isScrolling = true;
-    this.isFollowingCaret = false;
+    this.caretTracking = 'none';
     clearTimeout(this.scrollIdleTimer);
     this.scrollIdleTimer = setTimeout(() => {
       this.isScrolling = false;
@@ -189,13 +190,14 @@ export class EditorViewport {
     this.vertical.scrollTo(y - this.options.height / 2);
     this.horizontal.scrollTo(0);
     this.revealCaret();
+    this.caretTracking = 'centered';
   }
 
   private revealCaret(): void {
     const { width, height } = this.options;
     const { rowHeight, characterWidth, gutterWidth } = this.geometry;
     const { x, y } = this.geometry.getPoint(this.document.state.doc, this.caretOffset);
-    this.isFollowingCaret = true;
+    this.caretTracking = 'visible';
 
     const margin = clamp((height - rowHeight) / 2, 0, rowHeight);
     this.vertical.scrollTo(
