@@ -8,7 +8,7 @@ export interface IndexedArtifact {
 /** A searchable index of published libraries. */
 export interface ArtifactIndex {
   /**
-   * Finds libraries by words or by `groupId:artifactId`, best match first. CANCELLED, OFFLINE,
+   * Finds libraries by the words of `query`, best match first. CANCELLED, OFFLINE,
    * ARTIFACT_INDEX_TIMEOUT, ARTIFACT_INDEX_REFUSED, ARTIFACT_INDEX_INVALID_RESPONSE.
    */
   searchArtifacts(query: string, signal: AbortSignal): Promise<IndexedArtifact[]>;

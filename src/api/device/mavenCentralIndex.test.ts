@@ -15,7 +15,6 @@ const createAdapter = (docs: object[] = []) =>
 test.each([
   ['Gson', 'gson'],
   ['jackson databind', '(jackson AND databind) OR a:jackson-databind'],
-  ['org.json:json:1', 'g:org.json AND a:json'],
   ['(csv*', 'csv'],
 ])('sends %j as the query %j, with a 15 s timeout', async (text, q) => {
   const adapter = createAdapter();
@@ -23,6 +22,30 @@ test.each([
   await searchWithAdapter(text, adapter);
 
   expect(adapter.mock.calls).toMatchObject([[{ params: { q, wt: 'json' }, timeout: 15_000 }]]);
+});
+
+test('sends no request for coordinates, which already name the library', async () => {
+  const adapter = createAdapter();
+
+  await searchWithAdapter('org.json:json:1', adapter);
+
+  expect(adapter).not.toHaveBeenCalled();
+});
+
+test('ranks the library whose name and group match first', async () => {
+  const adapter = createAdapter([
+    { g: 'org.example', a: 'guava-extras' },
+    { g: 'org.fork', a: 'guava' },
+    { g: 'com.google.guava', a: 'guava' },
+  ]);
+
+  const artifacts = await searchWithAdapter('guava', adapter);
+
+  expect(artifacts.map(({ groupId }) => groupId)).toEqual([
+    'com.google.guava',
+    'org.fork',
+    'org.example',
+  ]);
 });
 
 test('converts the documents of the response', async () => {

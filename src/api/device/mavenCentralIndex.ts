@@ -2,7 +2,11 @@ import { AxiosError, create, isAxiosError, isCancel } from 'axios';
 import { z } from 'zod';
 import { parseCoordinates } from '@/lib/build/coordinates';
 import { AppError } from '@/lib/errors';
-import { ARTIFACT_INDEX_TIMEOUT_MS, type ArtifactIndex } from '../artifactIndex';
+import {
+  ARTIFACT_INDEX_TIMEOUT_MS,
+  type ArtifactIndex,
+  type IndexedArtifact,
+} from '../artifactIndex';
 
 const SEARCH_URL = 'https://central.sonatype.com/solrsearch/select';
 const MAX_RESULT_COUNT = 40;
@@ -24,19 +28,23 @@ const responseSchema = z.object({
 export function createMavenCentralIndex(http = create()): ArtifactIndex {
   return {
     async searchArtifacts(query, signal) {
-      const solrQuery = buildSolrQuery(query);
-      if (solrQuery === '') return [];
+      // Only words are kept, so that no typed character acts as a Solr operator.
+      const words = query.toLowerCase().match(/\w[\w.-]*/g);
+      if (!words || parseCoordinates(query)) return [];
       try {
         const { data } = await http.get(SEARCH_URL, {
-          params: { q: solrQuery, rows: MAX_RESULT_COUNT, wt: 'json' },
+          params: { q: buildSolrQuery(words), rows: MAX_RESULT_COUNT, wt: 'json' },
           timeout: ARTIFACT_INDEX_TIMEOUT_MS,
           signal,
         });
-        return responseSchema.parse(data).response.docs.map(({ g, a, latestVersion, v }) => ({
-          groupId: g,
-          artifactId: a,
-          latestVersion: latestVersion ?? v ?? '',
-        }));
+        const artifacts = responseSchema
+          .parse(data)
+          .response.docs.map(({ g, a, latestVersion, v }) => ({
+            groupId: g,
+            artifactId: a,
+            latestVersion: latestVersion ?? v ?? '',
+          }));
+        return sortByRelevance(artifacts, words);
       } catch (error) {
         throw convertError(error);
       }
@@ -44,13 +52,16 @@ export function createMavenCentralIndex(http = create()): ArtifactIndex {
   };
 }
 
-/** Drops Solr's operators from `query`. The endpoint rejects words that no operator joins. */
-function buildSolrQuery(query: string): string {
-  const library = parseCoordinates(query);
-  if (library) return `g:${library.groupId} AND a:${library.artifactId}`;
-  const words = query.toLowerCase().match(/\w[\w.-]*/g) ?? [];
+function buildSolrQuery(words: string[]): string {
   // The index holds a hyphenated artifactId as one term.
-  return words.length > 1 ? `(${words.join(' AND ')}) OR a:${words.join('-')}` : words.join('');
+  return words.length > 1 ? `(${words.join(' AND ')}) OR a:${words.join('-')}` : words[0];
+}
+
+/** The index's own order can put forks before the library whose name and group match `words`. */
+function sortByRelevance(artifacts: IndexedArtifact[], words: string[]): IndexedArtifact[] {
+  const getScore = ({ groupId, artifactId }: IndexedArtifact): number =>
+    (artifactId === words.join('-') ? 2 : 0) + (groupId.includes(words[0]) ? 1 : 0);
+  return [...artifacts].sort((left, right) => getScore(right) - getScore(left));
 }
 
 function convertError(error: unknown): AppError {
