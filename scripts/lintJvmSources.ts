@@ -45,6 +45,8 @@ runScript(() => {
   if (!fix) console.log('Checking Java and Kotlin formatting. `npm run format` corrects it.');
   for (const { artifact, pathspec, checkOptions, fixOptions } of LINTERS) {
     runCommand(getJdkCommand('java'), [
+      // The run is too short to repay the optimizing compiler.
+      '-XX:TieredStopAtLevel=1',
       '-jar',
       fetchMavenArtifact(artifact),
       ...(fix ? fixOptions : checkOptions),
