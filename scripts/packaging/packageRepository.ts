@@ -100,7 +100,8 @@ async function downloadPackage(
 /** Returns null if the repository has no such file. */
 async function fetchFile(repositoryUrl: string, filePath: string): Promise<Buffer | null> {
   const url = `${repositoryUrl.replace(/\/$/, '')}/${filePath}`;
-  const response = await fetch(url).catch((error: Error) => {
+  // A server can close an idle connection while a large package is verified, just before its reuse.
+  const response = await fetch(url, { headers: { connection: 'close' } }).catch((error: Error) => {
     throw new Error(`Cannot download ${url}: ${String(error.cause ?? error)}`);
   });
   if (response.status === 404) return null;
