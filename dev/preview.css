@@ -19,6 +19,11 @@
   background: color-mix(in srgb, var(--color-primary) 35%, transparent);
 }
 
+/* A browser scrolls a clipped view, such as a sheet's container, to reveal a child. Android does not. */
+#root div:is([style*='overflow: hidden'], .overflow-hidden) {
+  overflow: clip !important;
+}
+
 #root * {
   scrollbar-width: none;
 }

@@ -31,7 +31,9 @@ jest.mock('react-native-gesture-handler/ReanimatedDrawerLayout', () =>
 );
 
 // The test renderer's nodes have no native tag, which a bottom sheet's list looks up.
-jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+jest.mock('@gorhom/bottom-sheet/lib/commonjs/utilities/findNodeHandle', () => ({
+  findNodeHandle: () => 1,
+}));
 
 // jest-expo's fake of the native module lacks this function.
 jest.mock('expo-haptics', () => ({
