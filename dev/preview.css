@@ -24,6 +24,12 @@
   overflow: clip !important;
 }
 
+/* A covered screen keeps its size, as on Android. At zero height, its sheets lose their position. */
+#root div[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 #root * {
   scrollbar-width: none;
 }
