@@ -5,7 +5,7 @@ import {
   type PublishedDiagnostic,
 } from '@/api/tooling/diagnostics';
 import type { Diagnostic } from '@/lib/diagnostics/diagnostic';
-import { toOffset } from '@/lib/lsp/positions';
+import { getTextOffset, toTextPosition } from '@/lib/lsp/positions';
 import { getProjectPath } from '@/lib/paths';
 import type { AppContainer } from './container';
 import { createDocumentsStore } from './documentsStore';
@@ -55,8 +55,8 @@ export function createDiagnosticsStore(container: AppContainer): StoreApi<Diagno
       getFileDiagnostics(path).map(({ line, col, endLine, endCol, severity }, id) => ({
         id,
         severity,
-        from: toOffset(document.state.doc, { line: line - 1, character: col - 1 }),
-        to: toOffset(document.state.doc, { line: endLine - 1, character: endCol - 1 }),
+        from: getTextOffset(document.state.doc, { line, col }),
+        to: getTextOffset(document.state.doc, { line: endLine, col: endCol }),
       })),
     );
   }
@@ -115,13 +115,13 @@ function convertDiagnostic(
   path: string,
   { range, severity, code, message, data }: PublishedDiagnostic,
 ): Diagnostic {
+  const end = toTextPosition(range.end);
   return {
     projectId,
     path,
-    line: range.start.line + 1,
-    col: range.start.character + 1,
-    endLine: range.end.line + 1,
-    endCol: range.end.character + 1,
+    ...toTextPosition(range.start),
+    endLine: end.line,
+    endCol: end.col,
     severity: severity === SEVERITY_ERROR ? 'error' : 'warning',
     message,
     code,

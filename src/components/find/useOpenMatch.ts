@@ -1,6 +1,6 @@
 import { Keyboard } from 'react-native';
 import { useAppStore } from '@/hooks/useAppStore';
-import type { TextPosition } from '@/lib/editor/EditorDocument';
+import type { TextPosition } from '@/lib/lsp/positions';
 import { createDocumentsStore } from '@/stores/documentsStore';
 
 /** Returns a function that opens a result, and hides the keyboard so that the editor is in view. */

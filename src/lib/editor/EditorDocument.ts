@@ -9,8 +9,7 @@ import {
   type TransactionSpec,
 } from '@codemirror/state';
 import { Emitter, type Unsubscribe } from '../Emitter';
-import { toOffset, toPosition } from '../lsp/positions';
-import type { Position } from '../lsp/types';
+import { getTextOffset, toPosition, toTextPosition, type TextPosition } from '../lsp/positions';
 import { diffLines } from './diffLines';
 import { Highlighter } from './highlight/Highlighter';
 import { configureIndentation } from './indentation';
@@ -18,16 +17,6 @@ import { getLanguageForFile, type Language } from './languages';
 import { searchField } from './search/searchQuery';
 import { setSquigglesEffect, squigglesField, type Squiggle } from './squiggles';
 import { touchControlsField } from './touch/touchControls';
-
-/** A 1-based line and a 1-based column in UTF-16 code units. */
-export interface TextPosition {
-  line: number;
-  col: number;
-}
-
-export function toTextPosition({ line, character }: Position): TextPosition {
-  return { line: line + 1, col: character + 1 };
-}
 
 export interface ScrollPosition {
   /** The offset of the first character in the topmost visible row. */
@@ -66,7 +55,7 @@ export class EditorDocument {
     this.currentHighlighter = new Highlighter(text, language);
     this.currentState = EditorState.create({
       doc: text,
-      selection: { anchor: getOffset(text, caret) },
+      selection: { anchor: getTextOffset(text, caret) },
       extensions: [
         history({ minDepth: UNDO_DEPTH }),
         closeBrackets(),
@@ -110,7 +99,7 @@ export class EditorDocument {
 
   /** Moves the caret to `position`, clamped to the text, and centers it if it is out of view. */
   revealPosition(position: TextPosition): void {
-    const offset = getOffset(this.state.doc, position);
+    const offset = getTextOffset(this.state.doc, position);
     this.revealRange(offset, offset);
   }
 
@@ -132,7 +121,9 @@ export class EditorDocument {
     const isCaretReplaced = head >= change.from && head <= change.to;
     this.dispatch({
       changes: change,
-      selection: isCaretReplaced ? { anchor: getOffset(text, this.getCaretPosition()) } : undefined,
+      selection: isCaretReplaced
+        ? { anchor: getTextOffset(text, this.getCaretPosition()) }
+        : undefined,
       annotations: isolateHistory.of('full'),
       userEvent: 'reload',
     });
@@ -175,8 +166,4 @@ export class EditorDocument {
 
 function configureLanguage(language: Language): Extension {
   return EditorState.languageData.of(() => [language.data]);
-}
-
-function getOffset(text: Text, { line, col }: TextPosition): number {
-  return toOffset(text, { line: Math.max(line - 1, 0), character: Math.max(col - 1, 0) });
 }

@@ -1,4 +1,5 @@
-import type { EditorDocument, TextPosition } from '@/lib/editor/EditorDocument';
+import type { EditorDocument } from '@/lib/editor/EditorDocument';
+import type { TextPosition } from '@/lib/lsp/positions';
 import type { AppError } from '@/lib/errors';
 
 export interface TabEntry {

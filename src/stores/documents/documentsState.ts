@@ -1,5 +1,6 @@
 import type { ChangeSpec, Text } from '@codemirror/state';
-import type { EditorDocument, TextPosition } from '@/lib/editor/EditorDocument';
+import type { EditorDocument } from '@/lib/editor/EditorDocument';
+import type { TextPosition } from '@/lib/lsp/positions';
 import type { AppError } from '@/lib/errors';
 import type { Project } from '@/lib/projects/project';
 

@@ -6,9 +6,9 @@ import {
   type DocumentSymbol,
   type Reference,
 } from '@/api/tooling/navigation';
-import { toTextPosition, type TextPosition } from '@/lib/editor/EditorDocument';
 import { AppError } from '@/lib/errors';
 import type { FindMatch, MatchPreview } from '@/lib/find/findMatch';
+import { toTextPosition, type TextPosition } from '@/lib/lsp/positions';
 import { getProjectPath } from '@/lib/paths';
 import type { AppContainer } from '../container';
 import { createDocumentsStore } from '../documentsStore';
