@@ -3,6 +3,7 @@ import { filesDidChangeNotification, refreshFilesRequest } from '@/api/tooling/f
 import { AppError, hasErrorCode, toAppError } from '@/lib/errors';
 import { joinPath } from '@/lib/paths';
 import type { Project } from '@/lib/projects/project';
+import { getMainSourcePath } from '@/lib/projects/templates';
 import { createBuildModelStore } from './buildModelStore';
 import { createCompileStore } from './compileStore';
 import type { AppContainer } from './container';
@@ -131,8 +132,7 @@ export function createWorkspaceStore(container: AppContainer): StoreApi<Workspac
     buildType,
     mainClass,
   }: Project): Promise<void> {
-    const sourceRoot = buildType === 'plain' ? 'src' : 'src/main/java';
-    const path = `${joinPath(buildRoot, sourceRoot, ...(mainClass ?? 'Main').split('.'))}.java`;
+    const path = joinPath(buildRoot, getMainSourcePath(buildType, mainClass ?? 'Main'));
     if (!(await fileSystem.getFileEntry(joinPath(rootPath, path)))) return;
     await documents.openFile(path);
     const document = documents.getDocument(path);

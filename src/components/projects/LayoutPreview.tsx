@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { getFileName, getParentPath } from '@/lib/paths';
 import { normalizeName } from '@/lib/projects/names';
 import {
+  getMainClass,
   getMainSourcePath,
   renderBuildFiles,
   type ProjectTemplate,
@@ -23,7 +24,7 @@ export function LayoutPreview({ control }: { control: Control<ProjectTemplate> }
       mainClassName: normalizeName(values.mainClassName),
     }),
   });
-  const mainSourcePath = getMainSourcePath(template);
+  const mainSourcePath = getMainSourcePath(template.buildType, getMainClass(template));
 
   return (
     <View className="rounded-xl border border-border bg-card p-4">

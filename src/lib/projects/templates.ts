@@ -22,13 +22,11 @@ export function getMainClass({ basePackage, mainClassName }: ProjectTemplate): s
   return basePackage === '' ? mainClassName : `${basePackage}.${mainClassName}`;
 }
 
-export function getMainSourcePath({
-  buildType,
-  basePackage,
-  mainClassName,
-}: ProjectTemplate): string {
+/** Returns where the standard layout of `buildType` puts `mainClass`, relative to the build root. */
+export function getMainSourcePath(buildType: BuildType, mainClass: string): string {
   const sourceRoot = buildType === 'plain' ? 'src' : 'src/main/java';
-  return joinPath(sourceRoot, ...basePackage.split('.'), `${mainClassName}.java`);
+  const segments = mainClass.split('.');
+  return joinPath(sourceRoot, ...segments.slice(0, -1), `${segments.at(-1)}.java`);
 }
 
 export function listEmptyDirectories({ buildType }: ProjectTemplate): string[] {
@@ -36,9 +34,10 @@ export function listEmptyDirectories({ buildType }: ProjectTemplate): string[] {
 }
 
 export function renderProjectFiles(template: ProjectTemplate, tabWidth: number): TemplateFile[] {
+  const mainSourcePath = getMainSourcePath(template.buildType, getMainClass(template));
   return [
     ...renderBuildFiles(template),
-    { path: getMainSourcePath(template), text: renderMainClass(template, tabWidth) },
+    { path: mainSourcePath, text: renderMainClass(template, tabWidth) },
     { path: '.gitignore', text: renderGitignore(template) },
   ];
 }
