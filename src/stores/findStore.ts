@@ -1,7 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { filesDidChangeNotification } from '@/api/tooling/files';
 import { findRequest } from '@/api/tooling/search';
-import { toAppError, type AppError } from '@/lib/errors';
+import { DelayedRequest } from '@/lib/DelayedRequest';
+import type { AppError } from '@/lib/errors';
 import type { FindOptions, FindResult } from '@/lib/find/findMatch';
 import type { AppContainer } from './container';
 import { createDocumentsStore, selectActiveTab } from './documentsStore';
@@ -35,8 +36,7 @@ export function createFindStore(container: AppContainer): StoreApi<FindState> {
   const tooling = container.get(createToolingClient);
   const documentsStore = container.get(createDocumentsStore);
   const panelStore = container.get(createPanelStore);
-  let searchTimer: ReturnType<typeof setTimeout> | undefined;
-  let abortController = new AbortController();
+  const request = new DelayedRequest(fetchMatches, reportFailure);
 
   const store = createStore<FindState>((set, get) => ({
     options: {
@@ -64,40 +64,33 @@ export function createFindStore(container: AppContainer): StoreApi<FindState> {
     },
 
     updateOptions(changes) {
-      cancelSearch();
       set({ options: { ...get().options, ...changes } });
-      searchTimer = setTimeout(() => void get().runSearch(), SEARCH_DELAY_MS);
+      request.schedule(SEARCH_DELAY_MS);
     },
 
-    async runSearch() {
-      cancelSearch();
-      const { signal } = abortController;
-      const { options } = get();
-      // Spaces matter in text, but around a name they come from the keyboard's word suggestions.
-      const query = options.scope === 'text' ? options.query : options.query.trim();
-      if (query === '') {
-        set({ result: null, error: null, isSearching: false });
-        return;
-      }
-      set({ isSearching: true });
-      try {
-        const result = await tooling.request(
-          findRequest,
-          { ...options, query, unsavedTexts: collectUnsavedTexts() },
-          { signal },
-        );
-        if (!signal.aborted)
-          set({ result: { ...result, options }, error: null, isSearching: false });
-      } catch (error) {
-        if (!signal.aborted) set({ result: null, error: toAppError(error), isSearching: false });
-      }
-    },
+    runSearch: () => request.sendNow(),
   }));
 
-  function cancelSearch(): void {
-    clearTimeout(searchTimer);
-    abortController.abort();
-    abortController = new AbortController();
+  async function fetchMatches(signal: AbortSignal): Promise<void> {
+    const { options } = store.getState();
+    // Spaces matter in text, but around a name they come from the keyboard's word suggestions.
+    const query = options.scope === 'text' ? options.query : options.query.trim();
+    if (query === '') {
+      store.setState({ result: null, error: null, isSearching: false });
+      return;
+    }
+    store.setState({ isSearching: true });
+    const result = await tooling.request(
+      findRequest,
+      { ...options, query, unsavedTexts: collectUnsavedTexts() },
+      { signal },
+    );
+    if (signal.aborted) return;
+    store.setState({ result: { ...result, options }, error: null, isSearching: false });
+  }
+
+  function reportFailure(error: AppError): void {
+    store.setState({ result: null, error, isSearching: false });
   }
 
   function getSelectedQuery(): string | null {
@@ -128,10 +121,10 @@ export function createFindStore(container: AppContainer): StoreApi<FindState> {
       void runSearch();
   });
   onActiveProjectChange(container, () => {
-    cancelSearch();
+    request.cancel();
     store.setState(store.getInitialState());
   });
-  container.onDispose(cancelSearch);
+  container.onDispose(() => request.cancel());
 
   return store;
 }

@@ -12,7 +12,7 @@ import { Dialog } from '../ui/Dialog';
 import { Skeleton } from '../ui/Skeleton';
 import { showErrorToast } from '../ui/toast';
 import { BuildRootDialog } from './BuildRootDialog';
-import { useAbortableQuery } from './useAbortableQuery';
+import { useAbortableQuery } from '@/hooks/useAbortableQuery';
 
 interface ChangeBuildRootDialogProps {
   project: Project;

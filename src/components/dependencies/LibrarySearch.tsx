@@ -15,7 +15,7 @@ import { SectionTitle } from '../ui/SectionTitle';
 import { Skeleton } from '../ui/Skeleton';
 import { LibraryRow } from './LibraryRow';
 import { NetworkErrorBanner } from './NetworkErrorBanner';
-import { useAbortableQuery } from './useAbortableQuery';
+import { useAbortableQuery } from '@/hooks/useAbortableQuery';
 
 const SEARCH_DELAY_MS = 400;
 
@@ -31,7 +31,7 @@ export function LibrarySearch({ query, onSelect }: LibrarySearchProps): ReactNod
   const actions = useContainer().get(createDependencyActions);
   const search = useAbortableQuery(
     useCallback((signal) => actions.searchLibraries(query, signal), [actions, query]),
-    SEARCH_DELAY_MS,
+    { delayMs: SEARCH_DELAY_MS, usesNetwork: true },
   );
   const typedLibrary = parseCoordinates(query);
   const matches =

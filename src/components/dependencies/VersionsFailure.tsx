@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../ui/Banner';
 import { NetworkErrorBanner } from './NetworkErrorBanner';
-import type { Query } from './useAbortableQuery';
+import type { Query } from '@/hooks/useAbortableQuery';
 
 /** Says why a finished query for `versions` gave none. Renders nothing otherwise. */
 export function VersionsFailure({ versions }: { versions: Query<string[]> }): ReactNode {

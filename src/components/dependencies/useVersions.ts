@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { useContainer } from '@/hooks/useContainer';
 import type { Library } from '@/lib/build/coordinates';
 import { createDependencyActions } from '@/stores/dependencyActions';
-import { useAbortableQuery, type Query } from './useAbortableQuery';
+import { useAbortableQuery, type Query } from '@/hooks/useAbortableQuery';
 
 /** Loads the published versions of a library, highest first. */
 export function useVersions({ groupId, artifactId }: Library): Query<string[]> {
@@ -12,5 +12,6 @@ export function useVersions({ groupId, artifactId }: Library): Query<string[]> {
       (signal) => actions.listVersions({ groupId, artifactId }, signal),
       [actions, groupId, artifactId],
     ),
+    { usesNetwork: true },
   );
 }

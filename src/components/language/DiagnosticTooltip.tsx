@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import LightbulbLine from 'react-native-remix-icon/src/icons/LightbulbLine';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useContainer } from '@/hooks/useContainer';
-import { useLoadedValue } from '@/hooks/useLoadedValue';
+import { useAbortableQuery } from '@/hooks/useAbortableQuery';
 import { describeDiagnostic } from '@/i18n/describeDiagnostic';
 import type { Diagnostic } from '@/lib/diagnostics/diagnostic';
 import { createCodeAssist } from '@/stores/language/codeAssist';
@@ -32,13 +32,15 @@ export function DiagnosticTooltip({
 }: TooltipTarget & { onDismiss: () => void }): ReactNode {
   const { t } = useTranslation();
   const assist = useContainer().get(createCodeAssist);
-  const quickFixes = useLoadedValue(() => assist.fetchQuickFixes(from, to));
+  const { data: quickFixes = [] } = useAbortableQuery(
+    useCallback(() => assist.fetchQuickFixes(from, to), [assist, from, to]),
+  );
   const projectFix = useProjectFix(diagnostics[0]);
   useBackHandler(true, onDismiss);
 
   const fixes: FixAction[] = [
     ...(projectFix ? [projectFix] : []),
-    ...(quickFixes.status === 'loaded' ? quickFixes.value : []).map(({ id, name, apply }) => ({
+    ...quickFixes.map(({ id, name, apply }) => ({
       label: t(`assist.quickFixes.${id}`, { name }),
       onPress: apply,
     })),

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import ArrowLeftSLine from 'react-native-remix-icon/src/icons/ArrowLeftSLine';
@@ -6,7 +6,7 @@ import CloseLine from 'react-native-remix-icon/src/icons/CloseLine';
 import type { SymbolDocumentation } from '@/api/tooling/language';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useContainer } from '@/hooks/useContainer';
-import { useLoadedValue } from '@/hooks/useLoadedValue';
+import { useAbortableQuery } from '@/hooks/useAbortableQuery';
 import { describeError } from '@/i18n/describeError';
 import { createCodeAssist } from '@/stores/language/codeAssist';
 import { EditorPopup } from '../editor/EditorPopup';
@@ -60,8 +60,9 @@ function DocumentationPage({
 }: DocumentationPageProps): ReactNode {
   const { t } = useTranslation();
   const assist = useContainer().get(createCodeAssist);
-  const state = useLoadedValue(() => assist.fetchDocumentation(link));
-  const documentation = state.status === 'loaded' ? state.value : null;
+  const { data: documentation, error } = useAbortableQuery(
+    useCallback(() => assist.fetchDocumentation(link), [assist, link]),
+  );
 
   return (
     <View role="dialog" aria-label={t('language.documentation')} className="shrink">
@@ -86,13 +87,13 @@ function DocumentationPage({
         <IconButton icon={CloseLine} label={t('common.close')} onPress={onDismiss} />
       </View>
       <ScrollView keyboardShouldPersistTaps="always">
-        {state.status === 'loading' && <Skeleton rowCount={2} />}
-        {state.status === 'failed' && (
+        {documentation === undefined && !error && <Skeleton rowCount={2} />}
+        {error && (
           <Text color="error" className="p-4">
-            {describeError(state.error)}
+            {describeError(error)}
           </Text>
         )}
-        {state.status === 'loaded' && !documentation && (
+        {documentation === null && (
           <Text color="muted" className="p-4">
             {t('language.noSymbol')}
           </Text>

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import ErrorWarningLine from 'react-native-remix-icon/src/icons/ErrorWarningLine';
-import { useLoadedValue } from '@/hooks/useLoadedValue';
+import { useAbortableQuery } from '@/hooks/useAbortableQuery';
 import { describeError } from '@/i18n/describeError';
 import { EmptyState } from '../ui/EmptyState';
 import { Skeleton } from '../ui/Skeleton';
 
 interface LoadedContentProps<Value> {
+  /** Memoized: a new function loads the value again. */
   loadValue: (signal: AbortSignal) => Promise<Value>;
   renderValue: (value: Value) => ReactNode;
 }
@@ -17,15 +18,14 @@ export function LoadedContent<Value>({
   renderValue,
 }: LoadedContentProps<Value>): ReactNode {
   const { t } = useTranslation();
-  const state = useLoadedValue(loadValue);
-  if (state.status === 'loading') return <Skeleton />;
-  if (state.status === 'failed')
+  const { data, error } = useAbortableQuery(loadValue);
+  if (error)
     return (
       <EmptyState
         icon={ErrorWarningLine}
         title={t('language.requestFailed')}
-        message={describeError(state.error)}
+        message={describeError(error)}
       />
     );
-  return renderValue(state.value);
+  return data === undefined ? <Skeleton /> : renderValue(data);
 }

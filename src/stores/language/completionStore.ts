@@ -8,6 +8,7 @@ import {
 import { insertSnippet } from '@/lib/completion/insertSnippet';
 import { narrowItems } from '@/lib/completion/matchPrefix';
 import { toOffset, toOffsetEdit } from '@/lib/lsp/positions';
+import { DelayedRequest } from '@/lib/DelayedRequest';
 import type { AppContainer } from '../container';
 import { createToolingClient } from '../toolingClient';
 import {
@@ -16,7 +17,6 @@ import {
   getSelectionParams,
   watchActiveDocument,
 } from './activeSource';
-import { DelayedRequest } from './DelayedRequest';
 
 const IDLE_DELAY_MS = 300;
 const PREFIX_PATTERN = /^[\p{L}\p{Nd}_$]*$/u;

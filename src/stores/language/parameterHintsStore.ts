@@ -1,10 +1,10 @@
 import type { Transaction } from '@codemirror/state';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { signatureHelpRequest, type SignatureHelp } from '@/api/tooling/language';
+import { DelayedRequest } from '@/lib/DelayedRequest';
 import type { AppContainer } from '../container';
 import { createToolingClient } from '../toolingClient';
 import { findActiveSource, getSelectionParams, watchActiveDocument } from './activeSource';
-import { DelayedRequest } from './DelayedRequest';
 
 const IDLE_DELAY_MS = 150;
 
