@@ -76,7 +76,8 @@ export function createCompileStore(container: AppContainer): StoreApi<CompileSta
   function hasErrorsWithin(directories: string[]): boolean {
     return diagnosticsStore
       .getState()
-      .diagnostics.filter(({ severity }) => severity === 'error')
+      .listDiagnostics()
+      .filter(({ severity }) => severity === 'error')
       .some(({ path }) => directories.some((directory) => isWithinDirectory(path, directory)));
   }
 

@@ -1,10 +1,13 @@
 import type { ServerHandle } from '@/api/javaRuntime';
+import { SEVERITY_ERROR } from '@/api/tooling/diagnostics';
 import { toFileUri } from '@/lib/paths';
 import { openRunnableProject, renderProgram, replaceBuffer } from '../../test/support/programs';
 import { createTestServices } from '../../test/support/testContainer';
 import { waitUntil } from '../../test/support/waitUntil';
 import { createBuildModelStore } from './buildModelStore';
 import { createDiagnosticsStore } from './diagnosticsStore';
+
+const SEVERITY_WARNING = 2;
 
 async function openProject() {
   const services = await createTestServices();
@@ -19,8 +22,23 @@ async function openProject() {
   );
   await container.get(createBuildModelStore).getState().waitUntilConfigured();
   const store = container.get(createDiagnosticsStore);
-  const waitForDiagnostic = () => waitUntil(() => store.getState().diagnostics[0]);
-  return { container, project, startServer, store, waitForDiagnostic };
+  const waitForDiagnostic = () => waitUntil(() => store.getState().listDiagnostics()[0]);
+
+  /** Delivers a notification as if the server had sent it. */
+  function publishDiagnostics(path: string, severities: number[], version?: number): void {
+    const position = { line: 0, character: 0 };
+    const diagnostics = severities.map((severity) => ({
+      range: { start: position, end: position },
+      severity,
+      data: {},
+    }));
+    const params = { uri: toFileUri(`${project.rootPath}/${path}`), version, diagnostics };
+    startServer.mock.calls[0][1].onMessage(
+      JSON.stringify({ jsonrpc: '2.0', method: 'textDocument/publishDiagnostics', params }),
+    );
+  }
+
+  return { container, startServer, store, waitForDiagnostic, publishDiagnostics };
 }
 
 test('an unsaved edit that breaks a caller is reported in the caller', async () => {
@@ -36,20 +54,36 @@ test('an unsaved edit that breaks a caller is reported in the caller', async () 
 });
 
 test('a result for an older version of the file is discarded', async () => {
-  const { container, project, startServer, store, waitForDiagnostic } = await openProject();
+  const { container, store, waitForDiagnostic, publishDiagnostics } = await openProject();
   await replaceBuffer(container, 'src/Main.java', renderProgram('int count'));
   await waitForDiagnostic();
-  const params = {
-    uri: toFileUri(`${project.rootPath}/src/Main.java`),
-    version: 1,
-    diagnostics: [],
-  };
 
-  startServer.mock.calls[0][1].onMessage(
-    JSON.stringify({ jsonrpc: '2.0', method: 'textDocument/publishDiagnostics', params }),
-  );
+  publishDiagnostics('src/Main.java', [], 1);
 
   expect(store.getState().errorCount).toBe(1);
+});
+
+test("a file's new problems replace its old ones in the counts", async () => {
+  const { store, publishDiagnostics } = await openProject();
+  publishDiagnostics('src/Main.java', [SEVERITY_ERROR, SEVERITY_ERROR]);
+  publishDiagnostics('src/Greeter.java', [SEVERITY_ERROR]);
+
+  publishDiagnostics('src/Main.java', [SEVERITY_WARNING]);
+
+  expect(store.getState()).toMatchObject({ errorCount: 1, warningCount: 1 });
+});
+
+test('problems are listed with errors first, then by file', async () => {
+  const { store, publishDiagnostics } = await openProject();
+
+  publishDiagnostics('src/Main.java', [SEVERITY_ERROR]);
+  publishDiagnostics('src/Greeter.java', [SEVERITY_WARNING, SEVERITY_ERROR]);
+
+  expect(store.getState().listDiagnostics()).toMatchObject([
+    { path: 'src/Greeter.java', severity: 'error' },
+    { path: 'src/Main.java', severity: 'error' },
+    { path: 'src/Greeter.java', severity: 'warning' },
+  ]);
 });
 
 test('text typed while the tooling server is being killed is analyzed after its restart', async () => {

@@ -13,10 +13,13 @@ import { createProjectsStore, onActiveProjectChange, selectActiveProject } from 
 import { createToolingClient } from './toolingClient';
 
 export interface DiagnosticsState {
-  /** The active project's problems: errors first, then by file and position. */
-  diagnostics: Diagnostic[];
   errorCount: number;
   warningCount: number;
+  /**
+   * Builds the list of the active project's problems: errors first, then by file and position.
+   * Each change replaces this function, so that its result can be memoized.
+   */
+  listDiagnostics(): Diagnostic[];
   /** A squiggle's `id` is an index into this list. */
   getFileDiagnostics(path: string): Diagnostic[];
   /** Replaces the problems of the build files and their dependencies. */
@@ -28,19 +31,27 @@ export function createDiagnosticsStore(container: AppContainer): StoreApi<Diagno
   const projectsStore = container.get(createProjectsStore);
   const documentsStore = container.get(createDocumentsStore);
   const compilerDiagnosticsByPath = new Map<string, Diagnostic[]>();
+  const counts = { errorCount: 0, warningCount: 0 };
   let buildDiagnostics: Diagnostic[] = [];
 
   const store = createStore<DiagnosticsState>(() => ({
-    diagnostics: [],
-    errorCount: 0,
-    warningCount: 0,
+    ...counts,
+    listDiagnostics,
     getFileDiagnostics,
-    setBuildDiagnostics(diagnostics) {
-      const changedPaths = new Set([...buildDiagnostics, ...diagnostics].map(({ path }) => path));
-      buildDiagnostics = diagnostics;
-      publishChanges(changedPaths);
-    },
+    setBuildDiagnostics,
   }));
+
+  function listDiagnostics(): Diagnostic[] {
+    const paths = [...compilerDiagnosticsByPath.keys()].sort();
+    const all = [
+      ...buildDiagnostics,
+      ...paths.flatMap((path) => compilerDiagnosticsByPath.get(path) ?? []),
+    ];
+    return [
+      ...all.filter(({ severity }) => severity === 'error'),
+      ...all.filter(({ severity }) => severity === 'warning'),
+    ];
+  }
 
   function getFileDiagnostics(path: string): Diagnostic[] {
     return [
@@ -61,24 +72,32 @@ export function createDiagnosticsStore(container: AppContainer): StoreApi<Diagno
     );
   }
 
+  function updateCounts(removed: Diagnostic[], added: Diagnostic[]): void {
+    for (const { severity } of removed) counts[`${severity}Count`] -= 1;
+    for (const { severity } of added) counts[`${severity}Count`] += 1;
+  }
+
   function publishChanges(changedPaths: Iterable<string>): void {
     for (const path of changedPaths) updateSquiggles(path);
-    const paths = [...compilerDiagnosticsByPath.keys()].sort();
-    const all = [
-      ...buildDiagnostics,
-      ...paths.flatMap((path) => compilerDiagnosticsByPath.get(path) ?? []),
-    ];
-    const errors = all.filter(({ severity }) => severity === 'error');
-    const warnings = all.filter(({ severity }) => severity === 'warning');
-    store.setState({
-      diagnostics: [...errors, ...warnings],
-      errorCount: errors.length,
-      warningCount: warnings.length,
-    });
+    store.setState({ ...counts, listDiagnostics: () => listDiagnostics() });
+  }
+
+  function setBuildDiagnostics(diagnostics: Diagnostic[]): void {
+    const changedPaths = new Set([...buildDiagnostics, ...diagnostics].map(({ path }) => path));
+    updateCounts(buildDiagnostics, diagnostics);
+    buildDiagnostics = diagnostics;
+    publishChanges(changedPaths);
+  }
+
+  function setCompilerDiagnostics(path: string, diagnostics: Diagnostic[]): void {
+    updateCounts(compilerDiagnosticsByPath.get(path) ?? [], diagnostics);
+    compilerDiagnosticsByPath.set(path, diagnostics);
+    publishChanges([path]);
   }
 
   function clearCompilerDiagnostics(): void {
     const changedPaths = [...compilerDiagnosticsByPath.keys()];
+    updateCounts([...compilerDiagnosticsByPath.values()].flat(), []);
     compilerDiagnosticsByPath.clear();
     publishChanges(changedPaths);
   }
@@ -90,11 +109,10 @@ export function createDiagnosticsStore(container: AppContainer): StoreApi<Diagno
     if (!project || path === null) return;
     const currentVersion = documentsStore.getState().getDocumentVersion(path);
     if (version !== undefined && currentVersion !== undefined && version < currentVersion) return;
-    compilerDiagnosticsByPath.set(
+    setCompilerDiagnostics(
       path,
       diagnostics.map((diagnostic) => convertDiagnostic(project.id, path, diagnostic)),
     );
-    publishChanges([path]);
   });
   documentsStore.subscribe(({ tabs }, previousState) => {
     const knownDocuments = new Set(previousState.tabs.map(({ document }) => document));
@@ -103,7 +121,7 @@ export function createDiagnosticsStore(container: AppContainer): StoreApi<Diagno
     }
   });
   onActiveProjectChange(container, () => {
-    buildDiagnostics = [];
+    setBuildDiagnostics([]);
     clearCompilerDiagnostics();
   });
 

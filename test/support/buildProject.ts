@@ -31,7 +31,7 @@ export async function openBuildProject(files: FileContents, fields: Partial<Proj
     repository,
     getBuild,
     getResolve: container.get(createResolveStore).getState,
-    getDiagnostics: () => container.get(createDiagnosticsStore).getState().diagnostics,
+    getDiagnostics: () => container.get(createDiagnosticsStore).getState().listDiagnostics(),
     killToolingServer: async () => (await startServer.mock.results[0].value).kill(),
     runToExit: async () => waitForExit(container, await runProject(container)),
   };

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import FolderLine from 'react-native-remix-icon/src/icons/FolderLine';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useContainer } from '@/hooks/useContainer';
+import { useDiagnostics } from '@/hooks/useDiagnostics';
 import { useProjectRoots } from '@/hooks/useProjectRoots';
 import {
   buildExplorerTree,
@@ -18,7 +19,6 @@ import type { FileNode } from '@/lib/files/fileNode';
 import { listTypePaths } from '@/lib/files/projectRoots';
 import type { Project } from '@/lib/projects/project';
 import { createBuildModelStore } from '@/stores/buildModelStore';
-import { createDiagnosticsStore } from '@/stores/diagnosticsStore';
 import { createDocumentsStore } from '@/stores/documentsStore';
 import { createFilesStore } from '@/stores/filesStore';
 import { EmptyState } from '../ui/EmptyState';
@@ -53,9 +53,7 @@ export function ExplorerTree({
   const expandedPaths = useAppStore(createFilesStore, (state) => state.expandedPaths);
   const activePath = useAppStore(createDocumentsStore, (state) => state.activePath);
   // Diagnostics change while the user types, and a closed drawer need not follow them.
-  const diagnostics = useAppStore(createDiagnosticsStore, (state) =>
-    isVisible ? state.diagnostics : null,
-  );
+  const diagnostics = useDiagnostics(isVisible);
   const listRef = useRef<FlashListRef<ExplorerRow>>(null);
   const [isListLoaded, setIsListLoaded] = useState(false);
 

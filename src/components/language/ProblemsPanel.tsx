@@ -3,11 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import CheckboxCircleLine from 'react-native-remix-icon/src/icons/CheckboxCircleLine';
 import FileCopyLine from 'react-native-remix-icon/src/icons/FileCopyLine';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useDiagnostics } from '@/hooks/useDiagnostics';
 import { describeDiagnostic } from '@/i18n/describeDiagnostic';
 import type { Diagnostic } from '@/lib/diagnostics/diagnostic';
 import { getFileName } from '@/lib/paths';
-import { createDiagnosticsStore } from '@/stores/diagnosticsStore';
 import { useOpenMatch } from '../find/useOpenMatch';
 import { useFileRunItems } from '../processes/useRunMenuItems';
 import { Button } from '../ui/Button';
@@ -21,7 +20,7 @@ import { useProjectFix } from './useProjectFix';
 
 export function ProblemsPanel(): ReactNode {
   const { t } = useTranslation();
-  const diagnostics = useAppStore(createDiagnosticsStore, (state) => state.diagnostics);
+  const diagnostics = useDiagnostics();
   const [menuDiagnostic, setMenuDiagnostic] = useState<Diagnostic | null>(null);
 
   if (diagnostics.length === 0) {
