@@ -1,8 +1,11 @@
 import { Directory, File } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import { deviceFilePicker } from './filePicker';
 
-const mockCopy = jest.fn();
+/** Resolves with the number of bytes copied. */
+const mockCopy = jest.fn().mockResolvedValue(100);
 
+jest.mock('expo-file-system/legacy', () => ({ copyAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Directory: { pickDirectoryAsync: jest.fn() },
   File: class {
@@ -19,8 +22,8 @@ jest.mock('expo-file-system', () => ({
       this.name = name;
     }
 
-    async copy(target: { uri: string }) {
-      await mockCopy(this.name, target.uri);
+    async copy(target: { uri: string; size: number }) {
+      target.size = await mockCopy(this.name, target.uri);
     }
   },
 }));
@@ -48,6 +51,18 @@ test('copies a picked archive to a file URI', async () => {
   await (await pickDocument('msf:42')).copyTo('/staging/a b.zip');
 
   expect(mockCopy).toHaveBeenLastCalledWith('msf:42', 'file:///staging/a%20b.zip');
+  expect(copyAsync).not.toHaveBeenCalled();
+});
+
+test('streams a picked archive whose first copy is empty, as that of a pipe is', async () => {
+  mockCopy.mockResolvedValueOnce(0);
+
+  await (await pickDocument('42')).copyTo('/staging/a.zip');
+
+  expect(copyAsync).toHaveBeenCalledWith({
+    from: 'content://provider/document/42',
+    to: 'file:///staging/a.zip',
+  });
 });
 
 test('reports a full disk during the copy', async () => {

@@ -1,4 +1,5 @@
 import { Directory, File } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import { AppError } from '@/lib/errors';
 import { getFileName, toFileUri } from '@/lib/paths';
 import type { FilePicker } from '../filePicker';
@@ -18,7 +19,7 @@ export const deviceFilePicker: FilePicker = {
       // `name` is the end of a content URI, which for some providers is an id such as `msf:42`.
       name: /\.zip$/i.test(file.name) ? file.name.replace(/^.*:/, '') : null,
       size: file.size,
-      copyTo: (targetPath) => file.copy(new File(toFileUri(targetPath))).catch(throwAppError),
+      copyTo: (targetPath) => copyDocument(file, targetPath).catch(throwAppError),
     };
   },
 
@@ -27,6 +28,14 @@ export const deviceFilePicker: FilePicker = {
       .then((directory) => copyUnderUnusedName(sourcePath, directory))
       .catch(throwAppError),
 };
+
+async function copyDocument(document: File, targetPath: string): Promise<void> {
+  const target = new File(toFileUri(targetPath));
+  await document.copy(target);
+  // `copy` transfers as many bytes as the descriptor's size, which is 0 if a provider returns a
+  // pipe. `copyAsync` reads to the end, but blocks the thread that all Expo modules share.
+  if (target.size === 0) await copyAsync({ from: document.uri, to: target.uri });
+}
 
 /** A copy takes its source's name, and only the attempt shows whether that name is in use. */
 async function copyUnderUnusedName(sourcePath: string, directory: Directory): Promise<string> {
