@@ -1,6 +1,7 @@
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { i18n } from '@/i18n/i18n';
 import type { AppContainer } from '@/stores/container';
+import { createCurrentRefTracker } from '@/stores/currentRefTracker';
 import { createProjectsStore } from '@/stores/projectsStore';
 import { createPurchaseStore } from '@/stores/purchaseStore';
 import { createRuntimeStore } from '@/stores/runtimeStore';
@@ -16,6 +17,7 @@ async function startApp(container: AppContainer): Promise<void> {
   ]);
   void container.get(createRuntimeStore).getState().prepareRuntime();
   void container.get(createPurchaseStore).getState().refreshPurchases();
+  void container.get(createCurrentRefTracker).refreshAllProjects();
 }
 
 /** Returns whether the app has started. A failure is thrown to the error boundary. */

@@ -1,10 +1,14 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { createCurrentRefTracker } from '@/stores/currentRefTracker';
 import { createPurchaseStore } from '@/stores/purchaseStore';
 import { createToolingClient } from '@/stores/toolingClient';
 import { useContainer } from './useContainer';
 
-/** Tells the tooling server when the app is in the background, and refreshes purchases on return. */
+/**
+ * Tells the tooling server when the app is in the background. On return, it refreshes purchases and
+ * branch names.
+ */
 export function useAppVisibility(): void {
   const container = useContainer();
 
@@ -13,8 +17,10 @@ export function useAppVisibility(): void {
     tooling.setBackground(false);
     const subscription = AppState.addEventListener('change', (appState) => {
       tooling.setBackground(appState === 'background');
-      if (appState === 'active')
+      if (appState === 'active') {
         void container.get(createPurchaseStore).getState().refreshPurchases();
+        void container.get(createCurrentRefTracker).refreshAllProjects();
+      }
     });
     return () => subscription.remove();
   }, [container]);
