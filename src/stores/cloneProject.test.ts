@@ -3,17 +3,21 @@ import { statSync } from 'node:fs';
 import path from 'node:path';
 import { createToolingGitClient } from '@/api/tooling/git';
 import { runGit } from '../../dev/git/runGit';
+import { startNodeRuntime } from '../../dev/services/nodeRuntime';
 import {
   listCreatedDirectories,
   startRemote,
   startServer,
   submitClone,
 } from '../../test/git/remotes';
+import { registerCleanup } from '../../test/support/cleanup';
+import { createTemporaryDirectory } from '../../test/support/files';
 import {
   addTestProject,
   createTestContainer,
   type TestContainer,
 } from '../../test/support/testContainer';
+import { waitUntil } from '../../test/support/waitUntil';
 import { createBuildModelStore } from './buildModelStore';
 import { createWorkspaceStore } from './workspaceStore';
 
@@ -189,6 +193,21 @@ describe('a failed clone names the cause and leaves no directory', () => {
     const failure = await readFailure(submitClone(container, { url }, { onProgress: goOffline }));
 
     expect(failure).toEqual({ code: 'OFFLINE', directories: [] });
+  });
+
+  test('when the app is killed and launched again', async () => {
+    const { url } = await startStallingRemote();
+    const dataDirectory = createTemporaryDirectory();
+    const { javaRuntime, fileSystem, hostPid, dispose } = await startNodeRuntime({ dataDirectory });
+    registerCleanup(dispose);
+    const killedApp = await createTestContainer({ ...container.services, javaRuntime, fileSystem });
+    const onProgress = jest.fn().mockImplementationOnce(() => process.kill(hostPid, 'SIGKILL'));
+    await Promise.allSettled([submitClone(killedApp, { url }, { onProgress })]);
+    expect(listCreatedDirectories(killedApp)).toHaveLength(1);
+
+    registerCleanup((await startNodeRuntime({ dataDirectory })).dispose);
+
+    await waitUntil(() => listCreatedDirectories(killedApp).length === 0);
   });
 
   test('when the tooling server is killed', async () => {
