@@ -112,18 +112,30 @@ final class WorkingTree {
         .toList();
   }
 
-  /** JGit would delete a directory that has replaced one of {@code paths}, with all its files. */
   private static void restoreFiles(Repository repository, List<String> paths)
       throws GitAPIException {
-    for (String path : paths) {
-      if (Files.isDirectory(resolveFile(repository, path), LinkOption.NOFOLLOW_LINKS)) {
-        throw new ToolingException(
-            "FILE_EXISTS", "A directory exists at path " + path, Map.of("name", path));
-      }
-    }
+    paths.forEach(path -> checkEntryKinds(repository, path));
     if (!paths.isEmpty()) {
       Git.wrap(repository).checkout().addPaths(paths).call();
     }
+  }
+
+  /** JGit would delete a directory at {@code path}, or a file at the path of an ancestor. */
+  private static void checkEntryKinds(Repository repository, String path) {
+    if (Files.isDirectory(resolveFile(repository, path), LinkOption.NOFOLLOW_LINKS)) {
+      throw createEntryExistsFailure(path);
+    }
+    for (int end = path.indexOf('/'); end != -1; end = path.indexOf('/', end + 1)) {
+      String ancestorPath = path.substring(0, end);
+      if (Files.isRegularFile(resolveFile(repository, ancestorPath))) {
+        throw createEntryExistsFailure(ancestorPath);
+      }
+    }
+  }
+
+  private static ToolingException createEntryExistsFailure(String path) {
+    return new ToolingException(
+        "FILE_EXISTS", "An entry of another kind exists at path " + path, Map.of("name", path));
   }
 
   /** Also deletes the directories that this leaves empty. */

@@ -97,6 +97,19 @@ class WorkingTreeTest extends GitFixture {
   }
 
   @Test
+  void refusesToRestoreADirectoryOverAFile() throws Exception {
+    writeFile("docs/C.txt", "c\n");
+    commitAll();
+    runGit("rm", "docs/C.txt");
+    Path newFile = writeFile("docs", "new\n");
+
+    assertFailsWith(
+        "FILE_EXISTS", () -> WorkingTree.discardChanges(repository, Set.of("docs/C.txt")));
+
+    assertThat(newFile).hasContent("new");
+  }
+
+  @Test
   void commitsEachKindOfChange() throws Exception {
     makeEachKindOfChange();
 
