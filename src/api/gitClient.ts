@@ -49,6 +49,8 @@ export interface GitClient {
   checkOutRef(refName: string, discardedPaths: string[]): Promise<void>;
   /** Advances the current branch to its upstream, under the rule of `checkOutRef`. */
   fastForwardBranch(discardedPaths: string[]): Promise<void>;
+  /** Undoes a checkout or pull that a killed server left unfinished. False if there was none. */
+  rollBackCheckout(): Promise<boolean>;
   /** Creates a branch at HEAD and makes it current. */
   createBranch(params: BranchParams): Promise<void>;
   discardChanges(paths: string[]): Promise<void>;

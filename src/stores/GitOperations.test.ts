@@ -1,10 +1,12 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { execFileSync } from 'node:child_process';
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { compileRequest } from '@/api/tooling/build';
 import { TEST_LOGIN } from '../../dev/git/gitHttpServer';
 import { runGit } from '../../dev/git/runGit';
 import { addClonedProject, startRemote, submitClone } from '../../test/git/remotes';
 import { createTestContainer } from '../../test/support/testContainer';
+import { waitUntil } from '../../test/support/waitUntil';
 import { createBuildModelStore } from './buildModelStore';
 import { createDocumentsStore } from './documentsStore';
 import { createGitIdentityStore } from './gitIdentityStore';
@@ -19,6 +21,7 @@ const TOPIC = { name: 'origin/topic', fullName: 'refs/remotes/origin/topic' };
 /** Clones a repository and opens its `notes.txt` in the editor. */
 async function openClone({ isClonedByApp = false } = {}) {
   const container = await createTestContainer();
+  const startServer = jest.spyOn(container.services.javaRuntime, 'startServer');
   const remote = await startRemote({ 'notes.txt': 'main\n', 'src/Main.java': 'class Main {}\n' });
   const { id, rootPath } = isClonedByApp
     ? await submitClone(container, { url: remote.url })
@@ -52,6 +55,7 @@ async function openClone({ isClonedByApp = false } = {}) {
     operations,
     typeText,
     commitText,
+    killServer: async () => (await startServer.mock.results.at(-1)?.value).kill(),
     getEditorText: () => documents.getDocument('notes.txt')?.state.doc.toString(),
     getGitState: () => container.get(createGitStore).getState(),
   };
@@ -115,6 +119,24 @@ test('a checkout does not discard an edit made after its plan', async () => {
     code: 'GIT_CHANGES_CONFLICT',
   });
   expect(readFileSync(path.join(rootPath, 'notes.txt'), 'utf8')).toBe('late main\n');
+});
+
+test('a checkout is rolled back when the tooling server is killed during it', async () => {
+  const { remote, rootPath, operations, killServer, getEditorText } = await openClone();
+  remote.pushFiles({ 'notes.txt': 'topic\n' }, 'topic');
+  runGit(rootPath, 'fetch', remote.gitDirectory, 'topic:topic');
+  // JGit appends to the reflog after it writes the files and before it moves HEAD. A FIFO blocks it.
+  rmSync(path.join(rootPath, '.git/logs/HEAD'));
+  execFileSync('mkfifo', [path.join(rootPath, '.git/logs/HEAD')]);
+  const plan = await operations.planCheckout({ name: 'topic', fullName: 'refs/heads/topic' });
+  const checkout = operations.applyUpdate(plan);
+  await waitUntil(() => readFileSync(path.join(rootPath, 'notes.txt'), 'utf8') === 'topic\n');
+
+  await killServer();
+
+  await expect(checkout).rejects.toMatchObject({ code: 'GIT_UPDATE_INTERRUPTED' });
+  expect(runGit(rootPath, 'status', '--short', '--branch')).toBe('## main...origin/main');
+  expect(getEditorText()).toBe('main\n');
 });
 
 test('a pull updates the open file', async () => {

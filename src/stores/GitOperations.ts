@@ -1,6 +1,6 @@
 import type { BranchParams, CommitParams, GitClient, TransferOptions } from '@/api/gitClient';
 import type { RequestOptions } from '@/api/rpc/protocol';
-import { AppError } from '@/lib/errors';
+import { AppError, hasErrorCode } from '@/lib/errors';
 import { parseRemote, splitUserInfo } from '@/lib/git/remoteUrl';
 import type { Change, NamedRef } from '@/lib/git/repository';
 import type { AppContainer } from './container';
@@ -93,11 +93,27 @@ class GitOperations {
   }
 
   applyUpdate({ kind, target, conflictingPaths }: UpdatePlan): Promise<void> {
-    return this.rewriteFiles(() =>
-      kind === 'pull'
-        ? this.git.fastForwardBranch(conflictingPaths)
-        : this.git.checkOutRef(target.fullName, conflictingPaths),
-    );
+    return this.rewriteFiles(async () => {
+      try {
+        if (kind === 'pull') await this.git.fastForwardBranch(conflictingPaths);
+        else await this.git.checkOutRef(target.fullName, conflictingPaths);
+      } catch (error) {
+        if (hasErrorCode(error, 'TOOLING_SERVER_STOPPED') && (await this.git.rollBackCheckout())) {
+          throw new AppError(
+            'GIT_UPDATE_INTERRUPTED',
+            `The ${kind} of ${target.name} was rolled back`,
+          );
+        }
+        throw error;
+      }
+    });
+  }
+
+  /** Rolls back a checkout or pull during which the app was killed. False if there was none. */
+  async rollBackInterruptedUpdate(): Promise<boolean> {
+    if (!(await this.git.rollBackCheckout())) return false;
+    await this.container.get(createDocumentsStore).getState().reloadFromDisk();
+    return true;
   }
 
   private async planUpdate(kind: UpdatePlan['kind'], target: NamedRef): Promise<UpdatePlan> {

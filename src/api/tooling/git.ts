@@ -26,6 +26,7 @@ const diffRequest = defineRequest<{ path: string }, FileDiff>('git/diff');
 const conflictsRequest = defineRequest<{ refName: string }, string[]>('git/conflicts');
 const checkoutRequest = defineRequest<UpdateParams & { refName: string }, void>('git/checkout');
 const fastForwardRequest = defineRequest<UpdateParams, void>('git/fastForward');
+const rollBackCheckoutRequest = defineRequest<object, boolean>('git/rollBackCheckout');
 const createBranchRequest = defineRequest<BranchParams, void>('git/createBranch');
 const discardRequest = defineRequest<{ paths: string[] }, void>('git/discard');
 const commitRequest = defineRequest<CommitParams, void>('git/commit');
@@ -50,6 +51,7 @@ export function createToolingGitClient(
     checkOutRef: (refName, discardedPaths) =>
       tooling.request(checkoutRequest, { refName, discardedPaths }),
     fastForwardBranch: (discardedPaths) => tooling.request(fastForwardRequest, { discardedPaths }),
+    rollBackCheckout: () => tooling.request(rollBackCheckoutRequest, {}),
     createBranch: (params) => tooling.request(createBranchRequest, params),
     discardChanges: (paths) => tooling.request(discardRequest, { paths }),
     commitChanges: (params) => tooling.request(commitRequest, params),

@@ -41,6 +41,20 @@ test('discards only the conflicting change on a confirmed checkout', async () =>
   expect(runGit(rootPath, 'status', '--short')).toBe(' M b.txt');
 });
 
+test('rolls back, on opening, a checkout during which the app was killed', async () => {
+  const remote = await startRemote({ 'a.txt': 'main\n' });
+  remote.pushFiles({ 'a.txt': 'topic\n' }, 'topic');
+  const container = await createTestContainer();
+  const { id, rootPath } = await addClonedProject(container, remote);
+  const journal = runGit(rootPath, 'rev-parse', 'HEAD', 'origin/topic').replace('\n', ' ');
+  writeFiles(rootPath, { '.git/CORTADO_CHECKOUT': journal, 'a.txt': 'topic\n' });
+
+  await renderApp({ container, location: `/workspace/${id}` });
+
+  expect(await screen.findByText(/checkout or pull was interrupted/)).toBeOnTheScreen();
+  expect(runGit(rootPath, 'status', '--short')).toBe('');
+});
+
 test('keeps the commit message when its dialog is dismissed', async () => {
   await openSheet();
   fireEvent.press(await screen.findByRole('radio', { name: 'Changes (2)' }));

@@ -15,6 +15,7 @@ import { showErrorToast } from '../ui/toast';
 import { GitDialogs } from './GitDialogs';
 import { RepositoryView } from './RepositoryView';
 import { useGitController } from './useGitController';
+import { useUpdateRecovery } from './useUpdateRecovery';
 
 const SHEET_HEIGHT = 680;
 
@@ -29,6 +30,7 @@ export function GitSheet({ visible, onDismiss }: GitSheetProps): ReactNode {
   const operations = useContainer().get(createGitOperations);
   const status = useAppStore(createGitStore, (state) => state.status);
   const controller = useGitController();
+  useUpdateRecovery();
 
   const reportHiddenFailure = useEffectEvent((error: AppError) => {
     if (!visible) showErrorToast(error);

@@ -191,6 +191,8 @@ export const git = {
     GIT_TOKEN_REQUIRED: 'Enter a token.',
     GIT_UNSAFE_PATH: 'This repository has a file name that is unsafe to write, so it was refused.',
     GIT_UNSUPPORTED_REMOTE: 'Use a repository URL that starts with https://.',
+    GIT_UPDATE_INTERRUPTED:
+      'The last checkout or pull was interrupted, so Cortado undid it. You can try it again.',
     GIT_URL_INVALID: 'Enter a URL such as https://github.com/team/project.',
     GIT_URL_REQUIRED: "Enter the repository's URL.",
     TARGET_EXISTS: 'A folder named {{name}} already exists. Choose another project name.',

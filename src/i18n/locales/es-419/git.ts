@@ -199,6 +199,8 @@ export const git: typeof english = {
     GIT_TOKEN_REQUIRED: 'Ingresa un token.',
     GIT_UNSAFE_PATH: 'Se rechazó este repositorio porque tiene un nombre de archivo inseguro.',
     GIT_UNSUPPORTED_REMOTE: 'Usa una URL de repositorio que empiece con https://.',
+    GIT_UPDATE_INTERRUPTED:
+      'El último cambio de rama o pull se interrumpió, así que Cortado lo deshizo. Puedes volver a intentarlo.',
     GIT_URL_INVALID: 'Ingresa una URL como https://github.com/equipo/proyecto.',
     GIT_URL_REQUIRED: 'Ingresa la URL del repositorio.',
     TARGET_EXISTS: 'Ya existe una carpeta llamada {{name}}. Elige otro nombre para el proyecto.',

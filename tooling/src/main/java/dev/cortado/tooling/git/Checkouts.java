@@ -1,5 +1,7 @@
 package dev.cortado.tooling.git;
 
+import static dev.cortado.tooling.git.UpdatedFiles.TARGET_TREE_INDEX;
+
 import dev.cortado.tooling.git.RepositoryStatus.Upstream;
 import dev.cortado.tooling.git.WorkingTree.Change;
 import dev.cortado.tooling.rpc.ToolingException;
@@ -8,25 +10,22 @@ import java.util.List;
 import java.util.Map;
 import java.util.NavigableSet;
 import java.util.Set;
-import java.util.TreeSet;
 import org.eclipse.jgit.api.CreateBranchCommand.SetupUpstreamMode;
 import org.eclipse.jgit.api.Git;
+import org.eclipse.jgit.api.MergeCommand;
 import org.eclipse.jgit.api.MergeCommand.FastForwardMode;
 import org.eclipse.jgit.api.errors.GitAPIException;
 import org.eclipse.jgit.lib.Constants;
 import org.eclipse.jgit.lib.ObjectId;
 import org.eclipse.jgit.lib.Ref;
 import org.eclipse.jgit.lib.Repository;
-import org.eclipse.jgit.treewalk.EmptyTreeIterator;
 import org.eclipse.jgit.treewalk.TreeWalk;
-import org.eclipse.jgit.treewalk.filter.TreeFilter;
 
 /**
  * Moves the working tree to another commit. Uncommitted changes are kept, except for conflicting
  * ones that the caller lists in {@code discardedPaths}. Any other conflict changes nothing.
  */
 final class Checkouts {
-  private static final int TARGET_TREE_INDEX = 1;
   private static final long BLOCK_BYTES = 4096;
   private static final long RESERVED_BYTES = 1024 * 1024;
 
@@ -35,7 +34,8 @@ final class Checkouts {
   /** Returns the changed files that checking out {@code refName} would overwrite. */
   static List<String> findConflicts(Repository repository, String refName)
       throws IOException, GitAPIException {
-    NavigableSet<String> updatedPaths = listUpdatedPaths(repository, getRef(repository, refName));
+    ObjectId targetId = getRef(repository, refName).getObjectId();
+    NavigableSet<String> updatedPaths = UpdatedFiles.listPaths(repository, targetId);
     return WorkingTree.listChanges(repository).stream()
         .map(Change::path)
         .filter(path -> overlapsAny(path, updatedPaths))
@@ -50,7 +50,9 @@ final class Checkouts {
       Branches.checkNewBranchName(repository, localName);
     }
     prepareWorkingTree(repository, refName, discardedPaths);
-    Git.wrap(repository).checkout().setName(refName).call();
+    ObjectId targetId = getRef(repository, refName).getObjectId();
+    CheckoutJournal.callWithRollback(
+        repository, targetId, Git.wrap(repository).checkout().setName(refName));
     if (localName != null) {
       // Only now: an unborn HEAD can name this branch, and would move without its files.
       createTrackingBranch(repository, localName, refName);
@@ -75,12 +77,14 @@ final class Checkouts {
           "GIT_BRANCH_DIVERGED", "Branch " + branch + " is not an ancestor of " + upstream.name());
     }
     prepareWorkingTree(repository, upstream.fullName(), discardedPaths);
-    Git.wrap(repository)
-        .merge()
-        .include(getRef(repository, upstream.fullName()))
-        .setFastForward(FastForwardMode.FF_ONLY)
-        .setSquash(false)
-        .call();
+    Ref target = getRef(repository, upstream.fullName());
+    MergeCommand merge =
+        Git.wrap(repository)
+            .merge()
+            .include(target)
+            .setFastForward(FastForwardMode.FF_ONLY)
+            .setSquash(false);
+    CheckoutJournal.callWithRollback(repository, target.getObjectId(), merge);
   }
 
   private static void createTrackingBranch(
@@ -107,10 +111,10 @@ final class Checkouts {
     }
   }
 
-  /** JGit does not undo a checkout that fills the disk halfway. */
+  /** A checkout that fills the disk could leave no room for its rollback. */
   private static void checkStorage(Repository repository, Ref target) throws IOException {
     long requiredBytes = RESERVED_BYTES + repository.getIndexFile().length();
-    try (TreeWalk walk = createUpdateWalk(repository, target)) {
+    try (TreeWalk walk = UpdatedFiles.createWalk(repository, target.getObjectId())) {
       while (walk.next()) {
         if (walk.getFileMode(TARGET_TREE_INDEX).getObjectType() == Constants.OBJ_BLOB) {
           ObjectId blobId = walk.getObjectId(TARGET_TREE_INDEX);
@@ -139,32 +143,6 @@ final class Checkouts {
       throw Branches.createRefNotFoundFailure(refName);
     }
     return ref;
-  }
-
-  private static NavigableSet<String> listUpdatedPaths(Repository repository, Ref target)
-      throws IOException {
-    NavigableSet<String> paths = new TreeSet<>();
-    try (TreeWalk walk = createUpdateWalk(repository, target)) {
-      while (walk.next()) {
-        paths.add(walk.getPathString());
-      }
-    }
-    return paths;
-  }
-
-  /** Walks the files that differ between HEAD and {@code target}. */
-  private static TreeWalk createUpdateWalk(Repository repository, Ref target) throws IOException {
-    ObjectId headTree = repository.resolve("HEAD^{tree}");
-    TreeWalk walk = new TreeWalk(repository);
-    if (headTree == null) {
-      walk.addTree(new EmptyTreeIterator());
-    } else {
-      walk.addTree(headTree);
-    }
-    walk.addTree(repository.parseCommit(target.getObjectId()).getTree());
-    walk.setRecursive(true);
-    walk.setFilter(TreeFilter.ANY_DIFF);
-    return walk;
   }
 
   /** Whether {@code path} is one of {@code paths}, lies under one, or is a parent of one. */

@@ -10,9 +10,11 @@ import dev.cortado.tooling.rpc.Workers;
 import dev.cortado.tooling.workspace.ProjectModule;
 import dev.cortado.tooling.workspace.Workspace;
 import java.io.IOException;
+import java.nio.file.Path;
 import java.util.List;
 import java.util.Set;
 import java.util.concurrent.ExecutorService;
+import org.eclipse.jgit.api.errors.GitAPIException;
 import org.eclipse.jgit.lib.Repository;
 
 /** The {@code git/*} requests. They run one at a time, on a thread that no other feature uses. */
@@ -74,6 +76,8 @@ public final class GitMethods {
           Repositories.createRepository(workspace.getRoot());
           return null;
         });
+    rpc.onRequest(
+        "git/rollBackCheckout", NoParams.class, executor, (params, request) -> rollBackCheckout());
     workspace.onModelChange(model -> executor.execute(this::excludeBuildOutput));
   }
 
@@ -152,8 +156,7 @@ public final class GitMethods {
         paramsType,
         executor,
         (params, request) -> {
-          try (Repository repository = Repositories.openRepository(workspace.getRoot())) {
-            deleteStaleFilesOnce();
+          try (Repository repository = openRepository()) {
             return query.runQuery(repository, params, request);
           } catch (Exception failure) {
             throw GitFailures.translateFailure(failure);
@@ -161,11 +164,23 @@ public final class GitMethods {
         });
   }
 
-  private void deleteStaleFilesOnce() throws IOException {
-    if (!hasDeletedStaleFiles) {
-      StaleFiles.deleteStaleFiles(workspace.getRoot());
+  /** The app sends this for each project that it opens, so JGit loads only if there is work. */
+  private boolean rollBackCheckout() throws IOException, GitAPIException {
+    if (!CheckoutJournal.hasJournal(workspace.getRoot())) {
+      return false;
+    }
+    try (Repository repository = openRepository()) {
+      return CheckoutJournal.rollBackCheckout(repository);
+    }
+  }
+
+  private Repository openRepository() throws IOException {
+    Path root = workspace.getRoot();
+    if (!hasDeletedStaleFiles && Repositories.hasRepository(root)) {
+      StaleFiles.deleteStaleFiles(root);
       hasDeletedStaleFiles = true;
     }
+    return Repositories.openRepository(root);
   }
 
   /** A failure is only logged: the status must remain readable on a full disk. */
