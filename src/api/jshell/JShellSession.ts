@@ -25,6 +25,8 @@ interface SessionOptions {
 }
 
 const MAIN_CLASS = 'dev.cortado.tooling.jshell.JShellServer';
+/** Gives the server javac's message templates. The jar's own exports apply only with `-jar`. */
+const EXPORT_ARGUMENT = '--add-exports=jdk.compiler/com.sun.tools.javac.util=ALL-UNNAMED';
 /** javac shares the heap with the snippets. */
 const COMPILER_HEAP_MB = 96;
 const STOP_TIMEOUT_MS = 3000;
@@ -58,7 +60,13 @@ export class JShellSession {
     });
     const options = { kind: 'jshell', locale, heapMb: heapMb + COMPILER_HEAP_MB } as const;
     const server = await javaRuntime.startServer('jshell', {
-      arguments: [...buildJvmArguments(runtime, options), '-cp', runtime.toolingJar, MAIN_CLASS],
+      arguments: [
+        ...buildJvmArguments(runtime, options),
+        EXPORT_ARGUMENT,
+        '-cp',
+        runtime.toolingJar,
+        MAIN_CLASS,
+      ],
       onMessage: (json) => connection.receiveMessage(json),
       onExit: (exitCode) => {
         onExit();

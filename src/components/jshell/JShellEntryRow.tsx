@@ -43,7 +43,7 @@ export const JShellEntryRow = memo(function JShellEntryRow({
           {entry.output !== '' && <SnippetOutput entry={entry} />}
           {entry.result !== '' && <SnippetResult entry={entry} />}
           {entry.notices.map((notice, index) => (
-            <Text key={index} variant="code" color={entry.isError ? 'error' : 'muted'}>
+            <Text key={index} selectable variant="code" color={entry.isError ? 'error' : 'muted'}>
               {describeNotice(t, notice)}
             </Text>
           ))}

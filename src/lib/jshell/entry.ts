@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { compilerMessageSchema } from '../diagnostics/compilerMessage';
 
 const declarationNoticeSchema = z.object({
   code: z.enum(['created', 'replaced', 'reset', 'unusable']),
@@ -11,6 +12,8 @@ const declarationNoticeSchema = z.object({
 /** Feedback that the screen words in the user's language. */
 const noticeSchema = z.union([
   declarationNoticeSchema,
+  z.object({ code: z.literal('compilerError'), message: compilerMessageSchema }),
+  z.object({ code: z.literal('exception'), stackTrace: z.string() }),
   z.object({ code: z.literal('exited'), exitCode: z.int() }),
   z.object({
     code: z.enum([
@@ -27,7 +30,7 @@ const noticeSchema = z.union([
 export const jshellEntrySchema = z.object({
   id: z.int(),
   source: z.string(),
-  /** Values such as `$1 ==> 5`, compiler errors or a stack trace. */
+  /** Values such as `$1 ==> 5`, or the text of an error that no notice describes. */
   result: z.string(),
   isError: z.boolean(),
   at: z.iso.datetime(),

@@ -26,6 +26,7 @@ export const jshell = {
     reset: 'reset {{declaration}} to null',
     incomplete: '{{event}}; declare {{names}} before using it',
     unusable: '{{declaration}} cannot be used until you declare {{names}}',
+    exception: 'Exception {{stackTrace}}',
     stopped: 'Stopped.',
     killed: 'The snippet did not stop, so JShell restarted and its variables were cleared.',
     exited: 'The snippet exited with code {{exitCode}}, so JShell restarted.',

@@ -28,6 +28,7 @@ export const jshell: typeof english = {
     reset: 'se restableció {{declaration}} a null',
     incomplete: '{{event}}; aún falta declarar {{names}}',
     unusable: 'no se puede usar {{declaration}} hasta que declares {{names}}',
+    exception: 'Excepción {{stackTrace}}',
     stopped: 'Detenido.',
     killed: 'El fragmento no se detuvo, así que JShell se reinició y se borraron sus variables.',
     exited: 'El fragmento terminó con el código {{exitCode}}, así que JShell se reinició.',

@@ -1,6 +1,5 @@
 package dev.cortado.tooling.jshell;
 
-import dev.cortado.tooling.jshell.Evaluation.Notice;
 import dev.cortado.tooling.jshell.SnippetOutput.OutputLimitError;
 import dev.cortado.tooling.jshell.UnavailableInput.InputUnavailableError;
 import java.util.ArrayList;
@@ -55,7 +54,7 @@ final class EventFormatter {
     Snippet snippet = event.snippet();
     isError |= event.status() == Status.REJECTED || event.exception() != null;
     if (event.status() == Status.REJECTED) {
-      shell.diagnostics(snippet).filter(Diag::isError).forEach(this::addDiagnostic);
+      shell.diagnostics(snippet).filter(Diag::isError).forEach(error -> addError(snippet, error));
     } else if (event.exception() instanceof UnresolvedReferenceException exception) {
       addDeclarationNotice("unusable", exception.getSnippet());
     } else if (event.exception() instanceof EvalException exception) {
@@ -70,21 +69,24 @@ final class EventFormatter {
     }
   }
 
-  private void addDiagnostic(Diag diagnostic) {
-    diagnostic
-        .getMessage(Locale.ROOT)
-        .replaceAll("\\bjava\\.lang\\.(?=[A-Z])", "")
-        .lines()
-        .filter(line -> !line.strip().startsWith("location:"))
-        .forEach(resultLines::add);
+  /** Omits the location of an unresolved symbol, which is usually a class that JShell generated. */
+  private void addError(Snippet snippet, Diag error) {
+    String code = error.getCode().replace("cant.resolve.location", "cant.resolve");
+    String text =
+        error
+            .getMessage(Locale.ROOT)
+            .replaceAll("\\bjava\\.lang\\.(?=[A-Z])", "")
+            .replaceAll("\n *location:.*", "");
+    notices.add(
+        new Notice.CompilerError(new MessageParser(snippet.source()).parseMessage(code, text)));
   }
 
   private void addException(EvalException exception) {
     String noticeCode = NOTICE_CODES_BY_ERROR_CLASS.get(exception.getExceptionClassName());
     if (noticeCode == null) {
-      resultLines.addAll(StackTraces.formatException(exception));
+      notices.add(new Notice.UncaughtException(StackTraces.formatException(exception)));
     } else {
-      notices.add(new Notice(noticeCode));
+      notices.add(new Notice.Failure(noticeCode));
     }
   }
 
@@ -103,7 +105,7 @@ final class EventFormatter {
             .unresolvedDependencies(declaration)
             .map(dependency -> dependency.substring(dependency.indexOf(' ') + 1))
             .toList();
-    notices.add(new Notice(code, getDeclarationKind(declaration), name, missingNames));
+    notices.add(new Notice.Declaration(code, getDeclarationKind(declaration), name, missingNames));
   }
 
   private static String getDeclarationKind(DeclarationSnippet declaration) {

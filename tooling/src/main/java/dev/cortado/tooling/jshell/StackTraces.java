@@ -11,17 +11,17 @@ final class StackTraces {
 
   private StackTraces() {}
 
-  static List<String> formatException(EvalException exception) {
+  static String formatException(EvalException exception) {
     List<String> lines = new ArrayList<>();
     Throwable current = exception;
     while (current instanceof EvalException failure) {
-      String prefix = failure == exception ? "Exception " : "Caused by: ";
+      String prefix = failure == exception ? "" : "Caused by: ";
       String suffix = failure.getMessage() == null ? "" : ": " + failure.getMessage();
       lines.add(prefix + failure.getExceptionClassName() + suffix);
       lines.addAll(formatFrames(failure.getStackTrace()));
       current = failure.getCause();
     }
-    return lines;
+    return String.join("\n", lines);
   }
 
   private static List<String> formatFrames(StackTraceElement[] frames) {
