@@ -27,6 +27,6 @@ export const archive: typeof english = {
       'Un ZIP puede contener como máximo {{maxMegabytes, number}} MB y {{maxEntryCount, number}} archivos.',
     ARCHIVE_UNSAFE_ENTRY: 'Este ZIP escribiría {{name}} fuera del proyecto.',
     ARCHIVE_UNSUPPORTED:
-      'Este ZIP tiene contraseña o un método de compresión poco común. Vuelve a crearlo sin ellos.',
+      'Este ZIP tiene contraseña o un método de compresión poco común. Vuelve a crearlo sin contraseña y con la compresión estándar.',
   },
 };

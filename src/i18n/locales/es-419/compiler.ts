@@ -4,9 +4,9 @@ export const compiler: typeof english = {
   errors: {
     PROJECT_NOT_CONFIGURED: 'El proyecto aún se está abriendo. Vuelve a intentarlo en un momento.',
     OUTPUT_PATH_NOT_DIRECTORY:
-      '“{{path}}” es un enlace o un archivo, así que las clases compiladas no pueden ir ahí. Elimínalo o renómbralo.',
+      '“{{path}}” es un enlace o un archivo, así que las clases compiladas no se pueden guardar ahí. Elimínalo o renómbralo.',
     TEST_DEPENDENCIES_UNRESOLVED: 'Resuelve las dependencias antes de ejecutar las pruebas.',
-    BUILD_DID_NOT_FINISH: 'El compilador no pudo terminar {{fileName}}. Vuelve a compilar.',
+    BUILD_DID_NOT_FINISH: 'No se pudo terminar de compilar {{fileName}}. Vuelve a intentarlo.',
     FILE_NOT_IN_BUILD: 'Esto solo funciona en archivos que forman parte de la compilación.',
     SYMBOL_NOT_FOUND: 'Coloca el cursor sobre el nombre de una clase, un método o una variable.',
     JDK_SOURCE_NOT_FOUND: 'Este entorno de Java no incluye el código fuente de {{name}}.',

@@ -44,17 +44,17 @@ export const dependencies: typeof english = {
     missing_one: 'Conéctate para descargar {{count}} biblioteca faltante.',
     missing_other: 'Conéctate para descargar {{count}} bibliotecas faltantes.',
     download: 'Conéctate para descargar bibliotecas.',
-    search: 'Conéctate para buscar, o escribe grupo:artefacto:versión.',
+    search: 'Conéctate para buscar o escribe grupo:artefacto:versión.',
     versions: 'Conéctate para ver las versiones de esta biblioteca.',
   },
   search: {
     placeholder: 'Buscar en Maven Central',
     title: 'Busca una biblioteca',
-    hint: 'Escribe un nombre como gson, o pega coordenadas como org.json:json.',
+    hint: 'Escribe un nombre como gson o pega coordenadas como org.json:json.',
     typed: 'Tus coordenadas',
     results: 'Maven Central',
     noResults: 'No se encontraron bibliotecas',
-    noResultsHint: 'Revisa la ortografía, o escribe grupo:artefacto:versión.',
+    noResultsHint: 'Revisa el nombre o escribe grupo:artefacto:versión.',
   },
   errors: {
     ARTIFACT_INDEX_TIMEOUT: 'Maven Central no respondió en 15 segundos.',
@@ -63,8 +63,8 @@ export const dependencies: typeof english = {
       'La respuesta no vino de Maven Central. Revisa si esta red te pide iniciar sesión.',
     ARTIFACTS_NOT_FOUND:
       'No se encontró: {{coordinates}}. Revisa el nombre y la versión, y que su repositorio use HTTPS.',
-    CHECKSUM_MISMATCH: 'Se descartó {{name}} porque su suma de verificación falta o es incorrecta.',
-    COORDINATES_INVALID: '{{coordinates}} no son coordenadas de Maven válidas.',
+    CHECKSUM_MISMATCH: 'Se descartó {{name}} porque no tiene checksum o este no coincide.',
+    COORDINATES_INVALID: 'Coordenadas de Maven no válidas: {{coordinates}}',
     DECLARATION_NOT_EDITABLE:
       '{{name}} viene de un POM padre, un catálogo o una lista. Cámbiala a mano, a partir de la línea {{line}} de {{path}}.',
     DEPENDENCY_EXISTS: '{{path}} ya tiene {{name}}. Cambia su versión desde la lista.',

@@ -31,7 +31,7 @@ export const explorer: typeof english = {
   deleteFile: 'El archivo se eliminará de este teléfono. No se puede deshacer.',
   deleteDirectory: 'Todo su contenido se eliminará de este teléfono. No se puede deshacer.',
   deleteLink: 'Solo se eliminará el enlace, no su destino.',
-  linkUnavailable: '{{name}} es un enlace a algo que no está en este proyecto.',
+  linkUnavailable: '{{name}} es un enlace cuyo destino no está en este proyecto.',
   marks: {
     mainClass: 'Clase principal',
     excluded: 'Excluido de la compilación',
@@ -39,7 +39,7 @@ export const explorer: typeof english = {
     warning: 'Tiene advertencias',
   },
   errors: {
-    ENTRY_EXISTS: 'Aquí ya existe algo con este nombre.',
+    ENTRY_EXISTS: 'Ya existe un archivo o una carpeta con este nombre.',
     ENTRY_PARENT_IS_FILE: 'Una parte de esta ruta es un archivo, no una carpeta.',
     FILE_NAME_INVALID: 'Usa un nombre como notas.txt o docs/notas.txt.',
     FILE_NAME_RESERVED: 'El nombre .git está reservado para Git.',

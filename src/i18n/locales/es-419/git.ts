@@ -55,7 +55,7 @@ export const git: typeof english = {
     date: '{{date, datetime(month: short; day: numeric)}}',
     dateWithYear: '{{date, datetime(year: numeric; month: short; day: numeric)}}',
     empty: 'Las ramas aparecen aquí después del primer commit.',
-    noMatches: 'No coincide ninguna rama ni etiqueta. Usa Fetch para buscar nuevas.',
+    noMatches: 'No hay ramas ni etiquetas que coincidan. Usa Fetch para buscar nuevas.',
   },
   changes: {
     tab_zero: 'Cambios',
@@ -127,7 +127,7 @@ export const git: typeof english = {
   remote: {
     title: 'URL del remoto',
     add: 'Agregar remoto',
-    message: 'De dónde baja y adónde sube los commits este proyecto.',
+    message: 'El repositorio que este proyecto usa para hacer pull y push.',
   },
   token: {
     title: 'Token para {{host}}',
@@ -154,12 +154,12 @@ export const git: typeof english = {
   },
   errors: {
     GIT_ACCESS_DENIED:
-      'Falló la autenticación: {{host}} negó el acceso. Usa un token con permiso para este repositorio.',
+      'Falló la autenticación: {{host}} denegó el acceso. Usa un token con permiso para este repositorio.',
     GIT_AUTHENTICATION_FAILED:
       'Falló la autenticación. Ingresa un token válido para {{host}} o revisa la URL.',
     GIT_AUTHOR_INVALID: 'El nombre no puede contener < ni >.',
     GIT_BRANCH_DIVERGED:
-      'Esta rama divergió: tanto tú como el servidor tienen commits nuevos. No se cambió nada.',
+      'Esta rama divergió: hay commits nuevos tanto aquí como en el servidor. No se cambió nada.',
     GIT_BRANCH_EXISTS: 'El nombre {{name}} entra en conflicto con una rama existente.',
     GIT_CHANGES_CONFLICT:
       'No se cambió nada porque estos archivos tienen cambios nuevos: {{paths}}',

@@ -12,7 +12,7 @@ export const processes: typeof english = {
     'Abre un proyecto y toca Ejecutar. Los programas siguen en ejecución al salir de la app.',
   missingTitle: 'Este proceso ya no está en la lista',
   missingMessage: 'Su salida se borró.',
-  startedAt: 'inició {{time}}',
+  startedAt: 'inicio: {{time}}',
   yesterday: 'ayer {{time}}',
   exitCode: 'código {{exitCode}}',
   stop: 'Detener',
@@ -33,7 +33,7 @@ export const processes: typeof english = {
     scrollToEnd: 'Ir al final',
     windowNotice:
       'Este programa abre una ventana. Cortado no puede mostrar ventanas de Swing ni de AWT.',
-    failedNotice: 'El programa falló, o Android lo cerró para liberar memoria.',
+    failedNotice: 'El programa falló o Android lo cerró para liberar memoria.',
   },
   input: {
     label: 'Entrada para {{name}}',

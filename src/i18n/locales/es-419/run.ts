@@ -14,7 +14,7 @@ export const run: typeof english = {
   changeMainClass: 'Cambiar la clase principal',
   programArguments: 'Argumentos del programa',
   arguments: 'Argumentos',
-  argumentsHint: 'Sepáralos con espacios. Las comillas mantienen juntas "dos palabras".',
+  argumentsHint: 'Sepáralos con espacios. Usa comillas para agrupar "dos palabras".',
   unset: 'Sin definir',
   excludeFromBuild: 'Excluir de la compilación',
   includeInBuild: 'Incluir en la compilación',

@@ -16,7 +16,7 @@ export const settings: typeof english = {
   keyboards: { code: 'Código', standard: 'Estándar' },
   keyboardHints: {
     code: 'Desactiva el autocorrector y las sugerencias. Elige Estándar para dictar o usar emojis y otros alfabetos.',
-    standard: 'Tu teclado de siempre. Elige Código si corrige lo que escribes.',
+    standard: 'Tu teclado de siempre. Elige Código si el autocorrector cambia lo que escribes.',
   },
   java: 'Java',
   maximumHeap: 'Heap máximo',

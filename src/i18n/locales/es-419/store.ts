@@ -6,7 +6,7 @@ export const store: typeof english = {
   terms: 'Un solo pago, sin suscripción.',
   benefits: {
     noBanner: 'Sin anuncios en Proyectos ni en JShell',
-    restorable: 'Restáuralo en cualquier teléfono con tu cuenta',
+    restorable: 'Restaura tu compra en cualquier teléfono con tu cuenta',
   },
   buy: 'Comprar',
   restore: 'Restaurar',
@@ -15,11 +15,11 @@ export const store: typeof english = {
   paid: { title: 'Ya no verás anuncios', message: 'Gracias por apoyar a Cortado.' },
   pending: {
     title: 'Pago pendiente',
-    message: 'Los anuncios seguirán hasta que la tienda confirme tu pago.',
+    message: 'Seguirás viendo anuncios hasta que la tienda confirme tu pago.',
   },
   refunded: {
     title: 'Compra reembolsada',
-    message: 'Los anuncios volvieron. Puedes comprar de nuevo cuando quieras.',
+    message: 'Volverás a ver anuncios. Puedes comprar de nuevo cuando quieras.',
   },
   ad: { badge: 'Anuncio', message: 'Gratis con anuncios' },
   errors: {

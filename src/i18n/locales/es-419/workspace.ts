@@ -38,7 +38,7 @@ export const workspace: typeof english = {
   links: { dependencies: 'Dependencias', processes: 'Procesos', jshell: 'JShell' },
   conflict: {
     title: '{{name}} cambió en el disco',
-    message: 'También tienes cambios sin guardar aquí. ¿Qué versión quieres?',
+    message: 'También tienes cambios sin guardar aquí. ¿Qué versión quieres conservar?',
     keepMine: 'Conservar la mía',
     loadDiskVersion: 'Cargar la del disco',
   },
