@@ -28,6 +28,7 @@ export function renderStandInPanel({
       (outcome) => {
         billingClient.outcome = outcome;
       },
+      billingClient.outcome,
     ),
   );
   document.body.append(panel);
@@ -40,15 +41,16 @@ export function renderStandInPanel({
   );
 }
 
-/** The first of `values` is the stand-in's initial state. */
 function createSwitch<const Value extends string>(
   name: string,
   values: Value[],
   onChange: (value: Value) => void,
+  initialValue = values[0],
 ): HTMLElement {
   const select = document.createElement('select');
   select.name = name;
   select.append(...values.map((value) => new Option(value)));
+  select.value = initialValue;
   select.addEventListener('change', () => onChange(values[select.selectedIndex]));
   const label = document.createElement('label');
   label.append(name, select);

@@ -8,7 +8,7 @@ export type BillingOutcome = PurchaseStatus | 'unreachable';
 /** A store account with at most one purchase, whose status is always `outcome`. */
 export class FakeBillingClient implements BillingClient {
   outcome: BillingOutcome = 'paid';
-  private order: Omit<Purchase, 'status'> | null = null;
+  order: Omit<Purchase, 'status'> | null = null;
 
   async buyProduct(productId: string): Promise<Purchase> {
     const status = this.getStatus();
