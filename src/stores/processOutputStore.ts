@@ -11,8 +11,10 @@ const EARLIER_PAGE_BYTES = 256 * 1024;
 const MAX_FOLLOWED_BYTES = 1024 * 1024;
 /** Android's clipboard fails near 1 MB of UTF-16. */
 const MAX_COPIED_BYTES = 200 * 1024;
-/** The pause between reads while a program prints more than `TAIL_BYTES` per event. */
+/** The pause between reads while a program prints more than each read returns. */
 const THROTTLED_READ_INTERVAL_MS = 250;
+/** Each throttled read replaces the last, so it only has to fill the screen. */
+const THROTTLED_TAIL_BYTES = 8 * 1024;
 
 const WINDOW_ERROR_PATTERN =
   /java\.awt\.HeadlessException|UnsatisfiedLinkError.*(?:awt|fontmanager)/;
@@ -61,9 +63,9 @@ export function createProcessOutputStore(
   let isReading = false;
   let hasUnreadOutput = false;
 
-  async function readNextPage(): Promise<{ hasSkipped: boolean }> {
+  async function readNextPage(maxBytes: number): Promise<{ hasSkipped: boolean }> {
     const cursor = nextCursor - startCursor > MAX_FOLLOWED_BYTES ? 0 : nextCursor;
-    const page = await readTail({ cursor, maxBytes: TAIL_BYTES });
+    const page = await readTail({ cursor, maxBytes });
     if (!isFollowing) return { hasSkipped: false };
 
     const hasSkipped = page.startCursor !== nextCursor;
@@ -84,9 +86,11 @@ export function createProcessOutputStore(
     if (isReading) return;
     isReading = true;
     try {
+      let maxBytes = TAIL_BYTES;
       while (isFollowing && hasUnreadOutput) {
         hasUnreadOutput = false;
-        const { hasSkipped } = await readNextPage();
+        const { hasSkipped } = await readNextPage(maxBytes);
+        maxBytes = hasSkipped ? THROTTLED_TAIL_BYTES : TAIL_BYTES;
         if (hasSkipped) await sleep(THROTTLED_READ_INTERVAL_MS);
       }
     } catch (error) {
