@@ -27,6 +27,7 @@ export class RpcConnection {
   private readonly client: JSONRPCClient;
   private readonly onNotification: RpcConnectionOptions['onNotification'];
   private readonly progressListeners = new Map<number, (progress: Progress) => void>();
+  private readonly deferredNotifications: { method: string; params: object }[] = [];
   private nextRequestId = 1;
   private closeReason: AppError | null = null;
 
@@ -43,6 +44,7 @@ export class RpcConnection {
     if (this.closeReason) throw this.closeReason;
     if (signal?.aborted) throw new AppError('CANCELLED', `${type.method} was cancelled`);
 
+    this.sendDeferredNotifications();
     const id = this.nextRequestId++;
     const cancelRequest = (): void => this.notify(cancelNotification, { id });
     signal?.addEventListener('abort', cancelRequest);
@@ -59,7 +61,14 @@ export class RpcConnection {
   }
 
   notify<Params extends object>(type: NotificationType<Params>, params: Params): void {
+    this.sendDeferredNotifications();
     if (!this.closeReason) this.client.notify(type.method, params);
+  }
+
+  /** Sends the notification in a later task, or before the next message if that comes first. */
+  deferNotification<Params extends object>(type: NotificationType<Params>, params: Params): void {
+    this.deferredNotifications.push({ method: type.method, params });
+    setTimeout(() => this.sendDeferredNotifications(), 0);
   }
 
   receiveMessage(json: string): void {
@@ -77,6 +86,12 @@ export class RpcConnection {
   close(reason: AppError): void {
     this.closeReason = reason;
     this.client.rejectAllPendingRequests(reason.message);
+  }
+
+  private sendDeferredNotifications(): void {
+    for (const { method, params } of this.deferredNotifications.splice(0)) {
+      if (!this.closeReason) this.client.notify(method, params);
+    }
   }
 }
 

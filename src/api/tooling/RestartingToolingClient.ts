@@ -41,6 +41,10 @@ export class RestartingToolingClient implements ToolingClient {
     if (this.session?.isReady) this.session.connection.notify(type, params);
   }
 
+  deferNotification<Params extends object>(type: NotificationType<Params>, params: Params): void {
+    if (this.session?.isReady) this.session.connection.deferNotification(type, params);
+  }
+
   onNotification<Params>(
     type: NotificationType<Params>,
     listener: (params: Params) => void,

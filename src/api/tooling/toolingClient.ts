@@ -12,6 +12,8 @@ export interface ToolingClient {
   ): Promise<Result>;
   /** Dropped while no server is running: resend state from an `onStart` listener. */
   notify<Params extends object>(type: NotificationType<Params>, params: Params): void;
+  /** Like `notify`, but in a later task. It still precedes every later request and notification. */
+  deferNotification<Params extends object>(type: NotificationType<Params>, params: Params): void;
   onNotification<Params>(
     type: NotificationType<Params>,
     listener: (params: Params) => void,

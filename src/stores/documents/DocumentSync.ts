@@ -68,7 +68,8 @@ export class DocumentSync {
     });
     document.version = ++this.lastVersion;
     const textDocument = { uri: this.getUri(document.path), version: document.version };
-    this.tooling.notify(didChangeNotification, { textDocument, contentChanges });
+    // Sending wakes threads that, on busy cores, preempt this one before the edit is drawn.
+    this.tooling.deferNotification(didChangeNotification, { textDocument, contentChanges });
   }
 
   /** Sends every document to a server that has just started. */
