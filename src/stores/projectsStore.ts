@@ -17,7 +17,10 @@ export interface ProjectsState {
   projects: Project[];
   /** The project that is open in the Workspace. */
   activeProjectId: string | null;
-  /** Lists the project directories, which are the source of truth, with their stored records. */
+  /**
+   * Lists the project directories, which are the source of truth, with their records. The active
+   * project stays listed without its directory, because it can hold unsaved text.
+   */
   loadProjects(): Promise<void>;
   /** Records the directory `fields.name`, which already exists in the projects directory. */
   addProject(fields: ProjectFields): Promise<Project>;
@@ -67,6 +70,23 @@ export function createProjectsStore(container: AppContainer): StoreApi<ProjectsS
     });
   }
 
+  /** Prefers `knownProjects` to the stored records, so that a rebuilt record keeps its id. */
+  async function readProjects(knownProjects: Project[]): Promise<Project[]> {
+    const [records, entries] = await Promise.all([
+      storage.load(),
+      fileSystem.listDirectory(projectsDirectory),
+    ]);
+    const storedProjects = records.map((record) => createProjectRecord(projectsDirectory, record));
+    const projectsByName = new Map(
+      [...storedProjects, ...knownProjects].map((project) => [project.name, project]),
+    );
+    return Promise.all(
+      entries
+        .filter(({ kind, name }) => kind === 'dir' && !name.startsWith('.'))
+        .map((directory) => projectsByName.get(directory.name) ?? rebuildRecord(directory)),
+    );
+  }
+
   return createStore<ProjectsState>((set, get) => {
     async function saveProjects(projects: Project[]): Promise<void> {
       set({ projects });
@@ -78,19 +98,13 @@ export function createProjectsStore(container: AppContainer): StoreApi<ProjectsS
       activeProjectId: null,
 
       async loadProjects() {
-        const [records, entries] = await Promise.all([
-          storage.load(),
-          fileSystem.listDirectory(projectsDirectory),
-        ]);
-        const recordsByName = new Map(records.map((record) => [record.name, record]));
-        const directories = entries.filter(
-          ({ kind, name }) => kind === 'dir' && !name.startsWith('.'),
-        );
-        const projects = directories.map((directory) => {
-          const record = recordsByName.get(directory.name);
-          return record ? createProjectRecord(projectsDirectory, record) : rebuildRecord(directory);
-        });
-        set({ projects: await Promise.all(projects) });
+        const knownProjects = get().projects;
+        const projects = await readProjects(knownProjects);
+        // A project that was created, renamed or updated meanwhile outdates what was read.
+        if (get().projects !== knownProjects) return get().loadProjects();
+        const activeProject = selectActiveProject(get());
+        if (activeProject && !projects.includes(activeProject)) projects.push(activeProject);
+        set({ projects });
       },
 
       async addProject(fields) {

@@ -1,5 +1,7 @@
 import { existsSync } from 'node:fs';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { changeAppState, clearAppStateListeners } from '../../../test/support/appState';
+import { writeFiles } from '../../../test/support/files';
 import { renderApp } from '../../../test/support/renderApp';
 import { addTestProject, createTestContainer } from '../../../test/support/testContainer';
 
@@ -14,6 +16,18 @@ async function chooseProjectAction(name: string) {
   fireEvent(await screen.findByRole('button', { name: /^hello,/ }), 'longPress');
   fireEvent.press(await screen.findByRole('menuitem', { name }));
 }
+
+beforeEach(clearAppStateListeners);
+
+test('a project that another app copied in is listed on return to the foreground', async () => {
+  const { services } = await renderApp();
+  await screen.findByText('No projects yet');
+  writeFiles(services.javaRuntime.directories.projects, { 'copied/pom.xml': '' });
+
+  changeAppState('active');
+
+  expect(await screen.findByRole('button', { name: /^copied, Maven/ })).toBeVisible();
+});
 
 test('Rename shows the new name in the list', async () => {
   await renderWithProject();
