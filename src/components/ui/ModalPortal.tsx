@@ -7,12 +7,16 @@ import { ScreenFocusContext } from '@/hooks/useBackHandler';
 /** The ids of the modals that are shown, topmost last. */
 const useModalStack = create<{ ids: string[] }>(() => ({ ids: [] }));
 
+export function useIsModalShown(): boolean {
+  return useModalStack(({ ids }) => ids.length > 0);
+}
+
 // Android has no `aria-modal`, so whatever a modal covers must hide itself from TalkBack. Those
 // views are not collapsable: flattening one would detach its children, which drops the input focus.
 
 /** Draws each `ModalPortal` among its descendants over `children`. */
 export function ModalHost({ children }: { children: ReactNode }): ReactNode {
-  const isCovered = useModalStack(({ ids }) => ids.length > 0);
+  const isCovered = useIsModalShown();
   return (
     <Portal.Host>
       <View

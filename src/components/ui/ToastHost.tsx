@@ -8,21 +8,22 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import type { ToastContent } from './toast';
+import { useToastClearance } from './toastClearance';
 import { toneIcons } from './tones';
 
-/** Clears the editor's key rows and a screen's bottom action. */
-const BOTTOM_MARGIN = 104;
+const BOTTOM_MARGIN = 8;
 
 const config = { default: ({ props }: { props: ToastContent }) => <ToastCard {...props} /> };
 
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
+  const clearance = useToastClearance();
   return (
     <ToastManager
       config={config}
       position="bottom"
-      bottomOffset={Math.max(keyboardHeight, insets.bottom) + BOTTOM_MARGIN}
+      bottomOffset={Math.max(keyboardHeight, insets.bottom) + clearance + BOTTOM_MARGIN}
       useModal={false}
       showProgressBar={false}
     />
@@ -36,7 +37,7 @@ function ToastCard({ message, tone, action }: ToastContent): ReactNode {
       style={{ boxShadow: POPOVER_SHADOW }}
     >
       <Icon icon={toneIcons[tone]} size={18} color={tone} />
-      <Text role="alert" aria-live="polite" numberOfLines={6} className="shrink py-2.5">
+      <Text role="alert" aria-live="polite" numberOfLines={6} className="min-w-0 shrink py-2.5">
         {message}
       </Text>
       {action && (

@@ -14,11 +14,14 @@ import { useContainer } from '@/hooks/useContainer';
 import { createPanelStore, PANEL_POSITIONS } from '@/stores/panelStore';
 import { radii, SHEET_SPRING } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
+import { MIN_TOAST_CLEARANCE, useReserveToastClearance } from '../ui/toastClearance';
 import { PanelContent } from './PanelContent';
 import { PANEL_HEADER_HEIGHT, PanelHeader } from './PanelHeader';
 
 const HALF_HEIGHT_RATIO = 0.47;
 const MIN_HALF_HEIGHT = 220;
+/** A toast of two lines and its margin. */
+const MIN_TOAST_SPACE = 72;
 
 interface BottomPanelProps {
   /** Laid out above the panel, which covers it only at its full height. */
@@ -46,6 +49,10 @@ export function BottomPanel({ children }: BottomPanelProps): ReactNode {
   );
   const collapsedHeight = isHidden ? 0 : PANEL_HEADER_HEIGHT;
   const snapPoints = useMemo(() => [PANEL_HEADER_HEIGHT, halfHeight, '100%'], [halfHeight]);
+
+  const hasToastSpaceAbove = position === 'half' && areaHeight - halfHeight >= MIN_TOAST_SPACE;
+  const expandedClearance = hasToastSpaceAbove ? halfHeight : 0;
+  useReserveToastClearance(isExpanded ? expandedClearance : collapsedHeight + MIN_TOAST_CLEARANCE);
 
   // The sheet lays its content out at its greatest height, which would put a footer off screen.
   const contentStyle = useAnimatedStyle(() => ({

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ArrowDownSLine from 'react-native-remix-icon/src/icons/ArrowDownSLine';
@@ -11,25 +11,18 @@ import { createFilesStore } from '@/stores/filesStore';
 import { createPanelStore, type PanelTab } from '@/stores/panelStore';
 import { createProcessStore, selectRunningCount } from '@/stores/processStore';
 import { createProjectsStore } from '@/stores/projectsStore';
-import type { PaletteColor } from '@/theme/palette';
-import { Badge } from '../ui/Badge';
 import { playHaptic } from '../ui/haptics';
 import { IconButton } from '../ui/IconButton';
-import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { PanelTabLabel, type TabCount } from './PanelTabLabel';
 import { TabStrip } from './TabStrip';
 
 export const PANEL_HEADER_HEIGHT = 52;
 
-const MAX_BADGE_COUNT = 99;
-
-interface TabCount {
-  count: number;
-  color: PaletteColor;
-  description: string;
-}
-
-/** The bottom panel's tabs, which are also its drag handle. */
+/**
+ * The bottom panel's tabs, which are also its drag handle. Where their names do not fit, all but
+ * the current tab show an icon.
+ */
 export function PanelHeader(): ReactNode {
   const { t } = useTranslation();
   const { activeTab, position, showPanel, collapsePanel } = useAppStore(
@@ -42,32 +35,35 @@ export function PanelHeader(): ReactNode {
   const tabs: PanelTab[] = hasTestsTab
     ? ['problems', 'run', 'tests', 'find']
     : ['problems', 'run', 'find'];
+  const [availableWidth, setAvailableWidth] = useState(Infinity);
+  const [namedTabsWidth, setNamedTabsWidth] = useState(0);
+  const isCompact = namedTabsWidth > availableWidth;
+
+  function listCounts(tab: PanelTab): TabCount[] {
+    return (countsByTab[tab] ?? []).filter(({ count }) => count > 0);
+  }
 
   function renderTab(tab: PanelTab): ReactNode {
     const isActive = isExpanded && tab === activeTab;
-    const counts = (countsByTab[tab] ?? []).filter(({ count }) => count > 0);
+    const counts = listCounts(tab);
     return (
       <Touchable
         role="tab"
         aria-selected={isActive}
         aria-label={t(`workspace.panel.${tab}`)}
         accessibilityHint={counts.map(({ description }) => description).join(', ')}
-        className="h-11 flex-row items-center gap-1.5 rounded-t-lg px-2.5"
+        className="rounded-t-lg"
         onPress={() => {
           playHaptic('selection');
           showPanel(tab);
         }}
       >
-        <Text variant={isActive ? 'label' : 'body'} color={isActive ? 'foreground' : 'muted'}>
-          {t(`workspace.panel.${tab}`)}
-        </Text>
-        {counts.map(({ count, color }) => (
-          <Badge
-            key={color}
-            color={color}
-            label={count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count)}
-          />
-        ))}
+        <PanelTabLabel
+          tab={tab}
+          counts={counts}
+          isActive={isActive}
+          isIconOnly={isCompact && tab !== activeTab}
+        />
       </Touchable>
     );
   }
@@ -77,11 +73,27 @@ export function PanelHeader(): ReactNode {
       className="flex-row items-end rounded-t-2xl border-y border-border px-1"
       style={{ height: PANEL_HEADER_HEIGHT }}
     >
-      <TabStrip
+      <View
+        testID="panel-tabs"
         className="flex-1"
-        activeKey={isExpanded ? activeTab : null}
-        tabs={tabs.map((tab) => ({ key: tab, content: renderTab(tab) }))}
-      />
+        onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width)}
+      >
+        <TabStrip
+          activeKey={isExpanded ? activeTab : null}
+          tabs={tabs.map((tab) => ({ key: tab, content: renderTab(tab) }))}
+        />
+      </View>
+      {/* An invisible copy with every name, whose width does not depend on `isCompact`. */}
+      <View
+        aria-hidden
+        testID="panel-named-tabs"
+        className="pointer-events-none absolute max-w-full flex-row overflow-hidden opacity-0"
+        onLayout={({ nativeEvent }) => setNamedTabsWidth(nativeEvent.layout.width)}
+      >
+        {tabs.map((tab) => (
+          <PanelTabLabel key={tab} tab={tab} counts={listCounts(tab)} isActive={false} />
+        ))}
+      </View>
       <IconButton
         icon={isExpanded ? ArrowDownSLine : ArrowUpSLine}
         label={isExpanded ? t('workspace.panel.collapse') : t('workspace.panel.expand')}
