@@ -1,4 +1,5 @@
 import { compileRequest } from '@/api/tooling/build';
+import { AppError } from '@/lib/errors';
 import { runGit } from '../../dev/git/runGit';
 import { addClonedProject, startRemote } from '../../test/git/remotes';
 import { openTestProject } from '../../test/support/openTestProject';
@@ -8,6 +9,7 @@ import { createBuildModelStore } from './buildModelStore';
 import { createCompileStore } from './compileStore';
 import { createGitOperations } from './GitOperations';
 import { createRefactorings } from './refactorings';
+import { createRuntimeStore } from './runtimeStore';
 import { createToolingClient } from './toolingClient';
 import { createWorkspaceStore } from './workspaceStore';
 
@@ -70,4 +72,14 @@ test('closing lets a checkout finish', async () => {
   await Promise.allSettled([operations.applyUpdate(plan), closeProject()]);
 
   expect(runGit(rootPath, 'status', '--short', '--branch')).toBe('## topic...origin/topic');
+});
+
+test('restarting the tooling server clears the error of a failed extraction', async () => {
+  const { container, workspaceStore } = await openTestProject({ 'src/Main.java': '' });
+  const runtimeStore = container.get(createRuntimeStore);
+  runtimeStore.setState({ error: new AppError('LOW_STORAGE', 'No space left') });
+
+  await workspaceStore.getState().restartTooling();
+
+  expect(runtimeStore.getState().error).toBeNull();
 });

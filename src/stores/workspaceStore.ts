@@ -13,6 +13,7 @@ import { createDocumentsStore } from './documentsStore';
 import { createPanelStore } from './panelStore';
 import { createProjectQueue } from './projectQueue';
 import { createProjectsStore, selectActiveProject } from './projectsStore';
+import { createRuntimeStore } from './runtimeStore';
 import { createToolingClient } from './toolingClient';
 
 /** Opening and closing share one queue, whatever their project. */
@@ -119,6 +120,9 @@ export function createWorkspaceStore(container: AppContainer): StoreApi<Workspac
   }
 
   async function startTooling({ rootPath }: Project): Promise<void> {
+    // Starting the server repeats a failed extraction, whose progress and result this store shows.
+    const runtime = container.get(createRuntimeStore).getState();
+    if (runtime.error) void runtime.prepareRuntime();
     try {
       await tooling.setProjectRoot(rootPath);
     } catch (error) {

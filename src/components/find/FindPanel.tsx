@@ -1,7 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import ErrorWarningLine from 'react-native-remix-icon/src/icons/ErrorWarningLine';
 import SearchLine from 'react-native-remix-icon/src/icons/SearchLine';
 import { useAppStore } from '@/hooks/useAppStore';
 import { describeError } from '@/i18n/describeError';
@@ -10,6 +9,7 @@ import type { FindOptions, FindResult } from '@/lib/find/findMatch';
 import { getFileName } from '@/lib/paths';
 import { createFindStore } from '@/stores/findStore';
 import { EmptyState } from '../ui/EmptyState';
+import { ErrorState } from '../ui/ErrorState';
 import { Skeleton } from '../ui/Skeleton';
 import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
@@ -45,13 +45,7 @@ function FindResults(): ReactNode {
     );
   }
   if (error) {
-    return (
-      <EmptyState
-        icon={ErrorWarningLine}
-        title={describeError(error)}
-        action={{ label: t('common.retry'), onPress: () => void runSearch() }}
-      />
-    );
+    return <ErrorState title={t('find.failed')} error={error} onRetry={() => void runSearch()} />;
   }
   if (!result || result.matches.length === 0) {
     if (isSearching) return <Skeleton />;

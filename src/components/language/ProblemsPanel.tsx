@@ -3,14 +3,17 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import CheckboxCircleLine from 'react-native-remix-icon/src/icons/CheckboxCircleLine';
 import FileCopyLine from 'react-native-remix-icon/src/icons/FileCopyLine';
+import { useAppStore } from '@/hooks/useAppStore';
 import { useDiagnostics } from '@/hooks/useDiagnostics';
 import { describeDiagnostic } from '@/i18n/describeDiagnostic';
 import type { Diagnostic } from '@/lib/diagnostics/diagnostic';
 import { getFileName } from '@/lib/paths';
+import { createWorkspaceStore } from '@/stores/workspaceStore';
 import { useOpenMatch } from '../find/useOpenMatch';
 import { useFileRunItems } from '../processes/useRunMenuItems';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import { ErrorState } from '../ui/ErrorState';
 import { List } from '../ui/List';
 import { Menu } from '../ui/Menu';
 import { Row } from '../ui/Row';
@@ -21,8 +24,18 @@ import { useProjectFix } from './useProjectFix';
 export function ProblemsPanel(): ReactNode {
   const { t } = useTranslation();
   const diagnostics = useDiagnostics();
+  const { toolingError, restartTooling } = useAppStore(createWorkspaceStore, (state) => state);
   const [menuDiagnostic, setMenuDiagnostic] = useState<Diagnostic | null>(null);
 
+  if (diagnostics.length === 0 && toolingError) {
+    return (
+      <ErrorState
+        title={t('language.problemsUnavailable')}
+        error={toolingError}
+        onRetry={() => void restartTooling()}
+      />
+    );
+  }
   if (diagnostics.length === 0) {
     return (
       <EmptyState

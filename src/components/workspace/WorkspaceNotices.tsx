@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useAppStore } from '@/hooks/useAppStore';
 import { describeError } from '@/i18n/describeError';
+import { hasErrorCode } from '@/lib/errors';
 import { getFileName } from '@/lib/paths';
 import { createDocumentsStore } from '@/stores/documentsStore';
 import { createWorkspaceStore } from '@/stores/workspaceStore';
 import { BuildNotices } from '../dependencies/BuildNotices';
 import { WorkspaceNotificationBanner } from '../processes/NotificationBanner';
+import { ExtractionProgress } from '../projects/ExtractionProgress';
 import { showToast } from '../ui/toast';
 import { DeletedFileNotice, FileNotice } from './FileNotices';
 import { Notice } from './Notice';
@@ -19,6 +21,7 @@ export function WorkspaceNotices(): ReactNode {
     <ScrollView keyboardShouldPersistTaps="always" style={styles.list}>
       <DeletedFileNotice />
       <FileNotice />
+      <ExtractionProgress className="mx-2 my-1" />
       <ToolingNotice />
       <WorkspaceNotificationBanner />
     </ScrollView>
@@ -30,11 +33,15 @@ function ToolingNotice(): ReactNode {
   const { t } = useTranslation();
   const { toolingError, restartTooling } = useAppStore(createWorkspaceStore, (state) => state);
   if (!toolingError) return <BuildNotices />;
+  // The title already says that the server stopped.
+  const message = hasErrorCode(toolingError, 'TOOLING_SERVER_STOPPED')
+    ? t('workspace.tooling.message')
+    : `${describeError(toolingError)} ${t('workspace.tooling.message')}`;
   return (
     <Notice
       tone="error"
       title={t('workspace.tooling.title')}
-      message={t('workspace.tooling.message', { cause: describeError(toolingError) })}
+      message={message}
       actions={[{ label: t('common.retry'), run: restartTooling }]}
     />
   );

@@ -1,8 +1,10 @@
 import { readFileSync, rmSync } from 'node:fs';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 import { AppError } from '@/lib/errors';
 import { createDocumentsStore } from '@/stores/documentsStore';
+import { createRuntimeStore } from '@/stores/runtimeStore';
+import { changeAppState, clearAppStateListeners } from '../../../test/support/appState';
 import { getEditorText } from '../../../test/support/editor';
 import { writeFiles } from '../../../test/support/files';
 import { renderApp, renderWorkspace } from '../../../test/support/renderApp';
@@ -22,6 +24,15 @@ async function renderMainFile() {
   };
 }
 
+async function renderWithoutToolingServer() {
+  const container = await createTestContainer();
+  jest
+    .spyOn(container.services.javaRuntime, 'startServer')
+    .mockRejectedValue(new AppError('PROCESS_START_FAILED', 'Cannot allocate memory'));
+  const { id } = await addTestProject(container, { [MAIN_PATH]: MAIN_SOURCE });
+  return renderApp({ container, location: `/workspace/${id}` });
+}
+
 async function pressControl(
   role: 'button' | 'tab' | 'menuitem' | 'checkbox',
   name: string | RegExp,
@@ -29,9 +40,7 @@ async function pressControl(
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
-beforeEach(() => {
-  jest.mocked(AppState.addEventListener).mockClear();
-});
+beforeEach(clearAppStateListeners);
 
 test('a conflict prompt replaces the text on "Load disk version"', async () => {
   const { project, prependText } = await renderMainFile();
@@ -59,11 +68,7 @@ test('saves in the background, where no timer fires', async () => {
   prependText('// mine\n');
   jest.useRealTimers();
 
-  act(() => {
-    for (const [event, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
-      if (event === 'change') listener('background');
-    }
-  });
+  changeAppState('background');
 
   await waitFor(() =>
     expect(readFileSync(`${project.rootPath}/${MAIN_PATH}`, 'utf8')).toContain('// mine'),
@@ -94,16 +99,26 @@ test('shows "Invalid pattern" for a regular expression that does not compile', a
 });
 
 test('shows the editor and a notice when the tooling server cannot start', async () => {
-  const container = await createTestContainer();
-  jest
-    .spyOn(container.services.javaRuntime, 'startServer')
-    .mockRejectedValue(new AppError('PROCESS_START_FAILED', 'Cannot allocate memory'));
-  const { id } = await addTestProject(container, { [MAIN_PATH]: MAIN_SOURCE });
-
-  await renderApp({ container, location: `/workspace/${id}` });
+  await renderWithoutToolingServer();
 
   expect(await screen.findByText('The Java tools are not running')).toBeOnTheScreen();
   await waitFor(() => expect(getEditorText()).toBe(MAIN_SOURCE));
+});
+
+test('Problems says that nothing is checked without the tooling server', async () => {
+  await renderWithoutToolingServer();
+
+  await pressControl('tab', 'Problems');
+
+  expect(await screen.findByText('Your code is not being checked')).toBeOnTheScreen();
+});
+
+test("shows the progress of the runtime's extraction", async () => {
+  const { container } = await renderMainFile();
+
+  act(() => container.get(createRuntimeStore).setState({ extractedFraction: 0.42 }));
+
+  expect(screen.getByText('42%')).toBeOnTheScreen();
 });
 
 test('explains a link to a project that no longer exists', async () => {

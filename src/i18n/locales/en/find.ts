@@ -16,6 +16,7 @@ export const find = {
     files: 'Type part of a file name, or of a path with /.',
   },
   noResults: { title: 'No results', message: 'Try another scope, or turn off a filter.' },
+  failed: 'The search failed',
   summary: '{{results}} in {{files}}',
   resultCount_one: '1 result',
   resultCount_other: '{{count}} results',

@@ -12,6 +12,7 @@ export const language = {
   raiseLevel: 'Use Java {{languageLevel}}',
   resolve: 'Resolve',
   noProblems: { title: 'No problems', message: 'Errors and warnings appear here as you type.' },
+  problemsUnavailable: 'Your code is not being checked',
   problemsHint: 'Touch and hold a problem to copy it or to exclude its file from the build.',
   copyMessage: 'Copy message',
   problemLabels: {

@@ -56,7 +56,7 @@ export const workspace = {
   },
   tooling: {
     title: 'The Java tools are not running',
-    message: '{{cause}} You can still edit and save open files.',
+    message: 'You can still edit and save open files.',
   },
   errors: {
     PROJECT_NOT_FOUND: 'It is no longer in your list of projects.',

@@ -18,6 +18,7 @@ export const find: typeof english = {
     files: 'Escribe parte del nombre de un archivo o de una ruta con /.',
   },
   noResults: { title: 'Sin resultados', message: 'Prueba con otro ámbito o desactiva un filtro.' },
+  failed: 'No se pudo buscar',
   summary: '{{results}} en {{files}}',
   resultCount_one: '1 resultado',
   resultCount_other: '{{count}} resultados',

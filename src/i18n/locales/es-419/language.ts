@@ -17,6 +17,7 @@ export const language: typeof english = {
     title: 'Sin problemas',
     message: 'Los errores y las advertencias aparecen aquí mientras escribes.',
   },
+  problemsUnavailable: 'No se está revisando tu código',
   problemsHint:
     'Mantén presionado un problema para copiarlo o excluir su archivo de la compilación.',
   copyMessage: 'Copiar mensaje',

@@ -58,7 +58,7 @@ export const workspace: typeof english = {
   },
   tooling: {
     title: 'Las herramientas de Java no están activas',
-    message: '{{cause}} Puedes seguir editando y guardando los archivos abiertos.',
+    message: 'Puedes seguir editando y guardando los archivos abiertos.',
   },
   errors: {
     PROJECT_NOT_FOUND: 'Ya no está en tu lista de proyectos.',
