@@ -11,13 +11,16 @@ public final class LineIndex {
   public LineIndex(String text) {
     IntStream.Builder offsets = IntStream.builder().add(0);
     textLength = text.length();
-    for (int offset = 0; offset < textLength; offset++) {
-      char character = text.charAt(offset);
-      if (character == '\n' || (character == '\r' && !text.startsWith("\n", offset + 1))) {
+    for (int offset = text.indexOf('\n'); offset >= 0; offset = text.indexOf('\n', offset + 1)) {
+      offsets.add(offset + 1);
+    }
+    for (int offset = text.indexOf('\r'); offset >= 0; offset = text.indexOf('\r', offset + 1)) {
+      if (!text.startsWith("\n", offset + 1)) {
         offsets.add(offset + 1);
       }
     }
     lineStartOffsets = offsets.build().toArray();
+    Arrays.sort(lineStartOffsets);
   }
 
   /** Returns the offset of {@code position}, or the text's length if it lies beyond the text. */

@@ -1,9 +1,9 @@
 package dev.cortado.tooling.syntax;
 
+import dev.cortado.tooling.javac.TextChange;
 import dev.cortado.tooling.javac.Token;
 import dev.cortado.tooling.javac.Tokenizer;
 import java.util.ArrayList;
-import java.util.Arrays;
 import java.util.Collections;
 import java.util.Comparator;
 import java.util.List;
@@ -25,14 +25,14 @@ public final class TokenCache {
 
   /** Returns empty if the change may affect distant tokens, as opening a comment does. */
   private Optional<List<Token>> rescanChange(String newText) {
-    int prefixLength = Arrays.mismatch(text.toCharArray(), newText.toCharArray());
-    int firstIndex = countTokensBefore(prefixLength) - 2;
-    int lastIndex = countTokensBefore(text.length() - getSuffixLength(newText, prefixLength));
+    TextChange change = TextChange.compareTexts(text, newText);
+    int firstIndex = countTokensBefore(change.startOffset()) - 2;
+    int lastIndex = countTokensBefore(change.oldEndOffset());
     if (firstIndex < 0 || lastIndex == tokens.size() || hasError(tokens)) {
       return Optional.empty();
     }
 
-    int lengthChange = newText.length() - text.length();
+    int lengthChange = change.getLengthChange();
     int startOffset = tokens.get(firstIndex).startOffset();
     Token expectedLastToken = tokens.get(lastIndex).shiftBy(lengthChange);
     List<Token> rescanned =
@@ -49,17 +49,6 @@ public final class TokenCache {
         .subList(lastIndex + 1, tokens.size())
         .forEach(token -> newTokens.add(token.shiftBy(lengthChange)));
     return Optional.of(newTokens);
-  }
-
-  private int getSuffixLength(String newText, int prefixLength) {
-    int maxLength = Math.min(text.length(), newText.length()) - prefixLength;
-    int length = 0;
-    while (length < maxLength
-        && text.charAt(text.length() - 1 - length)
-            == newText.charAt(newText.length() - 1 - length)) {
-      length++;
-    }
-    return length;
   }
 
   private int countTokensBefore(int offset) {
