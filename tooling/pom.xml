@@ -101,6 +101,8 @@
           <compilerArgs>
             <arg>-Xlint:all,-options,-classfile,-path</arg>
             <arg>-Werror</arg>
+            <!-- By default each concatenation generates classes at its first use. -->
+            <arg>-XDstringConcat=inline</arg>
             <arg>--add-exports=${javac}.api=ALL-UNNAMED</arg>
             <arg>--add-exports=${javac}.code=ALL-UNNAMED</arg>
             <arg>--add-exports=${javac}.comp=ALL-UNNAMED</arg>
