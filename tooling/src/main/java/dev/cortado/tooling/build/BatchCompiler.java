@@ -10,6 +10,7 @@ import dev.cortado.tooling.javac.CompiledSourceStore;
 import dev.cortado.tooling.javac.CompilerService;
 import dev.cortado.tooling.javac.Dependency;
 import dev.cortado.tooling.javac.JavacRunner;
+import dev.cortado.tooling.javac.ParsedFile;
 import dev.cortado.tooling.javac.ProjectSources;
 import dev.cortado.tooling.javac.SourceApi;
 import dev.cortado.tooling.javac.SourceDiagnostic;
@@ -35,6 +36,7 @@ final class BatchCompiler {
   private final ProjectApi projectApi;
   private final DiagnosticsPublisher publisher;
   private final FailureRecorder failureRecorder;
+  private final MethodPruner pruner;
 
   BatchCompiler(CompilerService compiler, ProjectApi projectApi, DiagnosticsPublisher publisher) {
     store = compiler.getCompiledSources();
@@ -43,6 +45,7 @@ final class BatchCompiler {
     this.projectApi = projectApi;
     this.publisher = publisher;
     failureRecorder = new FailureRecorder(store, runner, projectApi);
+    pruner = new MethodPruner(projectApi);
   }
 
   /**
@@ -67,10 +70,17 @@ final class BatchCompiler {
           request,
           compilation -> {
             Map<Path, List<SourceDiagnostic>> diagnostics =
-                analyzeBatch(request, batch, compilation);
-            publisher.logAnalysis(batch.size(), Duration.ofNanos(System.nanoTime() - startNanos));
-            batch.forEach(file -> publisher.publishDiagnostics(file, diagnostics.get(file.path())));
-            generateBatch(request, batch, compilation, diagnostics);
+                analyzeBatch(request, batch, compilation, isSingleEdit(pass, batch));
+            publisher.logAnalysis(
+                batch.size(),
+                compilation.getPrunedBodyCount(),
+                Duration.ofNanos(System.nanoTime() - startNanos));
+            // A file without a result is selected again, and then analyzed completely.
+            if (!pruner.discardIncompleteBaseline(compilation)) {
+              batch.forEach(
+                  file -> publisher.publishDiagnostics(file, diagnostics.get(file.path())));
+              generateBatch(request, batch, compilation, diagnostics);
+            }
             return null;
           });
       return true;
@@ -82,21 +92,31 @@ final class BatchCompiler {
     }
   }
 
-  private Map<Path, List<SourceDiagnostic>> analyzeBatch(
-      CompileRequest request, List<SourceFile> batch, Compilation compilation) {
-    compilation.analyzeWellFormed();
+  /** Returns whether the user waits for one file's diagnostics, and not for its classes. */
+  private boolean isSingleEdit(CompilePass pass, List<SourceFile> batch) {
+    return !pass.isBuild()
+        && batch.size() == 1
+        && store.findCurrent(pass.getSources(), batch.get(0)).isEmpty();
+  }
 
+  private Map<Path, List<SourceDiagnostic>> analyzeBatch(
+      CompileRequest request, List<SourceFile> batch, Compilation compilation, boolean canPrune) {
     Map<Path, List<SourceDiagnostic>> diagnosticsByPath = new HashMap<>();
     for (SourceFile file : batch) {
-      Path path = file.path();
-      // In another encoding, such as UTF-16, javac's errors would bury the one that names the
-      // cause.
-      List<SourceDiagnostic> diagnostics =
-          new ArrayList<>(file.isValidUtf8() ? compilation.listDiagnostics(path) : List.of());
-      diagnostics.addAll(
-          SourceChecks.checkFile(
-              request.sources().getLayout(), file, compilation.getAnalyzedFile(path)));
-      diagnosticsByPath.put(path, diagnostics);
+      ParsedFile parsed = compilation.getParsedFile(file.path());
+      diagnosticsByPath.put(
+          file.path(),
+          new ArrayList<>(SourceChecks.checkFile(request.sources().getLayout(), file, parsed)));
+    }
+    if (canPrune) {
+      pruner.pruneCleanMethods(request.sources(), batch.get(0), compilation);
+    }
+    compilation.analyzeWellFormed();
+    for (SourceFile file : batch) {
+      // In another encoding, javac's errors would bury the one that names the cause.
+      if (file.isValidUtf8()) {
+        diagnosticsByPath.get(file.path()).addAll(0, compilation.listDiagnostics(file.path()));
+      }
     }
     LanguageLevelProbe.addRequiredLevels(probeRunner, request, diagnosticsByPath);
     return diagnosticsByPath;
@@ -151,7 +171,7 @@ final class BatchCompiler {
       Summary summary =
           new Summary(
               compilation.computeApi(file.path()),
-              compilation.collectDependencies(file.path()),
+              pruner.collectDependencies(compilation, file.path()),
               MainClasses.findMainClasses(compilation.getAnalyzedFile(file.path())));
       summaries.put(file.path(), summary);
       projectApi.putApi(file, summary.api);
@@ -159,6 +179,9 @@ final class BatchCompiler {
     compilation
         .computeDependencyApis()
         .forEach((path, api) -> projectApi.putApi(sources.findFile(path).orElseThrow(), api));
+    for (SourceFile file : batch) {
+      pruner.recordAnalysis(sources, file, compilation, summaries.get(file.path()).dependencies);
+    }
     return summaries;
   }
 

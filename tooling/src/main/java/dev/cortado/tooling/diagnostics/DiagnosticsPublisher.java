@@ -42,8 +42,15 @@ public final class DiagnosticsPublisher {
     }
   }
 
-  public void logAnalysis(int fileCount, Duration duration) {
-    String message = "Analyzed " + fileCount + " file(s) in " + duration.toMillis() + " ms";
+  public void logAnalysis(int fileCount, int prunedBodyCount, Duration duration) {
+    String message =
+        "Analyzed "
+            + fileCount
+            + " file(s), skipping "
+            + prunedBodyCount
+            + " method(s), in "
+            + duration.toMillis()
+            + " ms";
     sendNotification("window/logMessage", Map.of("type", LOG_MESSAGE_TYPE, "message", message));
   }
 

@@ -5,7 +5,7 @@ import static dev.cortado.tooling.javac.SourceDiagnostic.FILE_START;
 import com.sun.source.tree.ImportTree;
 import com.sun.source.tree.Tree;
 import dev.cortado.tooling.imports.UnusedImports;
-import dev.cortado.tooling.javac.AnalyzedFile;
+import dev.cortado.tooling.javac.ParsedFile;
 import dev.cortado.tooling.javac.SourceDiagnostic;
 import dev.cortado.tooling.javac.SourceDiagnostic.Argument;
 import dev.cortado.tooling.javac.SourceFile;
@@ -30,13 +30,13 @@ public final class SourceChecks {
   private SourceChecks() {}
 
   public static List<SourceDiagnostic> checkFile(
-      SourceLayout layout, SourceFile source, AnalyzedFile file) {
+      SourceLayout layout, SourceFile source, ParsedFile file) {
     List<SourceDiagnostic> diagnostics = new ArrayList<>();
     if (!source.isValidUtf8()) {
       diagnostics.add(createEncodingError(file.text()));
     }
     checkPackage(layout, source, file).ifPresent(diagnostics::add);
-    for (ImportTree tree : UnusedImports.findUnusedImports(file.task(), file.unit())) {
+    for (ImportTree tree : UnusedImports.findUnusedImports(file)) {
       String name = tree.getQualifiedIdentifier().toString();
       diagnostics.add(
           SourceDiagnostic.createWarning(
@@ -69,10 +69,10 @@ public final class SourceChecks {
   }
 
   private static Optional<SourceDiagnostic> checkPackage(
-      SourceLayout layout, SourceFile source, AnalyzedFile file) {
-    Path root = layout.findSourceRoot(file.path()).orElseThrow();
+      SourceLayout layout, SourceFile source, ParsedFile file) {
+    Path root = layout.findSourceRoot(source.path()).orElseThrow();
     Argument expected =
-        describePackage(root.relativize(file.path().getParent()).toString().replace('/', '.'));
+        describePackage(root.relativize(source.path().getParent()).toString().replace('/', '.'));
     Argument declared = describePackage(source.header().packageName());
     if (declared.equals(expected) || source.header().types().isEmpty()) {
       return Optional.empty();
@@ -94,7 +94,7 @@ public final class SourceChecks {
         : new Argument("package " + name, "cortado.misc.package", List.of(new Argument(name)));
   }
 
-  private static Range getRange(AnalyzedFile file, Tree tree) {
+  private static Range getRange(ParsedFile file, Tree tree) {
     int startOffset = file.getStartOffset(tree);
     int endOffset = Math.max(startOffset, file.getEndOffset(tree));
     return new LineIndex(file.text()).getRange(startOffset, endOffset);

@@ -2,7 +2,6 @@ package dev.cortado.tooling.imports;
 
 import com.sun.source.doctree.DocCommentTree;
 import com.sun.source.doctree.ReferenceTree;
-import com.sun.source.tree.CompilationUnitTree;
 import com.sun.source.tree.ErroneousTree;
 import com.sun.source.tree.IdentifierTree;
 import com.sun.source.tree.ImportTree;
@@ -10,9 +9,9 @@ import com.sun.source.tree.MemberSelectTree;
 import com.sun.source.tree.Tree;
 import com.sun.source.util.DocTreeScanner;
 import com.sun.source.util.DocTrees;
-import com.sun.source.util.JavacTask;
 import com.sun.source.util.TreePath;
 import com.sun.source.util.TreePathScanner;
+import dev.cortado.tooling.javac.ParsedFile;
 import dev.cortado.tooling.javac.Tokenizer;
 import java.util.ArrayList;
 import java.util.HashSet;
@@ -25,15 +24,15 @@ public final class UnusedImports {
   private UnusedImports() {}
 
   /** Returns none if the parser skipped code, because that code may use any import. */
-  public static List<ImportTree> findUnusedImports(JavacTask task, CompilationUnitTree unit) {
+  public static List<ImportTree> findUnusedImports(ParsedFile file) {
     NameCollector collector = new NameCollector();
-    collector.scan(new TreePath(unit), null);
+    collector.scan(new TreePath(file.unit()), null);
     if (collector.hasSyntaxError) {
       return List.of();
     }
-    DocTrees trees = DocTrees.instance(task);
+    DocTrees trees = file.trees();
     List<ImportTree> unusedImports = new ArrayList<>();
-    for (ImportTree importTree : unit.getImports()) {
+    for (ImportTree importTree : file.unit().getImports()) {
       if (importTree.getQualifiedIdentifier() instanceof MemberSelectTree select
           && !ImportedNames.isOnDemand(importTree)) {
         String name = select.getIdentifier().toString();

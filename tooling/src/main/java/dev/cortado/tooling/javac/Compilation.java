@@ -15,11 +15,14 @@ import java.nio.file.Path;
 import java.util.ArrayDeque;
 import java.util.ArrayList;
 import java.util.Collection;
+import java.util.HashMap;
+import java.util.HashSet;
 import java.util.LinkedHashMap;
 import java.util.List;
 import java.util.Map;
 import java.util.Optional;
 import java.util.Queue;
+import java.util.Set;
 import java.util.function.BiPredicate;
 import java.util.function.Predicate;
 
@@ -33,6 +36,10 @@ public final class Compilation {
   private final Map<Path, JCCompilationUnit> targets = new LinkedHashMap<>();
   private final List<ClassSymbol> targetClasses = new ArrayList<>();
   private final Queue<Env<AttrContext>> analyzedClasses = new ArrayDeque<>();
+  private final Map<Path, SourceApi> apisByPath = new HashMap<>();
+  private final Set<Path> pathsWithoutFlow = new HashSet<>();
+  private boolean isEntered;
+  private int prunedBodyCount;
   private boolean isContextIntact;
   private boolean hasGenerationErrors;
 
@@ -59,8 +66,18 @@ public final class Compilation {
     targets.forEach(
         (path, unit) -> {
           ParsedFile file = getParsedFile(path);
-          MethodBodies.pruneBodies(task.getContext(), unit, method -> keepsBody.test(file, method));
+          prunedBodyCount +=
+              MethodBodies.pruneBodies(
+                  task.getContext(), unit, method -> keepsBody.test(file, method));
         });
+  }
+
+  public boolean isPruned() {
+    return prunedBodyCount > 0;
+  }
+
+  public int getPrunedBodyCount() {
+    return prunedBodyCount;
   }
 
   /** Resolves the names and types in all targets, whatever errors they have. */
@@ -71,6 +88,11 @@ public final class Compilation {
   /** Like {@link #analyzeAll}, but skips the method bodies of a target with syntax errors. */
   public void analyzeWellFormed() {
     analyzeTargets(path -> !log.hasSyntaxErrors(path));
+  }
+
+  /** As on the command line, flow analysis waits until a file's other errors are fixed. */
+  public boolean hasAnalyzedFlow(Path path) {
+    return !pathsWithoutFlow.contains(path);
   }
 
   public AnalyzedFile getAnalyzedFile(Path path) {
@@ -88,6 +110,10 @@ public final class Compilation {
         .convertDiagnostics(getParsedFile(path), diagnostics);
   }
 
+  public boolean hasSyntaxErrors(Path path) {
+    return log.hasSyntaxErrors(path);
+  }
+
   public List<SourceDiagnostic> listErrors(Path path) {
     return listDiagnostics(path).stream().filter(SourceDiagnostic::isError).toList();
   }
@@ -98,7 +124,8 @@ public final class Compilation {
   }
 
   public SourceApi computeApi(Path path) {
-    return ApiHasher.hashApi(targets.get(path));
+    enterTargets();
+    return apisByPath.computeIfAbsent(path, key -> ApiHasher.hashApi(targets.get(key)));
   }
 
   /** Returns the API of each file other than the targets that javac read from source. */
@@ -112,12 +139,12 @@ public final class Compilation {
   }
 
   /**
-   * Returns the output files by source, or empty if there are errors. It rewrites the trees, so it
-   * must be the last phase.
+   * Returns the output files by source, or empty if there are errors or pruned bodies. It rewrites
+   * the trees, so it must be the last phase.
    */
   public Optional<Map<Path, Map<String, byte[]>>> generateClasses() {
     JavaCompiler compiler = getCompiler();
-    if (compiler.errorCount() > 0 || dependencies.hadErrors()) {
+    if (compiler.errorCount() > 0 || isPruned() || dependencies.hadErrors()) {
       return Optional.empty();
     }
     isContextIntact = false;
@@ -167,11 +194,19 @@ public final class Compilation {
     return true;
   }
 
-  private void analyzeTargets(Predicate<Path> isSelected) {
+  private void enterTargets() {
+    if (isEntered) {
+      return;
+    }
+    isEntered = true;
     task.enter(inputUnits);
     for (JCCompilationUnit unit : targets.values()) {
       ClassSymbols.listClasses(unit).forEach(tree -> targetClasses.add(tree.sym));
     }
+  }
+
+  private void analyzeTargets(Predicate<Path> isSelected) {
+    enterTargets();
     JavaCompiler compiler = getCompiler();
     for (Env<AttrContext> environment : List.copyOf(compiler.todo)) {
       boolean isSkipped =
@@ -181,7 +216,7 @@ public final class Compilation {
         analyzedClasses.add(compiler.attribute(environment));
       }
     }
-    // As on the command line, flow analysis waits until a file's other errors are fixed.
+    targets.keySet().stream().filter(log::hasErrors).forEach(pathsWithoutFlow::add);
     List<Env<AttrContext>> validClasses =
         analyzedClasses.stream().filter(environment -> !hasErrors(environment)).toList();
     validClasses.forEach(compiler::flow);

@@ -42,10 +42,10 @@ final class MethodBodies {
     }.scan(unit);
   }
 
-  /** Replaces each body with {@code throw null;}, which is valid for every return type. */
-  static void pruneBodies(
-      Context context, JCCompilationUnit unit, Predicate<MethodTree> keepsBody) {
+  /** Replaces bodies with {@code throw null;}, which fits every return type, and counts them. */
+  static int pruneBodies(Context context, JCCompilationUnit unit, Predicate<MethodTree> keepsBody) {
     TreeMaker maker = TreeMaker.instance(context);
+    int prunedCount = 0;
     for (JCClassDecl tree : ClassSymbols.listClasses(unit)) {
       for (JCTree member : tree.defs) {
         if (isPrunable(member)
@@ -53,8 +53,10 @@ final class MethodBodies {
             && !keepsBody.test(method)) {
           maker.at(method.body.pos);
           method.body.stats = List.of(maker.Throw(maker.Literal(TypeTag.BOT, null)));
+          prunedCount++;
         }
       }
     }
+    return prunedCount;
   }
 }

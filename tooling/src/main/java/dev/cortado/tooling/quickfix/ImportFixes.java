@@ -38,7 +38,7 @@ final class ImportFixes {
   /** Offers to remove all unused imports if one of them touches the offsets. */
   static List<QuickFix> listRemovals(FixContext context, int startOffset, int endOffset) {
     AnalyzedFile file = context.file();
-    List<ImportTree> imports = UnusedImports.findUnusedImports(file.task(), file.unit());
+    List<ImportTree> imports = UnusedImports.findUnusedImports(file.getSyntax());
     if (imports.stream()
         .noneMatch(
             tree ->

@@ -1,0 +1,113 @@
+package dev.cortado.tooling.build;
+
+import static org.assertj.core.api.Assertions.assertThat;
+
+import dev.cortado.tooling.javac.SourceDiagnostic;
+import java.util.List;
+import org.junit.jupiter.api.Test;
+
+class MethodPrunerTest extends ProjectTestBase {
+  private static final String PATH = "src/A.java";
+  private static final String PADDING = "\n// padding".repeat(2000);
+  private static final String TYPE_ERROR = "compiler.err.prob.found.req";
+  private static final String MISSING_RETURN = "compiler.err.missing.ret.stmt";
+
+  private String text;
+
+  @Test
+  void skipsTheMethodsBeforeAndAfterAnEdit() {
+    openLongFile("class A { void before() {} void edited() { int n = 1; } void after() {} }");
+
+    assertThat(replaceText("1", "true")).containsExactly(TYPE_ERROR);
+
+    assertThat(project.getServer().getNotifications("window/logMessage"))
+        .last()
+        .asString()
+        .contains("skipping 2 method(s)");
+  }
+
+  @Test
+  void keepsTheWarningOfAnUnchangedMethod() {
+    openLongFile("class A { void edited() { int n = 1; } int divide() { return 2 / 0; } }");
+
+    assertThat(replaceText("1", "true")).containsExactly(TYPE_ERROR, "compiler.warn.div.zero");
+  }
+
+  @Test
+  void countsAnImportThatOnlyASkippedMethodUses() {
+    openLongFile(
+        "import java.io.File; class A { void edited() { int n = 1; } void use() { File f; } }");
+
+    assertThat(replaceText("1", "true")).containsExactly(TYPE_ERROR);
+  }
+
+  @Test
+  void reportsTheFlowErrorThatAFixedTypeErrorHid() {
+    openLongFile("class A { void edited() { int n = true; } int getSize() {} }");
+
+    assertThat(replaceText("true", "1")).containsExactly(MISSING_RETURN);
+  }
+
+  @Test
+  void analyzesTheCallersOfAChangedSignature() {
+    openLongFile("class A { short getSize() { return 1; } void use() { int n = getSize(); } }");
+
+    assertThat(replaceText("short", "long")).containsExactly(TYPE_ERROR);
+  }
+
+  @Test
+  void analyzesTheUsersOfAChangedImport() {
+    openLongFile(
+        "import java.util.Date; class A { void use() { Date d = new java.util.Date(); } }");
+
+    assertThat(replaceText("import java.util", "import java.sql")).containsExactly(TYPE_ERROR);
+  }
+
+  @Test
+  void analyzesASkippedMethodWhenItsDependencyChanges() {
+    project.writeFile("src/B.java", "class B { static int size; }");
+    openLongFile("class A { int edited() { return 1; } void use() { int n = B.size; } }");
+    project.buildSuccessfully();
+    assertThat(replaceText("return 1;", "")).containsExactly(MISSING_RETURN);
+
+    project.writeFile("src/B.java", "class B { static long size; }");
+
+    project.waitForCodes(PATH, TYPE_ERROR);
+  }
+
+  @Test
+  void numbersAnonymousClassesAsJavacDoes() {
+    openLongFile("class A { void create() { new Object() {}; } void edited() { new A() {}; } }");
+
+    assertThat(project.editFile(PATH, text.replace("new A", "new Runnable")))
+        .singleElement()
+        .satisfies(error -> assertThat(error.message()).contains("<anonymous A$2>"));
+  }
+
+  @Test
+  void buildsTheSkippedMethods() throws Exception {
+    openLongFile(
+        """
+        public class A {
+          public static int VALUE = edited() + skipped();
+          static int edited() { return 1; }
+          static int skipped() { return 40; }
+        }
+        """);
+
+    replaceText("1", "2");
+
+    assertThat(project.buildAndReadValue("A")).isEqualTo(42);
+  }
+
+  private void openLongFile(String source) {
+    text = source + PADDING;
+    project.openFile(PATH, text);
+  }
+
+  /** Returns the codes of the first diagnostics that are published for the new text. */
+  private List<String> replaceText(String target, String replacement) {
+    text = text.replace(target, replacement);
+    return project.editFile(PATH, text).stream().map(SourceDiagnostic::code).toList();
+  }
+}
