@@ -20,7 +20,7 @@ public final class AssistMethods {
     ClassIndex classIndex = new ClassIndex(workspace, compiler);
     OutlineCache outlines = new OutlineCache(compiler);
     TokenCache tokens = new TokenCache();
-    CompletionMethods.registerHandlers(rpc, compiler, tokens, classIndex, outlines);
+    CompletionMethods.registerHandlers(rpc, workspace, compiler, tokens, classIndex, outlines);
     DocumentationMethods.registerHandlers(rpc, compiler, tokens, outlines);
     SignatureMethods.registerHandlers(rpc, compiler, tokens, outlines);
     QuickFixMethods.registerHandlers(rpc, compiler, classIndex, outlines);

@@ -12,6 +12,8 @@ import java.nio.file.Path;
 import java.util.ArrayList;
 import java.util.List;
 import java.util.Optional;
+import java.util.function.Function;
+import java.util.function.Predicate;
 
 /**
  * Completes the name at the caret. It inserts a marker there, repairs the statement, and lets javac
@@ -22,8 +24,7 @@ record CompletionProvider(
   /** A lambda's parameters have no types until its call has enough arguments to be resolved. */
   private static final int MAX_MISSING_ARGUMENT_COUNT = 2;
 
-  CompletionList listCompletions(Path path, Position position) {
-    String text = compiler.readText(path);
+  CompletionList listCompletions(Path path, String text, Position position) {
     LineIndex lineIndex = new LineIndex(text);
     int offset = lineIndex.getOffset(position);
     for (int count = 0; count <= MAX_MISSING_ARGUMENT_COUNT; count++) {
@@ -47,17 +48,45 @@ record CompletionProvider(
   /** Returns empty if more arguments after the caret could give its receiver a type. */
   private Optional<CompletionList> analyzeCaret(Path path, Caret caret) {
     FocusedSource source = FocusedSource.createRepaired(caret.cursor());
+    if (caret.isAfter(".", "::")) {
+      // The file's own methods are candidates only if the receiver's type is declared in it.
+      Optional<CompletionList> list =
+          analyzeSite(
+              path,
+              source,
+              caret,
+              methodName -> false,
+              site ->
+                  site.hasExternalReceiver() ? Optional.of(createList(site)) : Optional.empty());
+      if (list.isPresent()) {
+        return list;
+      }
+    }
+    return analyzeSite(
+        path,
+        source,
+        caret,
+        new NameMatcher(caret.getPrefix()),
+        site -> {
+          CompletionList list = createList(site);
+          boolean needsArguments = list.items().isEmpty() && site.hasUntypedReceiverInLambda();
+          return needsArguments ? Optional.empty() : Optional.of(list);
+        });
+  }
+
+  private <R> R analyzeSite(
+      Path path,
+      FocusedSource source,
+      Caret caret,
+      Predicate<String> keepsMethod,
+      Function<CompletionSite, R> action) {
     int languageLevel = compiler.getSourceSet(path).languageLevel();
     return compiler.analyzeFileAt(
         path,
         getAnalyzedText(source, caret),
         source.getOffset(caret.cursor()),
-        file -> {
-          CompletionSite site = CompletionSite.locateSite(file, source, caret, languageLevel);
-          CompletionList list = createList(site);
-          boolean needsArguments = list.items().isEmpty() && site.hasUntypedReceiverInLambda();
-          return needsArguments ? Optional.empty() : Optional.of(list);
-        });
+        keepsMethod,
+        file -> action.apply(CompletionSite.locateSite(file, source, caret, languageLevel)));
   }
 
   /** javac may skip the qualifier of an unresolved method reference, but not of a selection. */

@@ -16,6 +16,8 @@ import dev.cortado.tooling.syntax.FocusedSource;
 import dev.cortado.tooling.syntax.TreePaths;
 import java.util.List;
 import java.util.Optional;
+import javax.lang.model.element.TypeElement;
+import javax.lang.model.type.TypeKind;
 import javax.lang.model.type.TypeMirror;
 
 /**
@@ -82,6 +84,11 @@ record CompletionSite(
     return EnclosingClass.listEnclosingClasses(file.trees(), path);
   }
 
+  /** Returns whether there is a receiver, and other files declare all of its members. */
+  boolean hasExternalReceiver() {
+    return findReceiver().map(this::getType).filter(this::isExternalType).isPresent();
+  }
+
   boolean hasUntypedReceiverInLambda() {
     return findReceiver().filter(receiver -> !Symbols.isValueType(getType(receiver))).isPresent()
         && TreePaths.findAncestor(path, LambdaExpressionTree.class::isInstance).isPresent();
@@ -90,5 +97,15 @@ record CompletionSite(
   /** Returns whether the variable or method {@code member} can stand at the caret. */
   boolean allowsValue(Member member) {
     return role.allowsValues() && (member.isExecutable() || !caret.isBefore("("));
+  }
+
+  private boolean isExternalType(TypeMirror type) {
+    if (type.getKind() != TypeKind.DECLARED) {
+      return false;
+    }
+    TypeElement element = (TypeElement) file.types().asElement(type);
+    return Symbols.listHierarchy(file.types(), element).stream()
+        .map(file.trees()::getPath)
+        .noneMatch(owner -> owner != null && owner.getCompilationUnit() == file.unit());
   }
 }

@@ -26,7 +26,6 @@ import java.util.Set;
 import java.util.concurrent.CompletableFuture;
 import java.util.concurrent.ConcurrentHashMap;
 import java.util.concurrent.Executor;
-import java.util.concurrent.TimeUnit;
 import java.util.stream.Stream;
 import java.util.zip.ZipEntry;
 import java.util.zip.ZipFile;
@@ -38,9 +37,6 @@ import javax.lang.model.element.TypeElement;
  */
 public final class ClassIndex {
   private static final String CLASS_SUFFIX = ".class";
-
-  /** Leaves the processor to the first diagnostics. An earlier request starts the scans itself. */
-  private static final long SCAN_DELAY_SECONDS = 2;
 
   private final CompilerService compiler;
   private final Executor executor = Workers.createSerialExecutor("class-index");
@@ -54,10 +50,8 @@ public final class ClassIndex {
     workspace.onModelChange(
         model -> {
           classesByJar.clear();
-          // On a slow device the first batch outlasts the delay, so the scans also wait for it.
-          CompletableFuture.delayedExecutor(
-                  SCAN_DELAY_SECONDS, TimeUnit.SECONDS, compiler.getBackgroundExecutor())
-              .execute(() -> startScans(model));
+          // An earlier request starts the scans itself.
+          compiler.runAfterStartUp(() -> startScans(model));
         });
   }
 

@@ -3,6 +3,7 @@ package dev.cortado.tooling.javac;
 import com.sun.source.util.DocTrees;
 import com.sun.tools.javac.api.JavacTaskImpl;
 import com.sun.tools.javac.api.JavacTool;
+import com.sun.tools.javac.tree.JCTree.JCCompilationUnit;
 import dev.cortado.tooling.rpc.Workers;
 import dev.cortado.tooling.workspace.ProjectModel;
 import dev.cortado.tooling.workspace.Workspace;
@@ -10,14 +11,19 @@ import java.nio.file.Path;
 import java.util.List;
 import java.util.Map;
 import java.util.Optional;
+import java.util.concurrent.CompletableFuture;
 import java.util.concurrent.Executor;
+import java.util.concurrent.TimeUnit;
 import java.util.function.Consumer;
 import java.util.function.Function;
+import java.util.function.Predicate;
 import javax.tools.JavaFileManager;
 import javax.tools.JavaFileObject;
 
 /** The entry point to javac for the language features. */
 public final class CompilerService {
+  private static final long START_UP_DELAY_SECONDS = 2;
+
   private final Workspace workspace;
   private final SourceIndex sourceIndex;
   private final Executor interactiveExecutor = Workers.createSerialExecutor("interactive");
@@ -41,6 +47,15 @@ public final class CompilerService {
   /** Returns the serial executor for work on the whole project, such as a build or a rename. */
   public Executor getBackgroundExecutor() {
     return backgroundExecutor;
+  }
+
+  /**
+   * Runs {@code action} late enough to leave the processor to the first diagnostics. On a slow
+   * device the first batch outlasts the delay, so it also waits for the background executor.
+   */
+  public void runAfterStartUp(Runnable action) {
+    CompletableFuture.delayedExecutor(START_UP_DELAY_SECONDS, TimeUnit.SECONDS, backgroundExecutor)
+        .execute(action);
   }
 
   /** Returns the runner for compilations on the background executor. */
@@ -120,8 +135,21 @@ public final class CompilerService {
    * Like {@link #analyzeFile}, but faster: the tree keeps its offsets, and may lack doc comments
    * and the bodies of the methods that do not contain {@code focusOffset}.
    */
-  public synchronized <R> R analyzeFileAt(
+  public <R> R analyzeFileAt(
       Path path, String text, int focusOffset, Function<AnalyzedFile, R> action) {
+    return analyzeFileAt(path, text, focusOffset, methodName -> true, action);
+  }
+
+  /**
+   * Also leaves out each of the file's other methods, unless the analyzed code uses its name or
+   * {@code keepsMethod} accepts it.
+   */
+  public synchronized <R> R analyzeFileAt(
+      Path path,
+      String text,
+      int focusOffset,
+      Predicate<String> keepsMethod,
+      Function<AnalyzedFile, R> action) {
     Optional<String> blankedText =
         focusedText.flatMap(previous -> previous.blankText(text, focusOffset));
     Consumer<Compilation> pruneAction =
@@ -132,6 +160,12 @@ public final class CompilerService {
                 FocusedText.createAround(parsed.getSyntax(), focusOffset, parsed.diagnostics());
           }
           compilation.pruneBodies((file, method) -> file.containsOffset(method, focusOffset));
+          ParsedFile file = compilation.getParsedFile(path);
+          UnusedMethods.removeMethods(
+              (JCCompilationUnit) file.unit(),
+              method ->
+                  keepsMethod.test(method.getName().toString())
+                      || file.containsOffset(method, focusOffset));
         };
     return runAnalysis(
         path,

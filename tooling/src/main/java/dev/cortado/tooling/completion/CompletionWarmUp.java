@@ -1,0 +1,70 @@
+package dev.cortado.tooling.completion;
+
+import dev.cortado.tooling.lsp.Position;
+import dev.cortado.tooling.workspace.Workspace;
+import java.util.List;
+
+/**
+ * Loads and JIT-compiles the completion code before the user types. Most of it runs once for each
+ * request, so it would otherwise stay interpreted for the first few hundred.
+ */
+final class CompletionWarmUp {
+  private static final String SOURCE_TEMPLATE =
+      """
+      import java.util.ArrayList;
+      class $WarmUp {
+        static void printNames(ArrayList<String> names, int count) {
+      %s
+        }
+      }
+      """;
+  private static final int STATEMENT_LINE = 3;
+  private static final List<String> STATEMENTS =
+      List.of("System.out.pr", "boolean isFound = names.", "int total = co");
+
+  /** HotSpot compiles a method at its 256th call. */
+  private static final int REQUEST_COUNT = 260;
+
+  private final Workspace workspace;
+  private final CompletionProvider provider;
+  private boolean isScheduled;
+  private volatile boolean isCanceled;
+
+  CompletionWarmUp(Workspace workspace, CompletionProvider provider) {
+    this.workspace = workspace;
+    this.provider = provider;
+    workspace.onModelChange(model -> scheduleRequests());
+    workspace.onClose(this::cancelRequests);
+  }
+
+  void cancelRequests() {
+    isCanceled = true;
+  }
+
+  private void scheduleRequests() {
+    if (!isScheduled) {
+      isScheduled = true;
+      provider.compiler().runAfterStartUp(() -> queueRequest(0));
+    }
+  }
+
+  /** Queues one at a time, so that the client's requests wait for at most one. */
+  private void queueRequest(int index) {
+    provider.compiler().getInteractiveExecutor().execute(() -> runRequest(index));
+  }
+
+  private void runRequest(int index) {
+    Path path = workspace.resolvePath("$WarmUp.java");
+    // With annotation processors, each request needs a new javac context and runs them all.
+    boolean mayRunProcessors = !provider.compiler().getSourceSet(path).getProcessorPath().isEmpty();
+    if (isCanceled || mayRunProcessors || index == REQUEST_COUNT) {
+      return;
+    }
+    String statement = STATEMENTS.get(index % STATEMENTS.size());
+    provider.listCompletions(
+        path,
+        SOURCE_TEMPLATE.formatted(statement),
+        new Position(STATEMENT_LINE, statement.length()));
+    queueRequest(index + 1);
+  }
+}
