@@ -2,6 +2,7 @@ package dev.cortado.tooling.completion;
 
 import dev.cortado.tooling.lsp.Position;
 import dev.cortado.tooling.workspace.Workspace;
+import java.nio.file.Path;
 import java.util.List;
 
 /**
