@@ -40,6 +40,15 @@ test.each([
   expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
 });
 
+test('acknowledges Cancel at once', async () => {
+  await renderCloneScreen();
+  await startClone();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+
+  expect(screen.getByRole('button', { name: 'Canceling…' })).toBeDisabled();
+});
+
 test('returns to the form without an error after Cancel', async () => {
   await renderCloneScreen();
   await startClone();

@@ -17,6 +17,7 @@ import { Button } from '../ui/Button';
 import { DoubleTapGuard } from '../ui/DoubleTapGuard';
 import { FormScreen } from '../ui/FormScreen';
 import { playHaptic } from '../ui/haptics';
+import { CancelTransferButton } from './CancelTransferButton';
 import { CloneFields, moveUserInfoToFields } from './CloneFields';
 import { GitErrorBanner } from './GitErrorBanner';
 import { TransferProgress } from './TransferProgress';
@@ -69,7 +70,7 @@ export function CloneScreen(): ReactNode {
       footer={
         clone.isPending ? (
           <>
-            <Button variant="outline" label={t('common.cancel')} onPress={clone.cancel} />
+            <CancelTransferButton onCancel={clone.cancel} />
             <DoubleTapGuard />
           </>
         ) : (

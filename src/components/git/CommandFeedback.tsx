@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../ui/Button';
+import type { AppError } from '@/lib/errors';
+import type { BannerProps } from '../ui/Banner';
+import { CancelTransferButton } from './CancelTransferButton';
 import { GitErrorBanner } from './GitErrorBanner';
 import { TransferProgress } from './TransferProgress';
 import { isTransfer, type GitController } from './useGitController';
@@ -25,13 +27,21 @@ export function CommandFeedback({ controller }: { controller: GitController }): 
   const { error, isPending, progress } = controller;
   const isTransferCommand = isTransfer(controller.lastCommand);
 
-  function getNextStep(errorCode: string): { label: string; onPress: () => void } | undefined {
+  function getNextStep(errorCode: string): BannerProps['action'] {
     const kind = NEXT_STEPS[errorCode];
     if (kind)
       return { label: t(`git.nextStep.${kind}`), onPress: () => controller.setDialog({ kind }) };
     return isTransferCommand
       ? { label: t('common.retry'), onPress: controller.retryFailedCommand }
       : undefined;
+  }
+
+  function getReasonAction({ code, details }: AppError): BannerProps['action'] {
+    if (code !== 'GIT_PUSH_DECLINED' || !details.reason) return undefined;
+    return {
+      label: t('git.serverMessage.show'),
+      onPress: () => controller.setDialog({ kind: 'serverMessage', text: String(details.reason) }),
+    };
   }
 
   if (!error && !isPending) return null;
@@ -41,6 +51,7 @@ export function CommandFeedback({ controller }: { controller: GitController }): 
         <GitErrorBanner
           error={error}
           action={getNextStep(error.code)}
+          secondaryAction={getReasonAction(error)}
           onDismiss={controller.clearError}
         />
       ) : (
@@ -51,9 +62,7 @@ export function CommandFeedback({ controller }: { controller: GitController }): 
           }
         />
       )}
-      {isPending && isTransferCommand && (
-        <Button variant="outline" label={t('common.cancel')} onPress={controller.cancel} />
-      )}
+      {isPending && isTransferCommand && <CancelTransferButton onCancel={controller.cancel} />}
     </View>
   );
 }

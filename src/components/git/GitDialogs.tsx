@@ -9,6 +9,7 @@ import { ChangeSummary } from './ChangeLabel';
 import { CommitDialog } from './CommitDialog';
 import { GitMenu } from './GitMenu';
 import { RemoteDialog } from './RemoteDialog';
+import { ServerMessageDialog } from './ServerMessageDialog';
 import { TokenDialog } from './TokenDialog';
 import { UpdateDialog } from './UpdateDialog';
 import type { GitCommand, RepositoryProps } from './useGitController';
@@ -58,6 +59,8 @@ export function GitDialogs({ status, controller }: RepositoryProps): ReactNode {
           />
         )
       );
+    case 'serverMessage':
+      return <ServerMessageDialog text={dialog.text} onDismiss={closeDialog} />;
     case 'update':
       return (
         <UpdateDialog

@@ -1,11 +1,14 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import WifiOffLine from 'react-native-remix-icon/src/icons/WifiOffLine';
 import { describeError } from '@/i18n/describeError';
 import type { AppError } from '@/lib/errors';
-import { Banner } from '../ui/Banner';
+import { Banner, type BannerProps } from '../ui/Banner';
 
-interface GitErrorBannerProps extends Pick<ComponentProps<typeof Banner>, 'action' | 'onDismiss'> {
+interface GitErrorBannerProps extends Pick<
+  BannerProps,
+  'action' | 'secondaryAction' | 'onDismiss'
+> {
   error: AppError;
 }
 

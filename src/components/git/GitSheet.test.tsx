@@ -1,3 +1,5 @@
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { TEST_LOGIN } from '../../../dev/git/gitHttpServer';
 import { commitAll, runGit } from '../../../dev/git/runGit';
@@ -80,6 +82,20 @@ test('repeats a refused push once a token is entered', async () => {
 
   await screen.findByText('Your commits are on the server');
   expect(runGit(remote.gitDirectory, 'log', '-1', '--format=%s')).toBe('Edit both files');
+});
+
+test("shows the server's reason for a declined push", async () => {
+  const { remote, rootPath, credentialStore } = await openSheet();
+  await credentialStore.saveCredential({ remoteHost: remote.host, ...TEST_LOGIN });
+  const hook = '#!/bin/sh\necho "main is protected"\nexit 1\n';
+  writeFileSync(path.join(remote.gitDirectory, 'hooks/pre-receive'), hook, { mode: 0o755 });
+  await screen.findByText('Changes (2)');
+  commitAll(rootPath, 'Edit both files');
+  await pressButton('Push');
+
+  await pressButton('See why');
+
+  expect(await screen.findByText(/main is protected/)).toBeOnTheScreen();
 });
 
 test('removes a saved token', async () => {

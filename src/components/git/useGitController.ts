@@ -16,6 +16,7 @@ export type GitCommand =
 type GitDialog =
   | { kind: 'menu' | 'newBranch' | 'pushToNewBranch' | 'remote' | 'token' }
   | { kind: 'update'; plan: UpdatePlan }
+  | { kind: 'serverMessage'; text: string }
   | { kind: 'commit' | 'discard'; changes: Change[] };
 
 /** Runs the Git sheet's commands, one at a time, and holds its open dialog. */
@@ -46,6 +47,7 @@ export function useGitController(): GitController {
 
   async function pullBranch(options: RequestOptions): Promise<void> {
     const plan = await operations.planPull(options);
+    if (options.signal?.aborted) return;
     if (plan === null) showToast(t('git.done.upToDate'));
     else if (plan.conflictingPaths.length > 0) setDialog({ kind: 'update', plan });
     else await applyUpdate(plan);

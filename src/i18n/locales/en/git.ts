@@ -18,6 +18,7 @@ export const git = {
   progress: {
     count: '{{completed, number}} / {{total, number}}',
     connecting: 'Connecting…',
+    cancelling: 'Canceling…',
     receivingObjects: 'Receiving objects',
     resolvingDeltas: 'Resolving deltas',
     checkingOutFiles: 'Checking out files',
@@ -135,6 +136,7 @@ export const git = {
     remove: 'Remove saved token',
     removed: 'Token removed',
   },
+  serverMessage: { title: 'Message from the server', show: 'See why' },
   nextStep: {
     token: 'Enter a token',
     remote: 'Change the remote URL',
@@ -177,8 +179,7 @@ export const git = {
       'This repository is in the middle of a merge or rebase. Finish it on a computer, then import it again.',
     GIT_PUSH_BEHIND:
       'Push rejected: the server has newer commits on this branch. Your commits are safe on this phone.',
-    GIT_PUSH_DECLINED:
-      'The server rejected the push. Your commits are safe on this phone.\n{{reason}}',
+    GIT_PUSH_DECLINED: 'The server rejected the push. Your commits are safe on this phone.',
     GIT_REDIRECTED:
       'This repository has moved to {{host}}, and your token was not sent there. Use its new URL.',
     GIT_REF_NOT_FOUND: 'Branch not found: the repository has no branch or tag named {{name}}.',

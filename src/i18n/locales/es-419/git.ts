@@ -20,6 +20,7 @@ export const git: typeof english = {
   progress: {
     count: '{{completed, number}} / {{total, number}}',
     connecting: 'Conectando…',
+    cancelling: 'Cancelando…',
     receivingObjects: 'Recibiendo objetos',
     resolvingDeltas: 'Resolviendo deltas',
     checkingOutFiles: 'Creando archivos',
@@ -138,6 +139,7 @@ export const git: typeof english = {
     remove: 'Quitar el token guardado',
     removed: 'Se quitó el token',
   },
+  serverMessage: { title: 'Mensaje del servidor', show: 'Ver el motivo' },
   nextStep: {
     token: 'Ingresar un token',
     remote: 'Cambiar la URL del remoto',
@@ -184,8 +186,7 @@ export const git: typeof english = {
       'Este repositorio tiene un merge o un rebase a medias. Termínalo en una computadora y vuelve a importarlo.',
     GIT_PUSH_BEHIND:
       'Push rechazado: el servidor tiene commits más recientes en esta rama. Tus commits siguen en este teléfono.',
-    GIT_PUSH_DECLINED:
-      'El servidor rechazó el push. Tus commits siguen en este teléfono.\n{{reason}}',
+    GIT_PUSH_DECLINED: 'El servidor rechazó el push. Tus commits siguen en este teléfono.',
     GIT_REDIRECTED:
       'Este repositorio se movió a {{host}} y tu token no se envió allí. Usa su nueva URL.',
     GIT_REF_NOT_FOUND: 'No se encontró ninguna rama ni etiqueta llamada {{name}}.',
