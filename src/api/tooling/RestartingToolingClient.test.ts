@@ -27,6 +27,17 @@ test('starts one server for simultaneous first requests', async () => {
   expect(startServer).toHaveBeenCalledTimes(1);
 });
 
+test("keeps SHA-1 collision detection in a project's server", async () => {
+  const { client, startServer } = await createClient();
+  await client.request(shutdownRequest, {});
+
+  await client.setProjectRoot(createTemporaryDirectory());
+
+  const [cloneServer, projectServer] = startServer.mock.calls.map(([, options]) => options);
+  expect(cloneServer.arguments.join()).toContain('org.eclipse.jgit.util.sha1');
+  expect(projectServer.arguments.join()).not.toContain('org.eclipse.jgit.util.sha1');
+});
+
 test('rejects a pending request when the server is killed', async () => {
   const { client, getServer } = await createClient();
   await client.request(shutdownRequest, {});

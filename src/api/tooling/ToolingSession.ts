@@ -47,9 +47,10 @@ export class ToolingSession {
 
   private async launchServer(javaRuntime: JavaRuntime, rootPath: string | null): Promise<void> {
     const runtime = await javaRuntime.prepare();
+    const kind = rootPath === null ? 'clone' : 'tooling';
     this.server = await javaRuntime.startServer('tooling', {
       arguments: [
-        ...buildJvmArguments(runtime, { kind: 'tooling', locale: 'en' }),
+        ...buildJvmArguments(runtime, { kind, locale: 'en' }),
         '-jar',
         runtime.toolingJar,
       ],

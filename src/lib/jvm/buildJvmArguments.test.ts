@@ -34,6 +34,7 @@ test.each([
   ['program', 'program.jsa'],
   ['maven', 'program.jsa'],
   ['tooling', 'server.jsa'],
+  ['clone', 'server.jsa'],
   ['jshell', 'server.jsa'],
 ])('a %s JVM starts from %s', (kind, archive) => {
   const runtime = {

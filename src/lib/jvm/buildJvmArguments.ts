@@ -2,9 +2,10 @@ import type { RuntimeInfo } from './runtimeInfo';
 
 export type JvmLocale = 'en' | 'es-419';
 
+/** The kind `clone` is a tooling server with no project, whose only Git request is a clone. */
 export type JvmOptions =
   | { kind: 'program' | 'jshell'; locale: JvmLocale; heapMb: number }
-  | { kind: 'tooling' | 'maven'; locale: JvmLocale };
+  | { kind: 'tooling' | 'clone' | 'maven'; locale: JvmLocale };
 
 const TOOL_HEAP_MB = 512;
 
@@ -19,11 +20,20 @@ const ENCODING_ARGUMENTS = ['file', 'sun.jnu', 'stdin', 'stdout', 'stderr'].map(
 );
 
 /**
+ * A clone hashes with the CPU's SHA-1 instructions, which only C2 code uses, and so without JGit's
+ * collision detection (see docs/git.md). Profiling for C2 would cost a clone more than it saves.
+ */
+const CLONE_ARGUMENTS = [
+  '-Dorg.eclipse.jgit.util.sha1.implementation=jdkNative',
+  '-XX:-C1UpdateMethodData',
+];
+
+/**
  * Returns the flags of every JVM that the app starts. The caller appends the class path and the
  * main class. A server's class path must start with `runtime.toolingJar`, or CDS is disabled.
  */
 export function buildJvmArguments(runtime: RuntimeInfo, options: JvmOptions): string[] {
-  const isServer = options.kind === 'tooling' || options.kind === 'jshell';
+  const isServer = options.kind !== 'program' && options.kind !== 'maven';
   const cdsArchive = isServer ? runtime.serverCdsArchive : runtime.programCdsArchive;
   return [
     ...buildResourceArguments(options),
@@ -48,6 +58,8 @@ function buildResourceArguments(options: JvmOptions): string[] {
       return ['-Xms16m', `-Xmx${options.heapMb}m`];
     case 'jshell':
       return ['-Xms64m', `-Xmx${options.heapMb}m`];
+    case 'clone':
+      return ['-Xms32m', `-Xmx${TOOL_HEAP_MB}m`, ...CLONE_ARGUMENTS];
     case 'tooling':
     case 'maven':
       return ['-Xms32m', `-Xmx${TOOL_HEAP_MB}m`, '-XX:TieredStopAtLevel=1'];

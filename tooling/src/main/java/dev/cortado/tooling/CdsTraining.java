@@ -1,5 +1,6 @@
 package dev.cortado.tooling;
 
+import dev.cortado.tooling.git.CloneWarmUp;
 import dev.cortado.tooling.jshell.JShellWarmUp;
 import dev.cortado.tooling.rpc.Workers;
 import java.io.IOException;
@@ -78,7 +79,7 @@ public final class CdsTraining {
 
   private CdsTraining() {}
 
-  public static void main(String[] arguments) throws IOException {
+  public static void main(String[] arguments) throws Exception {
     // The server's threads would keep a failed run alive.
     Thread.setDefaultUncaughtExceptionHandler(
         (thread, exception) -> {
@@ -89,7 +90,7 @@ public final class CdsTraining {
     Path root = Files.createTempDirectory("training");
     editAndBuildProject(server, root);
     reopenProjectWithError(startServer(), root);
-    server.request("git/prepareClone", Map.of()).join();
+    cloneProject(server, root);
     JShellWarmUp.loadClasses();
     System.exit(0);
   }
@@ -120,6 +121,18 @@ public final class CdsTraining {
     server.request("initialize", Map.of("rootUri", root.toUri().toString())).join();
     server.notify("textDocument/didOpen", Map.of("textDocument", document));
     server.request("build/compile", Map.of()).join();
+  }
+
+  /** The server refuses to clone a local path, but only once it has set the transfer up. */
+  private static void cloneProject(Endpoint server, Path root) throws Exception {
+    // git/prepareClone also loads TLS, whose classes would enlarge every server's archive.
+    CloneWarmUp.cloneTemporaryRepository();
+    Map<String, Object> params =
+        Map.of("url", root.toString(), "refNames", List.of(), "directory", root + "-clone");
+    server.request("git/init", Map.of()).join();
+    server.request("git/clone", params).exceptionally(refusal -> null).join();
+    server.request("layout/detect", Map.of("directory", root.toString())).join();
+    server.request("git/rollBackCheckout", Map.of()).join();
   }
 
   private static Endpoint startServer() throws IOException {

@@ -2,6 +2,7 @@ package dev.cortado.tooling.git;
 
 import dev.cortado.tooling.git.WorkingTree.Identity;
 import java.io.IOException;
+import java.net.URI;
 import java.nio.file.Files;
 import java.nio.file.Path;
 import java.util.HashSet;
@@ -12,15 +13,21 @@ import org.eclipse.jgit.api.errors.GitAPIException;
 import org.eclipse.jgit.lib.Repository;
 import org.eclipse.jgit.util.FileUtils;
 
-/** JIT-compiles JGit's hashing, delta resolution and checkout while the user fills in the form. */
-final class CloneWarmUp {
+/** Does a clone's start-up work while the user fills in the form. */
+public final class CloneWarmUp {
   private static final int FILE_COUNT = 64;
   private static final int LINE_COUNT = 1000;
   private static final int CLONE_COUNT = 4;
 
   private CloneWarmUp() {}
 
-  static void cloneTemporaryRepository() throws IOException, GitAPIException {
+  /** Creating an HTTPS connection initializes TLS, and opens no socket. */
+  static void loadTrustStore() throws IOException {
+    new GuardedConnectionFactory(null).create(URI.create("https://localhost").toURL());
+  }
+
+  /** JIT-compiles JGit's hashing, delta resolution and checkout. */
+  public static void cloneTemporaryRepository() throws IOException, GitAPIException {
     Path directory = Files.createTempDirectory("git-warm-up");
     try {
       Path origin = directory.resolve("origin");
@@ -40,7 +47,7 @@ final class CloneWarmUp {
     }
   }
 
-  /** Similar files are packed as deltas, and random text runs all of SHA-1's collision check. */
+  /** Similar files are packed as deltas. */
   private static Set<String> writeSimilarFiles(Path root) throws IOException {
     String text =
         new Random(0).ints(LINE_COUNT).mapToObj(String::valueOf).collect(Collectors.joining("\n"));

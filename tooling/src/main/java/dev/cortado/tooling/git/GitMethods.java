@@ -66,6 +66,7 @@ public final class GitMethods {
         executor,
         (params, request) -> {
           CloneWarmUp.cloneTemporaryRepository();
+          CloneWarmUp.loadTrustStore();
           return null;
         });
     rpc.onRequest(
