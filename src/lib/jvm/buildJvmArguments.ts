@@ -29,6 +29,17 @@ const CLONE_ARGUMENTS = [
 ];
 
 /**
+ * 20 times HotSpot's thresholds for the optimizing compiler. A snippet's hot code still reaches them
+ * in milliseconds. Most of javac does not: optimizing it takes more CPU time than running it.
+ */
+const LATE_C2_ARGUMENTS = [
+  '-XX:Tier4InvocationThreshold=100000',
+  '-XX:Tier4MinInvocationThreshold=12000',
+  '-XX:Tier4CompileThreshold=300000',
+  '-XX:Tier4BackEdgeThreshold=800000',
+];
+
+/**
  * Returns the flags of every JVM that the app starts. The caller appends the class path and the
  * main class. A server's class path must start with `runtime.toolingJar`, or CDS is disabled.
  */
@@ -57,7 +68,7 @@ function buildResourceArguments(options: JvmOptions): string[] {
     case 'program':
       return ['-Xms16m', `-Xmx${options.heapMb}m`];
     case 'jshell':
-      return ['-Xms64m', `-Xmx${options.heapMb}m`];
+      return ['-Xms64m', `-Xmx${options.heapMb}m`, ...LATE_C2_ARGUMENTS];
     case 'clone':
       return ['-Xms32m', `-Xmx${TOOL_HEAP_MB}m`, ...CLONE_ARGUMENTS];
     case 'tooling':
