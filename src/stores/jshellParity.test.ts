@@ -22,6 +22,8 @@ Math.sqrt(-1)
 int broken = "text"
 3 > 2 && !false
 "tab\there " + "\"quoted\""
+"" + 1.0f + 'c' + null + (byte) 7 + Optional.of(1) + Math.abs(-2L)
+java.sql.Date.valueOf("2024-02-29")
 "cortado".substring(2, 5)
 String.format("%05.2f", Math.PI)
 "a,b,,c".split(",")

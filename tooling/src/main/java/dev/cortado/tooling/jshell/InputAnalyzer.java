@@ -3,6 +3,7 @@ package dev.cortado.tooling.jshell;
 import java.util.ArrayList;
 import java.util.Comparator;
 import java.util.List;
+import java.util.stream.Stream;
 import jdk.jshell.SourceCodeAnalysis;
 import jdk.jshell.SourceCodeAnalysis.Completeness;
 import jdk.jshell.SourceCodeAnalysis.CompletionInfo;
@@ -37,10 +38,12 @@ record InputAnalyzer(SourceCodeAnalysis analysis) {
 
   Completions findCompletions(String source) {
     int[] startOffset = {source.length()};
-    List<String> suggestions =
+    Stream<String> names =
         analysis.completionSuggestions(source, source.length(), startOffset).stream()
             .sorted(Comparator.comparing(Suggestion::matchesType).reversed())
-            .map(Suggestion::continuation)
+            .map(Suggestion::continuation);
+    List<String> suggestions =
+        Stream.concat(PackageCompletions.findSegments(source).stream(), names)
             .distinct()
             .limit(MAX_SUGGESTION_COUNT)
             .toList();

@@ -24,9 +24,6 @@ public final class JShellServer {
   private JShellServer() {}
 
   public static void main(String[] arguments) {
-    // javac's default class path would offer this jar's libraries to snippets, and an empty one
-    // means the working directory.
-    System.setProperty("java.class.path", "/nonexistent");
     CompletableFuture<Session> session = CompletableFuture.supplyAsync(Session::new, EXECUTOR);
 
     // The protocol keeps the process's descriptors, and snippets get replacement streams.

@@ -27,7 +27,17 @@ public final class JShellWarmUp {
   public static void loadClasses() {
     Session session = new Session();
     BLOCKS.forEach(session::evaluateWarmUpBlock);
-    String input = "int size = 1; int twice(int n) { return 2 * n; } twice(size); size; missing";
+    String input =
+        """
+        int size = 12;
+        int twice(int n) { return 2 * n; }
+        size -= twice(size);
+        size;
+        var labels = new String[size];
+        Arrays.asList(labels);
+        labels[0].isEmpty();
+        missing
+        """;
     for (String snippet : session.getAnalyzer().splitInput(input).snippets()) {
       session.evaluateSnippet(snippet, new RequestContext(progress -> {}));
     }

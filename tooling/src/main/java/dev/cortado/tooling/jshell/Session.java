@@ -2,7 +2,11 @@ package dev.cortado.tooling.jshell;
 
 import dev.cortado.tooling.rpc.RequestContext;
 import dev.cortado.tooling.rpc.ToolingException;
+import java.io.IOException;
+import java.io.UncheckedIOException;
 import java.util.List;
+import javax.tools.StandardJavaFileManager;
+import javax.tools.StandardLocation;
 import jdk.jshell.JShell;
 import jdk.jshell.Snippet;
 import jdk.jshell.SnippetEvent;
@@ -33,6 +37,9 @@ final class Session {
             .executionEngine(executionControl, null)
             .tempVariableNameGenerator(() -> "$" + nextSnippetNumber)
             .idGenerator(this::assignSnippetId)
+            .fileManager(Session::clearClassPaths)
+            // Linking an invokedynamic concatenation can take longer than compiling its snippet.
+            .compilerOptions("-XDstringConcat=inline")
             .build();
     DEFAULT_IMPORTS.forEach(packageName -> shell.eval("import " + packageName + ".*;"));
     nextSnippetNumber = 1;
@@ -66,6 +73,19 @@ final class Session {
       throw createHeapException();
     }
     return new EventFormatter(shell).formatEvents(events);
+  }
+
+  private static StandardJavaFileManager clearClassPaths(StandardJavaFileManager fileManager) {
+    try {
+      // The default would offer this jar's libraries to snippets.
+      fileManager.setLocation(StandardLocation.CLASS_PATH, List.of());
+      // javac finds the JDK through its modules. JShell would index every class on this path,
+      // for package names that PackageCompletions reads from the module descriptors.
+      fileManager.setLocation(StandardLocation.PLATFORM_CLASS_PATH, List.of());
+    } catch (IOException exception) {
+      throw new UncheckedIOException(exception);
+    }
+    return fileManager;
   }
 
   /** A rejected snippet takes no number. */

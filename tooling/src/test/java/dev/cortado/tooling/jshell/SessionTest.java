@@ -2,7 +2,9 @@ package dev.cortado.tooling.jshell;
 
 import static org.junit.jupiter.api.Assertions.assertEquals;
 
+import dev.cortado.tooling.jshell.InputAnalyzer.Completions;
 import dev.cortado.tooling.rpc.RequestContext;
+import java.util.List;
 import org.junit.jupiter.api.Test;
 
 class SessionTest {
@@ -22,6 +24,20 @@ class SessionTest {
     session.evaluateWarmUpBlock("{ count++; }");
 
     assertEquals("count ==> 0", evaluateSnippet("count"));
+  }
+
+  @Test
+  void completesPackageName() {
+    assertEquals(new Completions(12, List.of("util.")), findCompletions("import java.ut"));
+  }
+
+  @Test
+  void completesClassOfPackageThatIsNotImported() {
+    assertEquals(new Completions(10, List.of("Duration")), findCompletions("java.time.Dur"));
+  }
+
+  private Completions findCompletions(String source) {
+    return session.getAnalyzer().findCompletions(source);
   }
 
   private String evaluateSnippet(String source) {
