@@ -5,6 +5,7 @@ export const javacMessages: Partial<Record<string, string>> = {
   'compiler.err.expected2': 'se esperaba {0} o {1}',
   'compiler.err.expected3': 'se esperaba {0}, {1} o {2}',
   'compiler.err.expected4': 'se esperaba {0}, {1}, {2} o {3}',
+  'compiler.err.dot.class.expected': "se esperaba '.class'",
   'compiler.err.premature.eof': 'el código termina antes de lo esperado',
   'compiler.err.illegal.char': "carácter no permitido: '{0}'",
   'compiler.err.illegal.esc.char': 'secuencia de escape no válida',
@@ -53,6 +54,7 @@ export const javacMessages: Partial<Record<string, string>> = {
   'compiler.err.cant.resolve.location.args':
     'no se encuentra el símbolo\n  símbolo: {0} {1}({3})\n  ubicación: {4}',
   'compiler.err.doesnt.exist': 'el paquete {0} no existe',
+  'compiler.err.package.not.visible': 'el paquete {0} no es visible desde este módulo',
   'compiler.err.already.defined': 'ya se definió {1} ({0}) en {3}',
   'compiler.err.duplicate.class': 'clase duplicada: {0}',
   'compiler.err.ref.ambiguous':
@@ -180,6 +182,8 @@ export const javacMessages: Partial<Record<string, string>> = {
     'la variable de tipo {0} tiene límites incompatibles\n  {1}\n  {2}',
   'compiler.misc.incompatible.ret.type.in.lambda':
     'tipo de retorno incorrecto en la expresión lambda\n  {0}',
+  'compiler.misc.incompatible.ret.type.in.mref':
+    'tipo de retorno incorrecto en la referencia a método\n  {0}',
   'compiler.misc.incompatible.type.in.conditional':
     'tipo incorrecto en la expresión condicional\n  {0}',
   'compiler.misc.inconvertible.types': '{0} no se puede convertir a {1}',

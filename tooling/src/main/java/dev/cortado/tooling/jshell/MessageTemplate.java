@@ -1,18 +1,15 @@
 package dev.cortado.tooling.jshell;
 
 import java.util.ArrayList;
-import java.util.Arrays;
 import java.util.Collections;
 import java.util.List;
 import java.util.Optional;
 import java.util.regex.Matcher;
 import java.util.regex.Pattern;
-import java.util.stream.Collectors;
 
 /** One of javac's templates, such as {@code {0} cannot be converted to {1}}, used in reverse. */
 final class MessageTemplate {
   private static final Pattern PLACEHOLDER = Pattern.compile("\\{(\\d)}");
-  private static final Pattern WHITESPACE = Pattern.compile("\\s+");
 
   private final String code;
   private final String literalText;
@@ -62,10 +59,8 @@ final class MessageTemplate {
     return Pattern.compile(regex + "(?s:\n.*)?");
   }
 
-  /** javac indents the lines of a message, so any whitespace matches. */
+  /** javac indents and aligns the lines of a message, so the number of spaces can differ. */
   private static String quoteLiteral(String literal) {
-    return Arrays.stream(WHITESPACE.split(literal, -1))
-        .map(Pattern::quote)
-        .collect(Collectors.joining(WHITESPACE.pattern()));
+    return literal.replaceAll("\\p{Punct}", "\\\\$0").replaceAll(" +", " +").replace("\n", "\n *");
   }
 }

@@ -18,6 +18,22 @@ class MessageParserTest {
   }
 
   @Test
+  void separatesFragmentsOnConsecutiveLines() {
+    String text =
+        """
+        incompatible types: inference variable E has incompatible bounds
+            equality constraints: String
+            lower bounds: Integer\
+        """;
+
+    Argument message = new MessageParser("").parseMessage("compiler.err.prob.found.req", text);
+
+    assertEquals(
+        List.of("E", "equality constraints: String", "lower bounds: Integer"),
+        message.arguments().get(0).arguments().stream().map(Argument::text).toList());
+  }
+
+  @Test
   void givesNoCodeToIdentifierThatEqualsFragment() {
     Argument message =
         new MessageParser("{ int method; method++; }")
