@@ -21,7 +21,7 @@ export const common = {
   crash: {
     title: 'Cortado ran into a problem',
     saving: 'Saving your open files…',
-    saved: 'Your open files are saved, and running programs keep running.',
+    saved: 'Your open files are saved, and your programs keep running.',
     unsaved: 'Some files could not be saved. Cortado will try to restore them when it restarts.',
     restart: 'Restart',
   },
