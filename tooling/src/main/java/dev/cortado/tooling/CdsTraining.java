@@ -1,7 +1,7 @@
 package dev.cortado.tooling;
 
 import dev.cortado.tooling.git.CloneWarmUp;
-import dev.cortado.tooling.jshell.JShellWarmUp;
+import dev.cortado.tooling.jshell.JShellTraining;
 import dev.cortado.tooling.rpc.Workers;
 import java.io.IOException;
 import java.nio.channels.Channels;
@@ -91,7 +91,7 @@ public final class CdsTraining {
     editAndBuildProject(server, root);
     reopenProjectWithError(startServer(), root);
     cloneProject(server, root);
-    JShellWarmUp.loadClasses();
+    JShellTraining.loadClasses();
     System.exit(0);
   }
 

@@ -39,7 +39,6 @@ public final class JShellServer {
     Runtime.getRuntime().addShutdownHook(new Thread(output::publishPendingText));
 
     registerHandlers(rpc, session, output);
-    JShellWarmUp.scheduleBlocks(session, EXECUTOR);
     rpc.serveUntilEof();
     // A snippet may have registered a shutdown hook that blocks.
     Runtime.getRuntime().halt(0);

@@ -17,7 +17,7 @@ final class SnippetExecutionControl extends LocalExecutionControl
   /** Released when the heap is exhausted, so that the failure can still be reported. */
   private byte[] reserve = new byte[RESERVE_BYTES];
 
-  private RequestContext request;
+  private RequestContext request = new RequestContext(progress -> {});
 
   void setRequest(RequestContext request) {
     this.request = request;
