@@ -1,6 +1,7 @@
 package dev.cortado.tooling.jshell;
 
 import dev.cortado.tooling.rpc.RequestContext;
+import java.lang.ref.Reference;
 import java.lang.reflect.Method;
 import java.util.Map;
 import jdk.jshell.execution.LocalExecutionControl;
@@ -11,7 +12,7 @@ import jdk.jshell.spi.ExecutionEnv;
 /** Executes snippets in this JVM, and detects when their variables leave javac too little heap. */
 final class SnippetExecutionControl extends LocalExecutionControl
     implements ExecutionControlProvider {
-  private static final long MIN_FREE_BYTES = 16L * 1024 * 1024;
+  private static final int MIN_FREE_BYTES = 16 * 1024 * 1024;
   private static final int RESERVE_BYTES = 4 * 1024 * 1024;
 
   /** Released when the heap is exhausted, so that the failure can still be reported. */
@@ -49,17 +50,20 @@ final class SnippetExecutionControl extends LocalExecutionControl
   @Override
   protected void clientCodeLeave() {
     super.clientCodeLeave();
-    if (getFreeBytes() >= MIN_FREE_BYTES) {
-      return;
-    }
-    System.gc();
-    if (getFreeBytes() < MIN_FREE_BYTES) {
+    Runtime runtime = Runtime.getRuntime();
+    boolean isHalfFull = runtime.totalMemory() - runtime.freeMemory() > runtime.maxMemory() / 2;
+    if (isHalfFull && !canAllocate(MIN_FREE_BYTES)) {
       reserve = null;
     }
   }
 
-  private static long getFreeBytes() {
-    Runtime runtime = Runtime.getRuntime();
-    return runtime.maxMemory() - runtime.totalMemory() + runtime.freeMemory();
+  /** The free space cannot be computed: JDK 25's collector can fail well below maxMemory. */
+  private static boolean canAllocate(int byteCount) {
+    try {
+      Reference.reachabilityFence(new byte[byteCount]);
+      return true;
+    } catch (OutOfMemoryError error) {
+      return false;
+    }
   }
 }
