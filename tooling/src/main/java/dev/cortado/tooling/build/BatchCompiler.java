@@ -1,25 +1,21 @@
 package dev.cortado.tooling.build;
 
+import dev.cortado.tooling.build.BatchAnalysis.Summary;
 import dev.cortado.tooling.diagnostics.DiagnosticsPublisher;
 import dev.cortado.tooling.diagnostics.LanguageLevelProbe;
-import dev.cortado.tooling.diagnostics.SourceChecks;
 import dev.cortado.tooling.javac.Compilation;
 import dev.cortado.tooling.javac.CompileRequest;
 import dev.cortado.tooling.javac.CompiledSource;
 import dev.cortado.tooling.javac.CompiledSourceStore;
 import dev.cortado.tooling.javac.CompilerService;
-import dev.cortado.tooling.javac.Dependency;
 import dev.cortado.tooling.javac.JavacRunner;
-import dev.cortado.tooling.javac.ParsedFile;
 import dev.cortado.tooling.javac.ProjectSources;
-import dev.cortado.tooling.javac.SourceApi;
 import dev.cortado.tooling.javac.SourceDiagnostic;
 import dev.cortado.tooling.javac.SourceFile;
 import dev.cortado.tooling.javac.SourceSet;
 import java.nio.file.Path;
 import java.time.Duration;
 import java.util.ArrayList;
-import java.util.HashMap;
 import java.util.LinkedHashMap;
 import java.util.List;
 import java.util.Map;
@@ -27,16 +23,12 @@ import java.util.Optional;
 
 /** Compiles one batch, publishes its diagnostics as soon as they exist, and stores its results. */
 final class BatchCompiler {
-  /** What is read from a file's tree before code generation rewrites it. */
-  private record Summary(SourceApi api, List<Dependency> dependencies, List<String> mainClasses) {}
-
   private final CompiledSourceStore store;
   private final JavacRunner runner;
   private final JavacRunner probeRunner;
   private final ProjectApi projectApi;
   private final DiagnosticsPublisher publisher;
   private final FailureRecorder failureRecorder;
-  private final MethodPruner pruner;
 
   BatchCompiler(CompilerService compiler, ProjectApi projectApi, DiagnosticsPublisher publisher) {
     store = compiler.getCompiledSources();
@@ -45,7 +37,6 @@ final class BatchCompiler {
     this.projectApi = projectApi;
     this.publisher = publisher;
     failureRecorder = new FailureRecorder(store, runner, projectApi);
-    pruner = new MethodPruner(projectApi);
   }
 
   /**
@@ -64,25 +55,10 @@ final class BatchCompiler {
     boolean isModule = pass.getSources().findModuleDescriptor(sourceSet).isPresent();
     CompileRequest request =
         new CompileRequest(pass.getSources(), sourceSet, texts, pass.listCyclicPaths(), isModule);
-    long startNanos = System.nanoTime();
     try {
-      runner.runCompilation(
-          request,
-          compilation -> {
-            Map<Path, List<SourceDiagnostic>> diagnostics =
-                analyzeBatch(request, batch, compilation, isSingleEdit(pass, batch));
-            publisher.logAnalysis(
-                batch.size(),
-                compilation.getPrunedBodyCount(),
-                Duration.ofNanos(System.nanoTime() - startNanos));
-            // A file without a result is selected again, and then analyzed completely.
-            if (!pruner.discardIncompleteBaseline(compilation)) {
-              batch.forEach(
-                  file -> publisher.publishDiagnostics(file, diagnostics.get(file.path())));
-              generateBatch(request, batch, compilation, diagnostics);
-            }
-            return null;
-          });
+      if (!runBatch(request, batch, isSingleEdit(pass, batch))) {
+        runBatch(request, batch, false);
+      }
       return true;
     } catch (OutOfMemoryError error) {
       throw error;
@@ -99,36 +75,37 @@ final class BatchCompiler {
         && store.findCurrent(pass.getSources(), batch.get(0)).isEmpty();
   }
 
-  private Map<Path, List<SourceDiagnostic>> analyzeBatch(
-      CompileRequest request, List<SourceFile> batch, Compilation compilation, boolean canPrune) {
-    Map<Path, List<SourceDiagnostic>> diagnosticsByPath = new HashMap<>();
-    for (SourceFile file : batch) {
-      ParsedFile parsed = compilation.getParsedFile(file.path());
-      diagnosticsByPath.put(
-          file.path(),
-          new ArrayList<>(SourceChecks.checkFile(request.sources().getLayout(), file, parsed)));
-    }
-    if (canPrune) {
-      pruner.pruneCleanMethods(request.sources(), batch.get(0), compilation);
-    }
-    compilation.analyzeWellFormed();
-    for (SourceFile file : batch) {
-      // In another encoding, javac's errors would bury the one that names the cause.
-      if (file.isValidUtf8()) {
-        diagnosticsByPath.get(file.path()).addAll(0, compilation.listDiagnostics(file.path()));
-      }
-    }
-    LanguageLevelProbe.addRequiredLevels(probeRunner, request, diagnosticsByPath);
-    return diagnosticsByPath;
+  /** Returns false, and publishes nothing, if pruning may have hidden an error. */
+  private boolean runBatch(CompileRequest request, List<SourceFile> batch, boolean canPrune) {
+    long startNanos = System.nanoTime();
+    return runner.runCompilation(
+        request,
+        compilation -> {
+          BatchAnalysis analysis =
+              new BatchAnalysis(store, projectApi, request.sources(), batch, compilation);
+          if (canPrune) {
+            analysis.pruneCleanMethods();
+          }
+          Map<Path, List<SourceDiagnostic>> diagnostics = analysis.analyzeFiles();
+          LanguageLevelProbe.addRequiredLevels(probeRunner, request, diagnostics);
+          Duration duration = Duration.ofNanos(System.nanoTime() - startNanos);
+          publisher.logAnalysis(batch.size(), compilation.getPrunedBodyCount(), duration);
+          if (analysis.mayLackFlowErrors()) {
+            return false;
+          }
+          batch.forEach(file -> publisher.publishDiagnostics(file, diagnostics.get(file.path())));
+          generateBatch(request, batch, compilation, diagnostics, analysis.summarizeFiles());
+          return true;
+        });
   }
 
   private void generateBatch(
       CompileRequest request,
       List<SourceFile> batch,
       Compilation compilation,
-      Map<Path, List<SourceDiagnostic>> diagnosticsByPath) {
+      Map<Path, List<SourceDiagnostic>> diagnosticsByPath,
+      Map<Path, Summary> summaries) {
     ProjectSources sources = request.sources();
-    Map<Path, Summary> summaries = summarizeFiles(sources, batch, compilation);
     Optional<Map<Path, Map<String, byte[]>>> outputs = compilation.generateClasses();
     outputs.ifPresent(files -> ProcessorOutputs.storeOutput(store, request, files));
     NameTable names = projectApi.createNameTable(sources, request.sourceSet());
@@ -144,45 +121,25 @@ final class BatchCompiler {
               .filter(
                   result ->
                       result.configurationHash() == configurationHash
-                          && result.api().equals(summary.api))
+                          && result.api().equals(summary.api()))
               .map(CompiledSource::outputs);
       store.putResult(
           path,
           new CompiledSource(
               configurationHash,
               file.contentHash(),
-              summary.api,
-              summary.dependencies,
-              names.hashDependencies(summary.dependencies),
+              summary.api(),
+              summary.dependencies(),
+              names.hashDependencies(summary.dependencies()),
               diagnostics,
-              summary.mainClasses,
+              summary.cleanMethods(),
+              summary.mainClasses(),
               outputs
                   .map(files -> files.getOrDefault(path, Map.of()))
                   .or(() -> earlierOutputs)
                   .orElse(null),
               outputs.isPresent()));
     }
-  }
-
-  private Map<Path, Summary> summarizeFiles(
-      ProjectSources sources, List<SourceFile> batch, Compilation compilation) {
-    Map<Path, Summary> summaries = new HashMap<>();
-    for (SourceFile file : batch) {
-      Summary summary =
-          new Summary(
-              compilation.computeApi(file.path()),
-              pruner.collectDependencies(compilation, file.path()),
-              MainClasses.findMainClasses(compilation.getAnalyzedFile(file.path())));
-      summaries.put(file.path(), summary);
-      projectApi.putApi(file, summary.api);
-    }
-    compilation
-        .computeDependencyApis()
-        .forEach((path, api) -> projectApi.putApi(sources.findFile(path).orElseThrow(), api));
-    for (SourceFile file : batch) {
-      pruner.recordAnalysis(sources, file, compilation, summaries.get(file.path()).dependencies);
-    }
-    return summaries;
   }
 
   /** Bisects {@code batch}, so that only the file that makes javac fail gets the error. */

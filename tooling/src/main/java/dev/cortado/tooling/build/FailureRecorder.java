@@ -1,6 +1,7 @@
 package dev.cortado.tooling.build;
 
 import dev.cortado.tooling.diagnostics.SourceChecks;
+import dev.cortado.tooling.javac.CleanMethods;
 import dev.cortado.tooling.javac.CompileRequest;
 import dev.cortado.tooling.javac.CompiledSource;
 import dev.cortado.tooling.javac.CompiledSourceStore;
@@ -32,6 +33,7 @@ record FailureRecorder(CompiledSourceStore store, JavacRunner runner, ProjectApi
               List.of(),
               0,
               errors,
+              CleanMethods.NONE,
               List.of(),
               null,
               false));

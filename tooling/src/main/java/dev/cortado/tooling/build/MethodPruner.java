@@ -3,112 +3,111 @@ package dev.cortado.tooling.build;
 import com.sun.source.tree.MethodTree;
 import dev.cortado.tooling.javac.CleanMethods;
 import dev.cortado.tooling.javac.Compilation;
+import dev.cortado.tooling.javac.CompiledSource;
 import dev.cortado.tooling.javac.Dependency;
 import dev.cortado.tooling.javac.Hashes;
-import dev.cortado.tooling.javac.ParsedFile;
+import dev.cortado.tooling.javac.MethodHasher;
 import dev.cortado.tooling.javac.ProjectSources;
-import dev.cortado.tooling.javac.SourceApi;
 import dev.cortado.tooling.javac.SourceFile;
-import java.nio.file.Path;
+import java.util.HashSet;
 import java.util.List;
-import java.util.function.Predicate;
+import java.util.Map;
+import java.util.Optional;
+import java.util.Set;
+import java.util.stream.Collectors;
 import java.util.stream.Stream;
 
-/** Lets the analysis of an edit to a long file skip the methods that the edit cannot affect. */
+/** Lets one compilation of a long file skip the methods that an earlier one found to be clean. */
 final class MethodPruner {
-  /**
-   * The last complete analysis of a long open file.
-   *
-   * @param contextHash covers the configuration and what {@code dependencies} referred to
-   */
-  private record Baseline(
-      Path path,
-      SourceApi api,
-      List<Dependency> dependencies,
-      long contextHash,
-      CleanMethods cleanMethods,
-      boolean hasAnalyzedFlow) {}
-
   /** In a shorter file, attribution costs no more than the rest of a compilation. */
   private static final int MIN_FILE_LENGTH = 20_000;
 
   private final ProjectApi projectApi;
-  private Baseline baseline;
+  private final ProjectSources sources;
+  private final SourceFile file;
+  private final Compilation compilation;
+  private final Optional<CompiledSource> earlierResult;
+  private final CleanMethods earlierMethods;
+  private final Map<MethodTree, Long> methodHashes;
+  private final Set<Long> prunedHashes = new HashSet<>();
 
-  MethodPruner(ProjectApi projectApi) {
-    this.projectApi = projectApi;
-  }
-
-  /** Makes the analysis of {@code file} the baseline, if it covered all of a long open file. */
-  void recordAnalysis(
+  /** {@code compilation} must not have analyzed {@code file} yet. */
+  MethodPruner(
+      ProjectApi projectApi,
       ProjectSources sources,
       SourceFile file,
       Compilation compilation,
-      List<Dependency> dependencies) {
-    Path path = file.path();
-    if (isEligible(file, compilation) && !compilation.isPruned()) {
-      baseline =
-          new Baseline(
-              path,
-              compilation.computeApi(path),
-              dependencies,
-              hashContext(sources, file, dependencies),
-              new CleanMethods(compilation.getAnalyzedFile(path)),
-              compilation.hasAnalyzedFlow(path));
+      Optional<CompiledSource> latestResult) {
+    this.projectApi = projectApi;
+    this.sources = sources;
+    this.file = file;
+    this.compilation = compilation;
+    earlierResult = latestResult.filter(this::hasValidCleanMethods);
+    earlierMethods = earlierResult.map(CompiledSource::cleanMethods).orElse(CleanMethods.NONE);
+    methodHashes = hashMethods();
+  }
+
+  void pruneCleanMethods() {
+    methodHashes.values().stream()
+        .filter(earlierMethods.attributed()::contains)
+        .forEach(prunedHashes::add);
+    compilation.pruneBodies((target, method) -> !prunedHashes.contains(methodHashes.get(method)));
+  }
+
+  /** Returns whether flow analysis ran, and skipped a method that it has never analyzed. */
+  boolean mayLackFlowErrors() {
+    return compilation.hasAnalyzedFlow(file.path())
+        && !earlierMethods.flowAnalyzed().containsAll(prunedHashes);
+  }
+
+  /** Returns the file's dependencies, including those of the bodies that were not attributed. */
+  List<Dependency> collectDependencies() {
+    List<Dependency> dependencies = compilation.collectDependencies(file.path());
+    if (prunedHashes.isEmpty() && !compilation.hasSyntaxErrors(file.path())) {
+      return dependencies;
     }
+    List<Dependency> earlier = earlierResult.map(CompiledSource::dependencies).orElse(List.of());
+    return Stream.concat(dependencies.stream(), earlier.stream()).distinct().toList();
   }
 
-  /** Prunes nothing if a declaration that {@code file} can see differs from the baseline's. */
-  void pruneCleanMethods(ProjectSources sources, SourceFile file, Compilation compilation) {
-    if (baseline == null || !baseline.path.equals(file.path()) || !isEligible(file, compilation)) {
-      return;
+  /** A syntax error prevents attribution, so the earlier findings then stand. */
+  CleanMethods collectCleanMethods(List<Dependency> dependencies) {
+    Set<Long> attributed =
+        compilation.hasSyntaxErrors(file.path())
+            ? earlierMethods.attributed()
+            : methodHashes.keySet().stream()
+                .filter(method -> compilation.isClean(file.path(), method))
+                .map(methodHashes::get)
+                .collect(Collectors.toSet());
+    if (attributed.isEmpty()) {
+      return CleanMethods.NONE;
     }
-    ParsedFile parsed = compilation.getParsedFile(file.path());
-    SourceApi api = compilation.computeApi(file.path());
-    // A file is among its own dependencies.
-    projectApi.putApi(file, api);
-    if (baseline.api.equals(api)
-        && baseline.cleanMethods.matchesImports(parsed)
-        && baseline.contextHash == hashContext(sources, file, baseline.dependencies)) {
-      Predicate<MethodTree> isClean = baseline.cleanMethods.createMatcher(parsed);
-      compilation.pruneBodies((target, method) -> !isClean.test(method));
+    Set<Long> flowAnalyzed = new HashSet<>(attributed);
+    if (!compilation.hasAnalyzedFlow(file.path())) {
+      flowAnalyzed.retainAll(earlierMethods.flowAnalyzed());
     }
+    return new CleanMethods(hashExternalInputs(dependencies), attributed, flowAnalyzed);
   }
 
-  /**
-   * Returns true, and discards the baseline, if {@code compilation} reached flow analysis and the
-   * baseline did not: the pruned methods may have flow errors that neither found.
-   */
-  boolean discardIncompleteBaseline(Compilation compilation) {
-    boolean isIncomplete =
-        compilation.isPruned()
-            && compilation.hasAnalyzedFlow(baseline.path)
-            && !baseline.hasAnalyzedFlow;
-    if (isIncomplete) {
-      baseline = null;
+  private boolean hasValidCleanMethods(CompiledSource result) {
+    return !result.cleanMethods().attributed().isEmpty()
+        && result.cleanMethods().externalHash() == hashExternalInputs(result.dependencies());
+  }
+
+  private Map<MethodTree, Long> hashMethods() {
+    // An annotation processor can read or rewrite any method.
+    if (file.length() < MIN_FILE_LENGTH
+        || !file.sourceSet().getProcessorPath().isEmpty()
+        || compilation.hasSyntaxErrors(file.path())) {
+      return Map.of();
     }
-    return isIncomplete;
+    return MethodHasher.hashMethods(
+        compilation.getParsedFile(file.path()), compilation.computeApi(file.path()));
   }
 
-  /** Returns the dependencies of {@code path}, including those of its pruned methods. */
-  List<Dependency> collectDependencies(Compilation compilation, Path path) {
-    List<Dependency> dependencies = compilation.collectDependencies(path);
-    return compilation.isPruned()
-        ? Stream.concat(dependencies.stream(), baseline.dependencies.stream()).distinct().toList()
-        : dependencies;
-  }
-
-  /** An annotation processor can read or rewrite any method. */
-  private static boolean isEligible(SourceFile file, Compilation compilation) {
-    return file.isOpen()
-        && file.length() >= MIN_FILE_LENGTH
-        && file.sourceSet().getProcessorPath().isEmpty()
-        && !compilation.hasSyntaxErrors(file.path());
-  }
-
-  private long hashContext(ProjectSources sources, SourceFile file, List<Dependency> dependencies) {
+  private long hashExternalInputs(List<Dependency> dependencies) {
     return Hashes.combineHashes(
         sources.getConfigurationHash(file.sourceSet()),
-        projectApi.createNameTable(sources, file.sourceSet()).hashDependencies(dependencies));
+        projectApi.createExternalNameTable(sources, file).hashDependencies(dependencies));
   }
 }

@@ -1,5 +1,6 @@
 package dev.cortado.tooling.build;
 
+import dev.cortado.tooling.javac.CleanMethods;
 import dev.cortado.tooling.javac.CompileRequest;
 import dev.cortado.tooling.javac.CompiledSource;
 import dev.cortado.tooling.javac.CompiledSourceStore;
@@ -44,6 +45,7 @@ final class ProcessorOutputs {
             List.of(),
             0,
             List.of(),
+            CleanMethods.NONE,
             List.of(),
             files,
             isExact));

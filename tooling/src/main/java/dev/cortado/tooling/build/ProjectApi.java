@@ -9,6 +9,7 @@ import dev.cortado.tooling.javac.SourceSet;
 import java.nio.file.Path;
 import java.util.HashMap;
 import java.util.Map;
+import java.util.function.Function;
 
 /** The current API of each source file, whether or not the file has been compiled. */
 final class ProjectApi {
@@ -36,10 +37,23 @@ final class ProjectApi {
   }
 
   NameTable createNameTable(ProjectSources sources, SourceSet sourceSet) {
+    return createNameTable(sources, sourceSet, file -> getApi(sources, file));
+  }
+
+  /** Returns a table in which the members of {@code ownFile} never change. */
+  NameTable createExternalNameTable(ProjectSources sources, SourceFile ownFile) {
+    return createNameTable(
+        sources,
+        ownFile.sourceSet(),
+        file -> file.path().equals(ownFile.path()) ? SourceApi.UNKNOWN : getApi(sources, file));
+  }
+
+  private NameTable createNameTable(
+      ProjectSources sources, SourceSet sourceSet, Function<SourceFile, SourceApi> getFileApi) {
     NameTable table = new NameTable();
     sources
         .listVisibleFiles(sourceSet)
-        .forEach(file -> table.addFile(file.header(), getApi(sources, file)));
+        .forEach(file -> table.addFile(file.header(), getFileApi.apply(file)));
     for (SourceSet visibleSet : sources.listVisibleSourceSets(sourceSet)) {
       store.findProcessorOutput(sources, visibleSet).ifPresent(table::addProcessorOutput);
     }

@@ -11,6 +11,7 @@ import com.sun.tools.javac.tree.JCTree.JCClassDecl;
 import com.sun.tools.javac.tree.JCTree.JCCompilationUnit;
 import java.util.HashMap;
 import java.util.Map;
+import java.util.Set;
 
 /**
  * Hashes what other files can observe of a file: its classes, their members, and the values of its
@@ -19,6 +20,10 @@ import java.util.Map;
 final class ApiHasher {
   private static final long API_FLAGS =
       Flags.StandardFlags | Flags.DEFAULT | Flags.SEALED | Flags.VARARGS | Flags.DEPRECATED;
+
+  /** The last two are called by enhanced for loops and by try-with-resources. */
+  private static final Set<String> IMPLICIT_MEMBERS =
+      Set.of(SourceApi.HEADERS, "<init>", "iterator", "close");
 
   private final StringBuilder description = new StringBuilder();
   private final Map<String, Long> hashesByMember = new HashMap<>();
@@ -42,18 +47,18 @@ final class ApiHasher {
     addType(symbol.getSuperclass());
     symbol.getInterfaces().forEach(this::addType);
     symbol.getPermittedSubclasses().forEach(this::addType);
-    endDeclaration(SourceApi.HEADERS);
+    endDeclaration(symbol, SourceApi.HEADERS);
     for (Symbol member : symbol.members().getSymbols()) {
       if (member instanceof VarSymbol field) {
         addDeclaration(field, API_FLAGS);
         addValue(field.getConstValue());
-        endDeclaration(field.name.toString());
+        endDeclaration(symbol, field.name.toString());
       } else if (member instanceof MethodSymbol method) {
         addDeclaration(method, API_FLAGS);
         method.getThrownTypes().forEach(this::addType);
         method.getParameters().forEach(parameter -> addValue(parameter.name));
         addValue(method.getDefaultValue());
-        endDeclaration(method.name.toString());
+        endDeclaration(symbol, method.name.toString());
       }
     }
   }
@@ -71,11 +76,14 @@ final class ApiHasher {
     }
   }
 
-  private void endDeclaration(String member) {
+  private void endDeclaration(ClassSymbol owner, String member) {
     long hash = Hashes.hashText(description.toString());
     description.setLength(0);
     hashesByMember.merge(member, hash, Hashes::combineHashes);
     hashesByMember.merge(SourceApi.EVERYTHING, hash, Hashes::combineHashes);
+    if (!ClassSymbols.isPlainClass(owner) || IMPLICIT_MEMBERS.contains(member)) {
+      hashesByMember.merge(SourceApi.IMPLICIT, hash, Hashes::combineHashes);
+    }
   }
 
   private void addType(Type type) {

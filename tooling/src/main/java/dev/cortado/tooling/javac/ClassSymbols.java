@@ -8,6 +8,7 @@ import com.sun.tools.javac.tree.JCTree.JCCompilationUnit;
 import java.util.ArrayList;
 import java.util.Collection;
 import java.util.List;
+import javax.lang.model.element.ElementKind;
 
 /** Decides whether javac can enter new versions of classes into the symbols of the old ones. */
 final class ClassSymbols {
@@ -38,6 +39,11 @@ final class ClassSymbols {
       }
     }
     return headers.toString();
+  }
+
+  /** Lambdas, switches, patterns and annotations use the members of other kinds without a name. */
+  static boolean isPlainClass(ClassSymbol symbol) {
+    return symbol.getKind() == ElementKind.CLASS;
   }
 
   /** A reset neither repairs an erroneous type nor clears the permitted subclasses. */

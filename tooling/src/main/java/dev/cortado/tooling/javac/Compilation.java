@@ -72,10 +72,6 @@ public final class Compilation {
         });
   }
 
-  public boolean isPruned() {
-    return prunedBodyCount > 0;
-  }
-
   public int getPrunedBodyCount() {
     return prunedBodyCount;
   }
@@ -108,6 +104,14 @@ public final class Compilation {
     }
     return new DiagnosticConverter(task.getContext())
         .convertDiagnostics(getParsedFile(path), diagnostics);
+  }
+
+  /** Returns whether {@code method} has no diagnostic, including any that javac did not repeat. */
+  public boolean isClean(Path path, MethodTree method) {
+    ParsedFile file = getParsedFile(path);
+    return !log.hasUnrepeatableErrors()
+        && log.listAll(path).stream()
+            .noneMatch(diagnostic -> file.containsOffset(method, (int) diagnostic.getPosition()));
   }
 
   public boolean hasSyntaxErrors(Path path) {
@@ -144,7 +148,7 @@ public final class Compilation {
    */
   public Optional<Map<Path, Map<String, byte[]>>> generateClasses() {
     JavaCompiler compiler = getCompiler();
-    if (compiler.errorCount() > 0 || isPruned() || dependencies.hadErrors()) {
+    if (compiler.errorCount() > 0 || prunedBodyCount > 0 || dependencies.hadErrors()) {
       return Optional.empty();
     }
     isContextIntact = false;

@@ -19,6 +19,7 @@ public record CompiledSource(
     List<Dependency> dependencies,
     long dependencyHash,
     List<SourceDiagnostic> diagnostics,
+    CleanMethods cleanMethods,
     List<String> mainClasses,
     Map<String, byte[]> outputs,
     boolean isGenerated) {

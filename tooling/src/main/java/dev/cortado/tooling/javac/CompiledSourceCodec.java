@@ -10,14 +10,16 @@ import java.nio.ByteBuffer;
 import java.nio.charset.StandardCharsets;
 import java.util.Arrays;
 import java.util.HashMap;
+import java.util.HashSet;
 import java.util.Iterator;
 import java.util.List;
 import java.util.Map;
+import java.util.Set;
 
 /** The binary form of a {@link CompiledSource}: a version, the fields, then a checksum. */
 final class CompiledSourceCodec {
   /** Increment when the format, the compiler's options or the meaning of a hash changes. */
-  private static final int FORMAT_VERSION = 2;
+  private static final int FORMAT_VERSION = 3;
 
   private static final Gson GSON = new Gson();
 
@@ -34,6 +36,9 @@ final class CompiledSourceCodec {
     writeStrings(output, source.dependencies().stream().map(Dependency::member).toList());
     output.writeLong(source.dependencyHash());
     writeStrings(output, source.diagnostics().stream().map(GSON::toJson).toList());
+    output.writeLong(source.cleanMethods().externalHash());
+    writeHashes(output, source.cleanMethods().attributed());
+    writeHashes(output, source.cleanMethods().flowAnalyzed());
     writeStrings(output, source.mainClasses());
     output.writeBoolean(source.hasOutputs());
     if (source.hasOutputs()) {
@@ -65,6 +70,7 @@ final class CompiledSourceCodec {
         readStrings(input).stream()
             .map(json -> GSON.fromJson(json, SourceDiagnostic.class))
             .toList(),
+        new CleanMethods(input.readLong(), readHashes(input), readHashes(input)),
         readStrings(input),
         input.readBoolean() ? readOutputs(input) : null,
         input.readBoolean());
@@ -97,6 +103,21 @@ final class CompiledSourceCodec {
       outputs.put(name, readBytes(input));
     }
     return outputs;
+  }
+
+  private static void writeHashes(DataOutputStream output, Set<Long> hashes) throws IOException {
+    output.writeInt(hashes.size());
+    for (long hash : hashes) {
+      output.writeLong(hash);
+    }
+  }
+
+  private static Set<Long> readHashes(DataInputStream input) throws IOException {
+    Set<Long> hashes = new HashSet<>();
+    for (int remainingCount = input.readInt(); remainingCount > 0; remainingCount--) {
+      hashes.add(input.readLong());
+    }
+    return hashes;
   }
 
   private static void writeStrings(DataOutputStream output, List<String> strings)

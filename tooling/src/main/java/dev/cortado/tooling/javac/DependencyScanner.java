@@ -27,7 +27,6 @@ import java.util.IdentityHashMap;
 import java.util.List;
 import java.util.Set;
 import java.util.function.Predicate;
-import javax.lang.model.element.ElementKind;
 
 /**
  * Collects what decides how a file compiles: each project type that it uses, named or not, the
@@ -161,8 +160,7 @@ final class DependencyScanner extends TreeScanner {
       return;
     }
     if (isProjectClass) {
-      // Lambdas, switches, patterns and annotations use the members of other kinds without a name.
-      boolean isPlainClass = symbol.getKind() == ElementKind.CLASS;
+      boolean isPlainClass = ClassSymbols.isPlainClass(symbol);
       addMember(symbol, isPlainClass ? SourceApi.HEADERS : SourceApi.EVERYTHING);
     } else {
       addLookup(symbol.type, SourceApi.EVERYTHING);

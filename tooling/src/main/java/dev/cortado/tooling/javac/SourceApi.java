@@ -10,6 +10,9 @@ public record SourceApi(Map<String, Long> hashesByMember) {
   /** Stands for the headers and every member, as in a static import. */
   static final String EVERYTHING = "*";
 
+  /** Stands for the headers and the members that code can use without naming them. */
+  static final String IMPLICIT = "<implicit>";
+
   /** The API of a file that javac has not read. */
   public static final SourceApi UNKNOWN = new SourceApi(Map.of());
 

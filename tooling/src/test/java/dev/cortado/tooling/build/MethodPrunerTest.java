@@ -5,6 +5,8 @@ import static org.assertj.core.api.Assertions.assertThat;
 import dev.cortado.tooling.javac.SourceDiagnostic;
 import java.util.List;
 import org.junit.jupiter.api.Test;
+import org.junit.jupiter.params.ParameterizedTest;
+import org.junit.jupiter.params.provider.ValueSource;
 
 class MethodPrunerTest extends ProjectTestBase {
   private static final String PATH = "src/A.java";
@@ -20,10 +22,60 @@ class MethodPrunerTest extends ProjectTestBase {
 
     assertThat(replaceText("1", "true")).containsExactly(TYPE_ERROR);
 
-    assertThat(project.getServer().getNotifications("window/logMessage"))
-        .last()
+    assertSkippedMethodCount(2);
+  }
+
+  @Test
+  void skipsTheMethodsThatDoNotNameANewMember() {
+    openLongFile("class A { void before() {} /* new */ void after() {} }");
+
+    assertThat(replaceText("/* new */", "int getSize() {}")).containsExactly(MISSING_RETURN);
+
+    assertSkippedMethodCount(2);
+  }
+
+  @Test
+  void skipsMethodsOnceASyntaxErrorIsFixed() {
+    openLongFile("class A { void before() {} void edited() { int n = 1; } }");
+    replaceText("1;", "true");
+
+    assertThat(replaceText("true", "true;")).containsExactly(TYPE_ERROR);
+
+    assertSkippedMethodCount(1);
+  }
+
+  @Test
+  void skipsMethodsAfterARestart() throws Exception {
+    project.writeFile(PATH, "class A { void before() {} void edited() {} }" + PADDING);
+    project.buildSuccessfully();
+    project.close();
+
+    openLongFile("class A { void before() {} void edited() { int n = true; } }");
+
+    assertSkippedMethodCount(1);
+  }
+
+  @ParameterizedTest
+  @ValueSource(
+      strings = {
+        "class A { A() /* throws */ {} void use() { new A(); } }",
+        "class A implements AutoCloseable { public void close() /* throws */ {}"
+            + " void use(A a) { try (a) {} } }"
+      })
+  void analyzesAMethodThatCallsAChangedMemberWithoutItsName(String source) {
+    openLongFile(source);
+
+    assertThat(replaceText("/* throws */", "throws Exception"))
+        .singleElement()
         .asString()
-        .contains("skipping 2 method(s)");
+        .startsWith("compiler.err.unreported.exception");
+  }
+
+  @Test
+  void analyzesALambdaWhoseInterfaceChanged() {
+    openLongFile("class A { interface Task { int run(); } void use() { Task t = () -> 1; } }");
+
+    assertThat(replaceText("int run", "boolean run")).containsExactly(TYPE_ERROR);
   }
 
   @Test
@@ -98,6 +150,13 @@ class MethodPrunerTest extends ProjectTestBase {
     replaceText("1", "2");
 
     assertThat(project.buildAndReadValue("A")).isEqualTo(42);
+  }
+
+  private void assertSkippedMethodCount(int expectedCount) {
+    assertThat(project.getServer().getNotifications("window/logMessage"))
+        .last()
+        .asString()
+        .contains("skipping " + expectedCount + " method(s)");
   }
 
   private void openLongFile(String source) {
