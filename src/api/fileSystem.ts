@@ -20,7 +20,7 @@ export interface TextFile extends FileVersion {
   text: string;
 }
 
-export type TextEncoding = 'utf-8' | 'windows-1252';
+export type TextEncoding = 'utf-8' | 'utf-16' | 'windows-1252';
 
 /**
  * File access by absolute path. Failures are `AppError`s with the file's name in `details.name`.
@@ -45,7 +45,7 @@ export interface FileSystem {
 
   /**
    * Decodes strictly, as UTF-8 by default. FILE_TOO_LARGE (over 64 MB), FILE_BINARY,
-   * FILE_NOT_UTF8, FILE_NOT_WINDOWS_1252.
+   * FILE_NOT_UTF8, FILE_NOT_WINDOWS_1252, FILE_UTF16 (it starts with that byte order mark).
    */
   readTextFile(path: string, encoding?: TextEncoding): Promise<TextFile>;
   /**

@@ -43,7 +43,7 @@ export function FileNotice(): ReactNode {
       (candidate) => candidate?.hasConflict || candidate?.saveError,
     ) ?? activeTab;
   if (!tab) return null;
-  const { path, title: name } = tab;
+  const { path, title: name, encoding } = tab;
 
   if (tab.hasConflict) {
     return (
@@ -74,14 +74,17 @@ export function FileNotice(): ReactNode {
       />
     );
   }
-  if (tab.isUtf8) return null;
+  if (encoding === 'utf-8') return null;
   return (
     <Notice
       tone="info"
       title={t('workspace.encoding.title', { name })}
-      message={t('workspace.encoding.message')}
+      message={t(`workspace.encoding.${encoding}.message`)}
       actions={[
-        { label: t('workspace.encoding.convert'), run: () => documents.convertToUtf8(path) },
+        {
+          label: t(`workspace.encoding.${encoding}.convert`),
+          run: () => documents.convertToUtf8(path),
+        },
       ]}
     />
   );

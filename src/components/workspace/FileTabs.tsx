@@ -110,7 +110,7 @@ function FileTab({ tab, isActive, showsDirectory, onClose, onLongPress }: FileTa
         onPress={handlePress}
         onLongPress={onLongPress}
       >
-        {(tab.isLibrarySource || !tab.isUtf8) && <Icon icon={LockLine} size={14} />}
+        {(tab.isLibrarySource || tab.encoding !== 'utf-8') && <Icon icon={LockLine} size={14} />}
         <Text
           variant="caption"
           color={isActive ? 'foreground' : 'muted'}

@@ -52,6 +52,17 @@ test('a conflict prompt replaces the text on "Load disk version"', async () => {
   await waitFor(() => expect(getEditorText()).toBe('// theirs'));
 });
 
+test('converts a UTF-16 source to UTF-8 on request', async () => {
+  const text = '// año 😀\r\nclass Main {}';
+  const { project } = await renderWorkspace({
+    [MAIN_PATH]: Buffer.from(`\uFEFF${text}`, 'utf16le'),
+  });
+
+  await pressControl('button', 'Convert from UTF-16');
+
+  await waitFor(() => expect(readFileSync(`${project.rootPath}/${MAIN_PATH}`, 'utf8')).toBe(text));
+});
+
 test('dismisses the keyboard when the open file is deleted on disk', async () => {
   const { project } = await renderMainFile();
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();

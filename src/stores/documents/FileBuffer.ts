@@ -163,7 +163,10 @@ interface FileContent extends BufferSnapshot {
   encoding: TextEncoding;
 }
 
-/** A file that is not UTF-8 is read as Windows-1252, to show what converting it would give. */
+/**
+ * A file that is not UTF-8 is read as UTF-16 if it has that byte order mark, and otherwise as
+ * Windows-1252, to show what converting it would give.
+ */
 async function readContent(
   directory: ProjectDirectory,
   path: string,
@@ -176,7 +179,8 @@ async function readContent(
     );
     return { ...(await parseFileText(file.text)), path, baseHash: file.hash, encoding };
   } catch (error) {
-    if (!hasErrorCode(error, 'FILE_NOT_UTF8')) throw error;
-    return readContent(directory, path, 'windows-1252');
+    if (hasErrorCode(error, 'FILE_UTF16')) return readContent(directory, path, 'utf-16');
+    if (hasErrorCode(error, 'FILE_NOT_UTF8')) return readContent(directory, path, 'windows-1252');
+    throw error;
   }
 }

@@ -72,7 +72,7 @@ export class ProjectDocuments implements DocumentSession {
         document: this.findDocument(entry) ?? null,
         dirty: buffer?.isDirty ?? false,
         isLibrarySource: entry.library !== undefined,
-        isUtf8: buffer?.encoding !== 'windows-1252',
+        encoding: buffer?.encoding ?? 'utf-8',
         hasConflict: buffer?.diskState === 'conflict',
         loadError: entry.loadError ?? null,
         saveError: buffer?.saveError ?? null,

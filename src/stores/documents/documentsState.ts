@@ -1,4 +1,5 @@
 import type { ChangeSpec, Text } from '@codemirror/state';
+import type { TextEncoding } from '@/api/fileSystem';
 import type { EditorDocument } from '@/lib/editor/EditorDocument';
 import type { TextPosition } from '@/lib/lsp/positions';
 import type { AppError } from '@/lib/errors';
@@ -12,7 +13,8 @@ export interface Tab {
   document: EditorDocument | null;
   dirty: boolean;
   isLibrarySource: boolean;
-  isUtf8: boolean;
+  /** Only UTF-8 can be edited. */
+  encoding: TextEncoding;
   hasConflict: boolean;
   loadError: AppError | null;
   saveError: AppError | null;

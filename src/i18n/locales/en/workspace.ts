@@ -51,8 +51,14 @@ export const workspace = {
   saveFailed: { title: '{{name}} is not saved', discard: 'Discard changes' },
   encoding: {
     title: '{{name}} is not UTF-8, so it is read-only',
-    message: 'It is shown as Windows-1252. If the accents look right, convert it to edit it.',
-    convert: 'Convert from Windows-1252',
+    'utf-16': {
+      message: 'It was saved as UTF-16. Convert it to edit it.',
+      convert: 'Convert from UTF-16',
+    },
+    'windows-1252': {
+      message: 'It is shown as Windows-1252. If the accents look right, convert it to edit it.',
+      convert: 'Convert from Windows-1252',
+    },
   },
   tooling: {
     title: 'The Java tools are not running',

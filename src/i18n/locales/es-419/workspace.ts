@@ -53,8 +53,15 @@ export const workspace: typeof english = {
   saveFailed: { title: 'No se guardó {{name}}', discard: 'Descartar cambios' },
   encoding: {
     title: '{{name}} no está en UTF-8, así que es de solo lectura',
-    message: 'Se muestra como Windows-1252. Si los acentos se ven bien, conviértelo para editarlo.',
-    convert: 'Convertir desde Windows-1252',
+    'utf-16': {
+      message: 'Se guardó como UTF-16. Conviértelo para editarlo.',
+      convert: 'Convertir desde UTF-16',
+    },
+    'windows-1252': {
+      message:
+        'Se muestra como Windows-1252. Si los acentos se ven bien, conviértelo para editarlo.',
+      convert: 'Convertir desde Windows-1252',
+    },
   },
   tooling: {
     title: 'Las herramientas de Java no están activas',
