@@ -2,6 +2,7 @@ package dev.cortado.tooling.javac;
 
 import com.sun.tools.javac.api.ClientCodeWrapper.Trusted;
 import com.sun.tools.javac.util.JCDiagnostic;
+import com.sun.tools.javac.util.JCDiagnostic.DiagnosticFlag;
 import java.nio.file.Path;
 import java.util.ArrayList;
 import java.util.HashMap;
@@ -23,6 +24,7 @@ final class DiagnosticLog implements DiagnosticListener<JavaFileObject> {
   private boolean hasDependencyErrors;
   private boolean hasMissingClasses;
   private boolean hasMissingModules;
+  private boolean hasLanguageLevelErrors;
 
   @Override
   public void report(Diagnostic<? extends JavaFileObject> reported) {
@@ -42,12 +44,15 @@ final class DiagnosticLog implements DiagnosticListener<JavaFileObject> {
       diagnosticsByPath.computeIfAbsent(file.getPath(), path -> new ArrayList<>()).add(diagnostic);
       if (isError) {
         pathsWithErrors.add(file.getPath());
+        hasLanguageLevelErrors |= diagnostic.isFlagSet(DiagnosticFlag.SOURCE_LEVEL);
       }
     }
   }
 
   void endParsing() {
     pathsWithErrors.forEach(path -> syntaxErrorCounts.put(path, listAll(path).size()));
+    // Unlike attribution, the parser repeats its language level errors in every compilation.
+    hasLanguageLevelErrors = false;
   }
 
   boolean hasSyntaxErrors(Path path) {
@@ -77,8 +82,8 @@ final class DiagnosticLog implements DiagnosticListener<JavaFileObject> {
     return hasDependencyErrors;
   }
 
-  /** Returns whether there is an error that javac reports only once for each context. */
+  /** Returns whether there is an error that javac reports only once for each file or context. */
   boolean hasUnrepeatableErrors() {
-    return hasMissingClasses || !globalErrors.isEmpty();
+    return hasMissingClasses || hasLanguageLevelErrors || !globalErrors.isEmpty();
   }
 }

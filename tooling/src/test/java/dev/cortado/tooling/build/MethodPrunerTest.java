@@ -137,6 +137,22 @@ class MethodPrunerTest extends ProjectTestBase {
   }
 
   @Test
+  void reportsTheNextUseOfAFeatureAboveTheLanguageLevel() {
+    project.setLanguageLevel(11);
+    openLongFile(
+        """
+        class A<T> {
+          boolean checkFirst(A<T> first) { return first instanceof A<T>; }
+          boolean checkSecond(A<T> second) { return second instanceof A<T>; }
+          int size = true;
+        }
+        """);
+
+    assertThat(replaceText("first instanceof A<T>", "false"))
+        .containsExactly("compiler.err.feature.not.supported.in.source.plural", TYPE_ERROR);
+  }
+
+  @Test
   void buildsTheSkippedMethods() throws Exception {
     openLongFile(
         """
