@@ -8,6 +8,7 @@ import com.sun.tools.javac.tree.JCTree.JCFieldAccess;
 import com.sun.tools.javac.tree.JCTree.JCIdent;
 import com.sun.tools.javac.tree.JCTree.JCMemberReference;
 import com.sun.tools.javac.tree.JCTree.JCMethodDecl;
+import com.sun.tools.javac.tree.JCTree.JCTypeIntersection;
 import com.sun.tools.javac.tree.TreeScanner;
 import com.sun.tools.javac.util.Name;
 import java.util.HashMap;
@@ -51,6 +52,12 @@ public final class MethodHasher extends TreeScanner {
 
   @Override
   public void visitClassDef(JCClassDecl tree) {
+    declaresClass = true;
+  }
+
+  /** javac checks {@code A & B} as a class that inherits every member of both. */
+  @Override
+  public void visitTypeIntersection(JCTypeIntersection tree) {
     declaresClass = true;
   }
 

@@ -153,6 +153,15 @@ class MethodPrunerTest extends ProjectTestBase {
   }
 
   @Test
+  void analyzesACastToAnIntersectionWhoseMembersChanged() {
+    openLongFile(
+        "class A { public void run() {} Object cast(Object o) { return (A & Runnable) o; } }");
+
+    assertThat(replaceText("void run() {}", "int run() { return 1; }"))
+        .containsExactly("compiler.err.override.incompatible.ret");
+  }
+
+  @Test
   void buildsTheSkippedMethods() throws Exception {
     openLongFile(
         """
