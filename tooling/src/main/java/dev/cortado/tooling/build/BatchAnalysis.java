@@ -78,6 +78,11 @@ final class BatchAnalysis {
     return targets.stream().anyMatch(target -> target.pruner.mayLackFlowErrors());
   }
 
+  /** Call it after {@link #summarizeFiles}, which records the APIs that it compares. */
+  boolean hasPrunedStaleMethods() {
+    return targets.stream().anyMatch(target -> target.pruner.hasPrunedStaleMethods());
+  }
+
   /** Also records the API of every file that javac read from source. */
   Map<Path, Summary> summarizeFiles() {
     targets.forEach(

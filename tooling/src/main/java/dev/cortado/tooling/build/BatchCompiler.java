@@ -75,7 +75,7 @@ final class BatchCompiler {
         && store.findCurrent(pass.getSources(), batch.get(0)).isEmpty();
   }
 
-  /** Returns false, and publishes nothing, if pruning may have hidden an error. */
+  /** Returns false, and stores no result, if pruning may have hidden an error. */
   private boolean runBatch(CompileRequest request, List<SourceFile> batch, boolean canPrune) {
     long startNanos = System.nanoTime();
     return runner.runCompilation(
@@ -94,7 +94,11 @@ final class BatchCompiler {
             return false;
           }
           batch.forEach(file -> publisher.publishDiagnostics(file, diagnostics.get(file.path())));
-          generateBatch(request, batch, compilation, diagnostics, analysis.summarizeFiles());
+          Map<Path, Summary> summaries = analysis.summarizeFiles();
+          if (analysis.hasPrunedStaleMethods()) {
+            return false;
+          }
+          generateBatch(request, batch, compilation, diagnostics, summaries);
           return true;
         });
   }

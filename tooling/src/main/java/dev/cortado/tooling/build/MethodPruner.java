@@ -60,6 +60,11 @@ final class MethodPruner {
         && !earlierMethods.flowAnalyzed().containsAll(prunedHashes);
   }
 
+  /** An edit can change the API of a file that javac read from source, such as its constants. */
+  boolean hasPrunedStaleMethods() {
+    return !prunedHashes.isEmpty() && revalidateEarlierMethods().attributed().isEmpty();
+  }
+
   /** Returns the file's dependencies, including those of the bodies that were not attributed. */
   List<Dependency> collectDependencies() {
     List<Dependency> dependencies = compilation.collectDependencies(file.path());
@@ -72,9 +77,10 @@ final class MethodPruner {
 
   /** A syntax error prevents attribution, so the earlier findings then stand. */
   CleanMethods collectCleanMethods(List<Dependency> dependencies) {
+    CleanMethods validMethods = revalidateEarlierMethods();
     Set<Long> attributed =
         compilation.hasSyntaxErrors(file.path())
-            ? earlierMethods.attributed()
+            ? validMethods.attributed()
             : methodHashes.keySet().stream()
                 .filter(method -> compilation.isClean(file.path(), method))
                 .map(methodHashes::get)
@@ -84,9 +90,14 @@ final class MethodPruner {
     }
     Set<Long> flowAnalyzed = new HashSet<>(attributed);
     if (!compilation.hasAnalyzedFlow(file.path())) {
-      flowAnalyzed.retainAll(earlierMethods.flowAnalyzed());
+      flowAnalyzed.retainAll(validMethods.flowAnalyzed());
     }
     return new CleanMethods(hashExternalInputs(dependencies), attributed, flowAnalyzed);
+  }
+
+  private CleanMethods revalidateEarlierMethods() {
+    boolean isValid = earlierResult.filter(this::hasValidCleanMethods).isPresent();
+    return isValid ? earlierMethods : CleanMethods.NONE;
   }
 
   private boolean hasValidCleanMethods(CompiledSource result) {

@@ -162,6 +162,18 @@ class MethodPrunerTest extends ProjectTestBase {
   }
 
   @Test
+  void analyzesAMethodThatReadsAChangedConstantThroughAnUncompiledFile() {
+    project.writeFile("src/B.java", "class B { static final int COPY = A.SIZE; int getSize() {} }");
+    openLongFile(
+        "class A { static final int SIZE = 1; B b = true; void use() { byte n = B.COPY; } }");
+    project.waitForCodes("src/B.java", MISSING_RETURN);
+
+    replaceText("1", "1000");
+
+    project.waitForCodes(PATH, TYPE_ERROR, TYPE_ERROR);
+  }
+
+  @Test
   void buildsTheSkippedMethods() throws Exception {
     openLongFile(
         """
