@@ -114,8 +114,8 @@ final class BatchSelector {
     Predicate<SourceFile> shouldRetry =
         file ->
             isEveryFileValid
-                || !(retriedPaths.contains(file.path())
-                    || hasResult(pass, file, CompiledSource::hasOutputs));
+                || (!retriedPaths.contains(file.path())
+                    && hasResult(pass, file, BatchSelector::needsEarlyGeneration));
     List<SourceFile> files =
         pass.listFiles(sourceSet).stream()
             .filter(
@@ -126,6 +126,11 @@ final class BatchSelector {
     List<SourceFile> batch = files.isEmpty() ? files : createBatch(pass, files);
     batch.forEach(file -> retriedPaths.add(file.path()));
     return batch;
+  }
+
+  /** Other files need a first set of classes, and pruning hides errors such as "code too large". */
+  private static boolean needsEarlyGeneration(CompiledSource result) {
+    return !result.hasOutputs() || !result.cleanMethods().attributed().isEmpty();
   }
 
   private boolean hasResult(

@@ -174,6 +174,16 @@ class MethodPrunerTest extends ProjectTestBase {
   }
 
   @Test
+  void reportsACodeGenerationErrorWhileAnotherFileHasErrors() {
+    openLongFile("class A { void skipped() {} String edited() { return \"text\"; } }");
+    project.openFile("src/B.java", "class B { int size = true; }");
+
+    replaceText("text", "x".repeat(70_000));
+
+    project.waitForCodes(PATH, "compiler.err.limit.string");
+  }
+
+  @Test
   void buildsTheSkippedMethods() throws Exception {
     openLongFile(
         """
