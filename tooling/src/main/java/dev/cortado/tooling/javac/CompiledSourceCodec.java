@@ -1,14 +1,10 @@
 package dev.cortado.tooling.javac;
 
 import com.google.gson.Gson;
-import java.io.ByteArrayInputStream;
-import java.io.ByteArrayOutputStream;
 import java.io.DataInputStream;
 import java.io.DataOutputStream;
 import java.io.IOException;
-import java.nio.ByteBuffer;
 import java.nio.charset.StandardCharsets;
-import java.util.Arrays;
 import java.util.HashMap;
 import java.util.HashSet;
 import java.util.Iterator;
@@ -16,19 +12,13 @@ import java.util.List;
 import java.util.Map;
 import java.util.Set;
 
-/** The binary form of a {@link CompiledSource}: a version, the fields, then a checksum. */
+/** The binary form of a {@link CompiledSource}. */
 final class CompiledSourceCodec {
-  /** Increment when the format, the compiler's options or the meaning of a hash changes. */
-  private static final int FORMAT_VERSION = 3;
-
   private static final Gson GSON = new Gson();
 
   private CompiledSourceCodec() {}
 
-  static byte[] encodeSource(CompiledSource source) throws IOException {
-    ByteArrayOutputStream buffer = new ByteArrayOutputStream();
-    DataOutputStream output = new DataOutputStream(buffer);
-    output.writeInt(FORMAT_VERSION);
+  static void writeSource(DataOutputStream output, CompiledSource source) throws IOException {
     output.writeLong(source.configurationHash());
     output.writeLong(source.contentHash());
     writeApi(output, source.api());
@@ -49,18 +39,9 @@ final class CompiledSourceCodec {
       }
     }
     output.writeBoolean(source.isGenerated());
-    output.writeLong(Hashes.hashBytes(buffer.toByteArray()));
-    return buffer.toByteArray();
   }
 
-  static CompiledSource decodeSource(byte[] bytes) throws IOException {
-    int length = bytes.length - Long.BYTES;
-    DataInputStream input = new DataInputStream(new ByteArrayInputStream(bytes));
-    if (length < 0
-        || ByteBuffer.wrap(bytes).getLong(length) != Hashes.hashBytes(Arrays.copyOf(bytes, length))
-        || input.readInt() != FORMAT_VERSION) {
-      throw new IOException("bytes is not a complete record of version " + FORMAT_VERSION);
-    }
+  static CompiledSource readSource(DataInputStream input) throws IOException {
     return new CompiledSource(
         input.readLong(),
         input.readLong(),

@@ -1,11 +1,7 @@
 package dev.cortado.tooling.javac;
 
 import dev.cortado.tooling.workspace.Workspace;
-import java.io.IOException;
-import java.nio.file.Files;
-import java.nio.file.LinkOption;
 import java.nio.file.Path;
-import java.nio.file.StandardOpenOption;
 import java.util.Map;
 import java.util.Optional;
 import java.util.Set;
@@ -18,17 +14,13 @@ import java.util.stream.Collectors;
  * Thread-safe.
  */
 public final class CompiledSourceStore {
-  private interface CacheUpdate {
-    void applyUpdate() throws IOException;
-  }
-
   private final Workspace workspace;
   private final Map<Path, Optional<CompiledSource>> resultsByPath = new ConcurrentHashMap<>();
-  private boolean isClosed;
+  private final CacheDirectory cache;
 
   CompiledSourceStore(Workspace workspace) {
     this.workspace = workspace;
-    workspace.onClose(this::closeCache);
+    cache = new CacheDirectory(workspace, "classes");
   }
 
   /** Returns the result for any version of {@code path}. */
@@ -54,66 +46,26 @@ public final class CompiledSourceStore {
 
   public void putResult(Path path, CompiledSource result) {
     resultsByPath.put(path, Optional.of(result));
-    updateCache(
-        () ->
-            Files.write(
-                getCacheFile(path),
-                CompiledSourceCodec.encodeSource(result),
-                StandardOpenOption.CREATE,
-                StandardOpenOption.TRUNCATE_EXISTING,
-                LinkOption.NOFOLLOW_LINKS));
+    cache.writeFile(
+        getCacheFileName(path), output -> CompiledSourceCodec.writeSource(output, result));
   }
 
   public void removeResult(Path path) {
     resultsByPath.put(path, Optional.empty());
-    updateCache(() -> Files.deleteIfExists(getCacheFile(path)));
+    cache.deleteFile(getCacheFileName(path));
   }
 
   /** Removes the results for all paths other than {@code paths}. */
   public void retainResults(Set<Path> paths) {
-    Set<Path> cacheFiles = paths.stream().map(this::getCacheFile).collect(Collectors.toSet());
-    updateCache(
-        () -> {
-          for (Path file : FileStamp.listFiles(getCacheDirectory(), directory -> true).keySet()) {
-            if (!cacheFiles.contains(file)) {
-              Files.delete(file);
-            }
-          }
-        });
+    cache.retainFiles(paths.stream().map(this::getCacheFileName).collect(Collectors.toSet()));
     resultsByPath.keySet().retainAll(paths);
   }
 
-  private synchronized void updateCache(CacheUpdate update) {
-    if (isClosed) {
-      return;
-    }
-    try {
-      OutputDirectories.createDirectories(workspace.getRoot(), getCacheDirectory());
-      update.applyUpdate();
-    } catch (IOException exception) {
-      System.err.println("Cannot update the class cache " + getCacheDirectory() + ": " + exception);
-    }
-  }
-
-  /** The client may delete the cache directory once the server is closed. */
-  private synchronized void closeCache() {
-    isClosed = true;
-  }
-
   private Optional<CompiledSource> readCacheFile(Path path) {
-    try {
-      return Optional.of(CompiledSourceCodec.decodeSource(Files.readAllBytes(getCacheFile(path))));
-    } catch (IOException missingOrCorrupt) {
-      return Optional.empty();
-    }
+    return cache.readFile(getCacheFileName(path), CompiledSourceCodec::readSource);
   }
 
-  private Path getCacheDirectory() {
-    return workspace.getCacheDirectory().resolve("classes");
-  }
-
-  private Path getCacheFile(Path path) {
-    long pathHash = Hashes.hashText(workspace.relativizePath(path));
-    return getCacheDirectory().resolve(Long.toHexString(pathHash));
+  private String getCacheFileName(Path path) {
+    return Long.toHexString(Hashes.hashText(workspace.relativizePath(path)));
   }
 }

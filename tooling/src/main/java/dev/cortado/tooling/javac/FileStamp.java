@@ -20,7 +20,7 @@ import java.util.function.Predicate;
  */
 public record FileStamp(long size, FileTime modifiedTime, Object fileKey, boolean isRecent) {
   /** Linux takes file times from a clock that advances once per timer tick, at most every 10 ms. */
-  private static final long CLOCK_RESOLUTION_MILLIS = 50;
+  static final long CLOCK_RESOLUTION_MILLIS = 50;
 
   /**
    * Returns the regular files under {@code root}, without following symbolic links or entering a

@@ -18,6 +18,7 @@ import java.util.concurrent.atomic.AtomicBoolean;
 /** The project's current source files, from the editor's buffers and the disk. Thread-safe. */
 final class SourceIndex {
   private final Workspace workspace;
+  private final ScanCache scanCache;
   private final Set<Path> changedDocuments = ConcurrentHashMap.newKeySet();
   private final AtomicBoolean needsScan = new AtomicBoolean();
   private final Map<Path, FileStamp> stamps = new HashMap<>();
@@ -26,9 +27,11 @@ final class SourceIndex {
   private Map<String, Long> settingsHashes;
   private SourceLayout layout;
   private ProjectSources sources;
+  private boolean isLayoutScanned;
 
   SourceIndex(Workspace workspace) {
     this.workspace = workspace;
+    scanCache = new ScanCache(workspace);
     workspace.getDocuments().onChange(changedDocuments::add);
     workspace.onFilesChange(
         paths -> {
@@ -58,7 +61,7 @@ final class SourceIndex {
                         "PROJECT_NOT_CONFIGURED", "project/configure has not been received"));
     if (layout == null || layout.getModel() != model) {
       layout = new SourceLayout(workspace, model);
-      stamps.clear();
+      isLayoutScanned = false;
       sources = null;
       requestScan();
     }
@@ -100,14 +103,34 @@ final class SourceIndex {
     if (currentFiles.keySet().retainAll(currentStamps.keySet())) {
       sources = null;
     }
-    currentStamps.forEach(
-        (path, stamp) -> {
-          if (!stamp.isUnchangedSince(stamps.get(path))) {
-            readSavedFile(path);
-          }
-        });
+    if (isLayoutScanned) {
+      currentStamps.forEach(
+          (path, stamp) -> {
+            if (!stamp.isUnchangedSince(stamps.get(path))) {
+              readSavedFile(path);
+            }
+          });
+    } else {
+      loadSavedFiles(currentStamps.keySet());
+      isLayoutScanned = true;
+    }
     stamps.clear();
     stamps.putAll(currentStamps);
+  }
+
+  private void loadSavedFiles(Set<Path> paths) {
+    long startMillis = System.currentTimeMillis();
+    Map<Path, SourceFile> cachedFiles = scanCache.readFiles(layout);
+    for (Path path : paths) {
+      if (cachedFiles.containsKey(path)) {
+        putSavedFile(cachedFiles.get(path));
+      } else {
+        readSavedFile(path);
+      }
+    }
+    if (!cachedFiles.keySet().containsAll(paths)) {
+      scanCache.writeFiles(savedFiles.values(), startMillis);
+    }
   }
 
   private void readSavedFile(Path path) {
@@ -122,10 +145,13 @@ final class SourceIndex {
       // The file was deleted during the scan, and the watcher's event starts another.
       return;
     }
-    SourceFile file = SourceFile.scanText(path, layout.getSourceSet(path), text, isValidUtf8, null);
-    SourceFile previous = savedFiles.put(path, file);
+    putSavedFile(SourceFile.scanText(path, layout.getSourceSet(path), text, isValidUtf8, null));
+  }
+
+  private void putSavedFile(SourceFile file) {
+    SourceFile previous = savedFiles.put(file.path(), file);
     if (previous == null || !file.equals(previous)) {
-      applyBuffer(path);
+      applyBuffer(file.path());
     }
   }
 

@@ -1,9 +1,11 @@
 package dev.cortado.tooling.build;
 
 import static org.assertj.core.api.Assertions.assertThat;
+import static org.awaitility.Awaitility.await;
 
 import java.nio.file.Files;
 import java.nio.file.Path;
+import java.nio.file.attribute.FileTime;
 import java.util.stream.Stream;
 import org.junit.jupiter.api.Test;
 import org.junit.jupiter.params.ParameterizedTest;
@@ -222,6 +224,22 @@ class IncrementalCompilerTest extends ProjectTestBase {
 
     assertThat(project.buildAndReadValue("Main")).isEqualTo(1);
     assertThat(project.countCompiledFiles()).isZero();
+  }
+
+  @Test
+  void compilesAChangeThatKeptTheSizeAndMtimeAfterARestart() throws Exception {
+    writeMain("1");
+    Path path = project.resolvePath("src/Main.java");
+    FileTime modifiedTime = Files.getLastModifiedTime(path);
+    // The scan of a file that was just written is not cached.
+    await().until(() -> System.currentTimeMillis() > modifiedTime.toMillis() + 100);
+    project.buildSuccessfully();
+    project.close();
+
+    writeMain("2");
+    Files.setLastModifiedTime(path, modifiedTime);
+
+    assertThat(project.buildAndReadValue("Main")).isEqualTo(2);
   }
 
   @Test
