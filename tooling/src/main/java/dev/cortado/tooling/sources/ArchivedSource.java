@@ -4,7 +4,9 @@ import dev.cortado.tooling.javac.SymbolLookup;
 import dev.cortado.tooling.lsp.FileUris;
 import dev.cortado.tooling.symbols.Symbols;
 import java.io.IOException;
+import java.lang.module.ModuleDescriptor;
 import java.lang.module.ModuleFinder;
+import java.lang.module.ModuleReference;
 import java.nio.charset.StandardCharsets;
 import java.nio.file.Path;
 import java.util.Optional;
@@ -30,11 +32,26 @@ public record ArchivedSource(Path archive, String entryName) {
   private static Optional<ArchivedSource> locateType(Elements elements, TypeElement type) {
     String entryName = type.getQualifiedName().toString().replace('.', '/') + ".java";
     ModuleElement module = elements.getModuleOf(type);
-    String moduleName = module == null ? "" : module.getQualifiedName().toString();
+    String moduleName =
+        module == null ? findModuleName(elements, type) : module.getQualifiedName().toString();
     if (ModuleFinder.ofSystem().find(moduleName).isPresent()) {
       return Optional.of(new ArchivedSource(JDK_ARCHIVE, moduleName + "/" + entryName));
     }
     return SymbolLookup.findJar(type).map(jar -> new ArchivedSource(getSourceJar(jar), entryName));
+  }
+
+  /** At language level 8, javac has no modules and reads the JDK's classes from ct.sym. */
+  private static String findModuleName(Elements elements, TypeElement type) {
+    if (SymbolLookup.findJar(type).filter(jar -> jar.endsWith("ct.sym")).isEmpty()) {
+      return "";
+    }
+    String packageName = elements.getPackageOf(type).getQualifiedName().toString();
+    return ModuleFinder.ofSystem().findAll().stream()
+        .map(ModuleReference::descriptor)
+        .filter(descriptor -> descriptor.packages().contains(packageName))
+        .map(ModuleDescriptor::name)
+        .findFirst()
+        .orElse("");
   }
 
   private static Path getSourceJar(Path jar) {

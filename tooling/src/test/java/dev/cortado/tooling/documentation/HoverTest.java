@@ -28,6 +28,15 @@ class HoverTest extends EditorTestCase {
   }
 
   @Test
+  void showsJdkJavadocAtALanguageLevelWithoutModules() {
+    JdkSources.assumeInstalled();
+    editor.configureProject(8, List.of());
+
+    assertThat(getDocumentation(wrapInMethod("Str‸ing copy;")).description())
+        .startsWith("The `String` class represents character strings.");
+  }
+
+  @Test
   void reportsWhetherTheJdkHasSources() {
     assertThat(getDocumentation(wrapInMethod("Str‸ing copy;")).unavailableReason())
         .isEqualTo(JdkSources.isInstalled() ? null : UnavailableReason.JDK_SOURCES_MISSING);
