@@ -46,20 +46,21 @@ public final class JShellServer {
 
   private static void registerHandlers(
       RpcServer rpc, CompletableFuture<Session> session, SnippetOutput output) {
+    Executor executor = new IdleWarmUp(session, EXECUTOR);
     rpc.onRequest(
         "jshell/split",
         SourceParams.class,
-        EXECUTOR,
+        executor,
         (params, request) -> session.join().getAnalyzer().splitInput(params.source()));
     rpc.onRequest(
         "jshell/complete",
         SourceParams.class,
-        EXECUTOR,
+        executor,
         (params, request) -> session.join().getAnalyzer().findCompletions(params.source()));
     rpc.onRequest(
         "jshell/evaluate",
         SourceParams.class,
-        EXECUTOR,
+        executor,
         (params, request) -> {
           output.resetLimit();
           Evaluation evaluation = session.join().evaluateSnippet(params.source(), request);

@@ -20,6 +20,7 @@ public final class JShellTraining {
 
   public static void loadClasses() {
     Session session = new Session();
+    session.evaluateWarmUpBlock();
     for (String snippet : session.getAnalyzer().splitInput(SOURCE).snippets()) {
       session.evaluateSnippet(snippet, new RequestContext(progress -> {}));
     }

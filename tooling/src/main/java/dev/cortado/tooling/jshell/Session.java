@@ -49,6 +49,7 @@ final class Session {
   private final SnippetExecutionControl executionControl = new SnippetExecutionControl();
   private final JShell shell;
   private int nextSnippetNumber;
+  private boolean hasUserSnippet;
 
   Session() {
     shell =
@@ -61,8 +62,15 @@ final class Session {
             .compilerOptions("-XDstringConcat=inline")
             .build();
     DEFAULT_IMPORTS.forEach(packageName -> shell.eval("import " + packageName + ".*;"));
-    shell.eval(WARM_UP_BLOCK);
     nextSnippetNumber = 1;
+  }
+
+  /** Does nothing after the user's first snippet, whose declarations the block could use. */
+  void evaluateWarmUpBlock() {
+    if (!hasUserSnippet) {
+      shell.eval(WARM_UP_BLOCK);
+      nextSnippetNumber = 1;
+    }
   }
 
   InputAnalyzer getAnalyzer() {
@@ -71,6 +79,7 @@ final class Session {
 
   /** Evaluates {@code source}, which is one complete snippet with or without its semicolon. */
   Evaluation evaluateSnippet(String source, RequestContext request) {
+    hasUserSnippet = true;
     executionControl.setRequest(request);
     request.onCancel(shell::stop);
     List<SnippetEvent> events;

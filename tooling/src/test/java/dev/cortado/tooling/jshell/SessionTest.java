@@ -12,7 +12,18 @@ class SessionTest {
 
   @Test
   void warmUpBlockTakesNoVariableNumber() {
+    session.evaluateWarmUpBlock();
+
     assertEquals("$1 ==> 5", evaluateSnippet("2 + 3").result());
+  }
+
+  @Test
+  void warmUpBlockKeepsTheNumberingOfAUsedSession() {
+    evaluateSnippet("1");
+
+    session.evaluateWarmUpBlock();
+
+    assertEquals("$2 ==> 5", evaluateSnippet("2 + 3").result());
   }
 
   @Test
