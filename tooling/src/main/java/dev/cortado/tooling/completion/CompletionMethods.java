@@ -21,7 +21,7 @@ public final class CompletionMethods {
       ClassIndex classIndex,
       OutlineCache outlines) {
     CompletionProvider provider = new CompletionProvider(compiler, tokens, classIndex, outlines);
-    CompletionWarmUp warmUp = new CompletionWarmUp(workspace, provider);
+    CompletionWarmUp warmUp = new CompletionWarmUp(rpc, workspace, provider);
     rpc.onRequest(
         "textDocument/completion",
         TextDocumentPositionParams.class,

@@ -1,6 +1,8 @@
 package dev.cortado.tooling.completion;
 
 import dev.cortado.tooling.lsp.Position;
+import dev.cortado.tooling.rpc.IdleSteps;
+import dev.cortado.tooling.rpc.RpcServer;
 import dev.cortado.tooling.workspace.Workspace;
 import java.nio.file.Path;
 import java.util.List;
@@ -28,12 +30,14 @@ final class CompletionWarmUp {
 
   private final Workspace workspace;
   private final CompletionProvider provider;
+  private final IdleSteps steps;
   private boolean isScheduled;
   private volatile boolean isCanceled;
 
-  CompletionWarmUp(Workspace workspace, CompletionProvider provider) {
+  CompletionWarmUp(RpcServer rpc, Workspace workspace, CompletionProvider provider) {
     this.workspace = workspace;
     this.provider = provider;
+    steps = new IdleSteps(rpc, provider.compiler().getInteractiveExecutor(), this::runRequest);
     workspace.onModelChange(model -> scheduleRequests());
     workspace.onClose(this::cancelRequests);
   }
@@ -45,27 +49,23 @@ final class CompletionWarmUp {
   private void scheduleRequests() {
     if (!isScheduled) {
       isScheduled = true;
-      provider.compiler().runAfterStartUp(() -> queueRequest(0));
+      provider.compiler().runAfterStartUp(steps::startSteps);
     }
   }
 
-  /** Queues one at a time, so that the client's requests wait for at most one. */
-  private void queueRequest(int index) {
-    provider.compiler().getInteractiveExecutor().execute(() -> runRequest(index));
-  }
-
-  private void runRequest(int index) {
+  /** Returns whether another request follows. */
+  private boolean runRequest(int index) {
     Path path = workspace.resolvePath("$WarmUp.java");
     // With annotation processors, each request needs a new javac context and runs them all.
     boolean mayRunProcessors = !provider.compiler().getSourceSet(path).getProcessorPath().isEmpty();
-    if (isCanceled || mayRunProcessors || index == REQUEST_COUNT) {
-      return;
+    if (isCanceled || mayRunProcessors) {
+      return false;
     }
     String statement = STATEMENTS.get(index % STATEMENTS.size());
     provider.listCompletions(
         path,
         SOURCE_TEMPLATE.formatted(statement),
         new Position(STATEMENT_LINE, statement.length()));
-    queueRequest(index + 1);
+    return index + 1 < REQUEST_COUNT;
   }
 }

@@ -1,5 +1,6 @@
 package dev.cortado.tooling.jshell;
 
+import dev.cortado.tooling.rpc.IdleSteps;
 import dev.cortado.tooling.rpc.RpcServer;
 import dev.cortado.tooling.rpc.Workers;
 import java.io.FileDescriptor;
@@ -39,6 +40,7 @@ public final class JShellServer {
     Runtime.getRuntime().addShutdownHook(new Thread(output::publishPendingText));
 
     registerHandlers(rpc, session, output);
+    new IdleSteps(rpc, EXECUTOR, index -> JShellWarmUp.runStep(session.join(), index)).startSteps();
     rpc.serveUntilEof();
     // A snippet may have registered a shutdown hook that blocks.
     Runtime.getRuntime().halt(0);
@@ -46,21 +48,20 @@ public final class JShellServer {
 
   private static void registerHandlers(
       RpcServer rpc, CompletableFuture<Session> session, SnippetOutput output) {
-    Executor executor = new IdleWarmUp(session, EXECUTOR);
     rpc.onRequest(
         "jshell/split",
         SourceParams.class,
-        executor,
+        EXECUTOR,
         (params, request) -> session.join().getAnalyzer().splitInput(params.source()));
     rpc.onRequest(
         "jshell/complete",
         SourceParams.class,
-        executor,
+        EXECUTOR,
         (params, request) -> session.join().getAnalyzer().findCompletions(params.source()));
     rpc.onRequest(
         "jshell/evaluate",
         SourceParams.class,
-        executor,
+        EXECUTOR,
         (params, request) -> {
           output.resetLimit();
           Evaluation evaluation = session.join().evaluateSnippet(params.source(), request);

@@ -7,6 +7,7 @@ import java.io.BufferedInputStream;
 import java.io.BufferedOutputStream;
 import java.io.InputStream;
 import java.io.OutputStream;
+import java.time.Duration;
 import java.util.HashMap;
 import java.util.Map;
 import java.util.concurrent.CompletableFuture;
@@ -37,6 +38,7 @@ public final class RpcServer {
   private final AtomicInteger pendingRequestCount = new AtomicInteger();
   private final InputStream input;
   private final RemoteEndpoint client;
+  private volatile long lastActivityNanos = System.nanoTime();
 
   public RpcServer(InputStream input, OutputStream output) {
     this.input = new BufferedInputStream(input);
@@ -72,6 +74,11 @@ public final class RpcServer {
     return pendingRequestCount.get() > 0;
   }
 
+  /** Returns whether no request was pending and no notification arrived during {@code duration}. */
+  boolean isIdleFor(Duration duration) {
+    return !hasPendingRequests() && System.nanoTime() - lastActivityNanos >= duration.toNanos();
+  }
+
   public void serveUntilEof() {
     try (StreamMessageProducer reader = new StreamMessageProducer(input, jsonHandler, client)) {
       reader.listen(client);
@@ -97,6 +104,7 @@ public final class RpcServer {
       // javac reports its own defects as AssertionError, and the client still needs a response.
       response.completeExceptionally(failure);
     } finally {
+      lastActivityNanos = System.nanoTime();
       pendingRequestCount.decrementAndGet();
     }
   }
@@ -130,6 +138,7 @@ public final class RpcServer {
 
     @Override
     public void notify(String method, Object params) {
+      lastActivityNanos = System.nanoTime();
       Consumer<JsonObject> handler = notificationHandlers.get(method);
       if (handler != null) {
         handler.accept(toJsonObject(params));
