@@ -14,7 +14,7 @@ import java.util.function.IntPredicate;
  */
 public record IdleSteps(RpcServer rpc, Executor executor, IntPredicate step) {
   /** Also leaves the processor to a program that starts after its build. */
-  private static final Duration IDLE_DELAY = Duration.ofMillis(200);
+  private static final Duration IDLE_DELAY = Duration.ofMillis(100);
 
   public void startSteps() {
     queueStep(0, createDelayedExecutor());
