@@ -23,6 +23,8 @@ export interface BuildModelState {
   loadError: AppError | null;
   /** Resolves once the compiler has the model of the build files as they are on disk now. */
   getCurrentModel(): Promise<BuildModel>;
+  /** Joins the load that opening the project started, or repeats it if it has failed. */
+  waitForFirstModel(): Promise<BuildModel>;
   /** Like `getCurrentModel`, but rejects with BUILD_FILE_INVALID or MISSING_ARTIFACTS. */
   waitUntilConfigured(options?: { includeTests?: boolean }): Promise<BuildModel>;
   /** Loads the model again, although no build file changed. A failure sets `loadError`. */
@@ -44,6 +46,7 @@ export function createBuildModelStore(container: AppContainer): StoreApi<BuildMo
     model: null,
     loadError: null,
     getCurrentModel: enqueueRefresh,
+    waitForFirstModel: () => queuedRefresh ?? runningRefresh ?? enqueueRefresh(),
 
     async waitUntilConfigured({ includeTests = false } = {}) {
       const { model } = get();

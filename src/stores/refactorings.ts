@@ -9,6 +9,7 @@ import { toOffsetEdit } from '@/lib/lsp/positions';
 import type { TextDocumentPositionParams } from '@/lib/lsp/types';
 import { getFileName, getParentPath, getProjectPath, joinPath } from '@/lib/paths';
 import { followRename } from '@/lib/projects/followRename';
+import { createCompilerClient } from './compilerClient';
 import type { AppContainer } from './container';
 import { createDocumentsStore } from './documentsStore';
 import { getActiveSource, getFileUri, getSelectionParams } from './language/activeSource';
@@ -30,6 +31,7 @@ interface Refactorings {
 
 export function createRefactorings(container: AppContainer): Refactorings {
   const tooling = container.get(createToolingClient);
+  const compiler = container.get(createCompilerClient);
   const documents = container.get(createDocumentsStore).getState();
 
   function getPath(uri: string): string {
@@ -82,7 +84,7 @@ export function createRefactorings(container: AppContainer): Refactorings {
   }
 
   function renameSymbol(params: TextDocumentPositionParams, newName: string): Promise<number> {
-    return applyRefactoring(() => tooling.request(renameRequest, { ...params, newName }));
+    return applyRefactoring(() => compiler.request(renameRequest, { ...params, newName }));
   }
 
   return {
@@ -91,7 +93,7 @@ export function createRefactorings(container: AppContainer): Refactorings {
 
     async fetchSelectedSymbolName() {
       const params = getSelectionParams(getActiveSource(container));
-      const { placeholder } = await tooling.request(prepareRenameRequest, params);
+      const { placeholder } = await compiler.request(prepareRenameRequest, params);
       return placeholder;
     },
 

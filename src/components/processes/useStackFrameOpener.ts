@@ -5,11 +5,11 @@ import { useAppStore } from '@/hooks/useAppStore';
 import { useContainer } from '@/hooks/useContainer';
 import { AppError } from '@/lib/errors';
 import type { StackFrame } from '@/lib/processes/stackFrames';
+import { createCompilerClient } from '@/stores/compilerClient';
 import type { AppContainer } from '@/stores/container';
 import { createDocumentsStore } from '@/stores/documentsStore';
 import { createPanelStore } from '@/stores/panelStore';
 import { createProjectsStore } from '@/stores/projectsStore';
-import { createToolingClient } from '@/stores/toolingClient';
 import { showErrorToast } from '../ui/toast';
 
 /** Returns a function that shows a frame's line in the editor, while `projectId` is open. */
@@ -37,7 +37,7 @@ export function useStackFrameOpener(
 async function openStackFrame(container: AppContainer, frame: StackFrame): Promise<void> {
   const { activePath, openFile } = container.get(createDocumentsStore).getState();
   const path = await container
-    .get(createToolingClient)
+    .get(createCompilerClient)
     .request(findFrameSourceRequest, { ...frame, activePath });
   if (path === null) {
     throw new AppError('SOURCE_NOT_IN_PROJECT', `No source file declares ${frame.className}`, {

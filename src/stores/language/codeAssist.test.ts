@@ -1,4 +1,5 @@
-import { renderProgram } from '../../../test/support/programs';
+import { renderPom } from '../../../test/support/pom';
+import { openRunnableProject, renderProgram } from '../../../test/support/programs';
 import { openMarkedSource } from '../../../test/support/sources';
 import { createCodeAssist } from './codeAssist';
 
@@ -27,4 +28,18 @@ test('formatting is refused when the text changes before the response', async ()
   typeText('s');
 
   await expect(formatting).rejects.toMatchObject({ code: 'DOCUMENT_CHANGED' });
+});
+
+test('documentation that is requested while the project opens waits for the compiler', async () => {
+  const path = 'src/main/java/Main.java';
+  const { container, getDocuments } = await openRunnableProject(
+    { 'pom.xml': renderPom(), [path]: '/** Greets. */ class Main {}' },
+    { buildType: 'maven' },
+  );
+  const document = getDocuments().getDocument(path)!;
+  document.dispatch({ selection: { anchor: '/** Greets. */ class M'.length } });
+
+  const documentation = await container.get(createCodeAssist).fetchDocumentation();
+
+  expect(documentation?.description).toBe('Greets.');
 });

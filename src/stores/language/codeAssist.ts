@@ -12,6 +12,7 @@ import type { EditorDocument } from '@/lib/editor/EditorDocument';
 import { AppError } from '@/lib/errors';
 import { toOffsetEdit, toPosition } from '@/lib/lsp/positions';
 import type { TextEdit } from '@/lib/lsp/types';
+import { createCompilerClient } from '../compilerClient';
 import type { AppContainer } from '../container';
 import { createSettingsStore } from '../settingsStore';
 import { createToolingClient } from '../toolingClient';
@@ -29,6 +30,7 @@ interface CodeAssist {
 
 export function createCodeAssist(container: AppContainer): CodeAssist {
   const tooling = container.get(createToolingClient);
+  const compiler = container.get(createCompilerClient);
 
   function getFormattingOptions(): { tabSize: number } {
     return { tabSize: container.get(createSettingsStore).getState().settings.tabWidth };
@@ -38,11 +40,11 @@ export function createCodeAssist(container: AppContainer): CodeAssist {
     async fetchDocumentation(link) {
       const source = getActiveSource(container);
       if (link !== undefined)
-        return tooling.request(documentationLinkRequest, {
+        return compiler.request(documentationLinkRequest, {
           textDocument: source.textDocument,
           link,
         });
-      const hover = await tooling.request(hoverRequest, getSelectionParams(source));
+      const hover = await compiler.request(hoverRequest, getSelectionParams(source));
       return hover?.documentation ?? null;
     },
 
@@ -52,7 +54,7 @@ export function createCodeAssist(container: AppContainer): CodeAssist {
       const { document, textDocument } = source;
       const text = document.state.doc;
       const range = { start: toPosition(text, from), end: toPosition(text, to) };
-      const actions = await tooling.request(codeActionRequest, {
+      const actions = await compiler.request(codeActionRequest, {
         textDocument,
         range,
         options: getFormattingOptions(),

@@ -10,6 +10,7 @@ import { AppError } from '@/lib/errors';
 import type { FindMatch, MatchPreview } from '@/lib/find/findMatch';
 import { toTextPosition, type TextPosition } from '@/lib/lsp/positions';
 import { getProjectPath } from '@/lib/paths';
+import { createCompilerClient } from '../compilerClient';
 import type { AppContainer } from '../container';
 import { createDocumentsStore } from '../documentsStore';
 import { getActiveProject } from '../projectsStore';
@@ -34,11 +35,12 @@ interface CodeNavigation {
 
 export function createCodeNavigation(container: AppContainer): CodeNavigation {
   const tooling = container.get(createToolingClient);
+  const compiler = container.get(createCompilerClient);
   const documents = container.get(createDocumentsStore).getState();
 
   return {
     async goToDefinition() {
-      const [location] = await tooling.request(
+      const [location] = await compiler.request(
         definitionRequest,
         getSelectionParams(getActiveSource(container)),
       );
@@ -57,7 +59,7 @@ export function createCodeNavigation(container: AppContainer): CodeNavigation {
         ...getSelectionParams(getActiveSource(container)),
         context: { includeDeclaration: false },
       };
-      const references = await tooling.request(referencesRequest, params, { signal });
+      const references = await compiler.request(referencesRequest, params, { signal });
       return references.flatMap((reference) => {
         const path = getProjectPath(rootPath, reference.uri);
         return path === null

@@ -9,8 +9,8 @@ import { insertSnippet } from '@/lib/completion/insertSnippet';
 import { narrowItems } from '@/lib/completion/matchPrefix';
 import { toOffset, toOffsetEdit } from '@/lib/lsp/positions';
 import { DelayedRequest } from '@/lib/DelayedRequest';
+import { createCompilerClient } from '../compilerClient';
 import type { AppContainer } from '../container';
-import { createToolingClient } from '../toolingClient';
 import {
   findActiveSource,
   getActiveSource,
@@ -66,7 +66,7 @@ export function createCompletionStore(container: AppContainer): StoreApi<Complet
     const source = findActiveSource(container);
     if (!source || source.document.state.readOnly) return;
     const list = await container
-      .get(createToolingClient)
+      .get(createCompilerClient)
       .request(completionRequest, getSelectionParams(source), { signal });
     if (signal.aborted) return;
     if (list.items.length === 0) return closeList();

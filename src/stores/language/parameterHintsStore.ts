@@ -2,8 +2,8 @@ import type { Transaction } from '@codemirror/state';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { signatureHelpRequest, type SignatureHelp } from '@/api/tooling/language';
 import { DelayedRequest } from '@/lib/DelayedRequest';
+import { createCompilerClient } from '../compilerClient';
 import type { AppContainer } from '../container';
-import { createToolingClient } from '../toolingClient';
 import { findActiveSource, getSelectionParams, watchActiveDocument } from './activeSource';
 
 const IDLE_DELAY_MS = 150;
@@ -35,7 +35,7 @@ export function createParameterHintsStore(container: AppContainer): StoreApi<Par
     const source = findActiveSource(container);
     if (!source) return hideHints();
     const help = await container
-      .get(createToolingClient)
+      .get(createCompilerClient)
       .request(signatureHelpRequest, getSelectionParams(source), { signal });
     if (signal.aborted) return;
     if (!help || help.signatures.length === 0) return hideHints();

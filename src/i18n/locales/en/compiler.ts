@@ -1,6 +1,5 @@
 export const compiler = {
   errors: {
-    PROJECT_NOT_CONFIGURED: 'The project is still opening. Try again in a moment.',
     OUTPUT_PATH_NOT_DIRECTORY:
       '“{{path}}” is a link or a file, so compiled classes cannot go there. Delete or rename it.',
     TEST_DEPENDENCIES_UNRESOLVED: 'Resolve the dependencies before running tests.',

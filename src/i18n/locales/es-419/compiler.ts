@@ -2,7 +2,6 @@ import type { compiler as english } from '../en/compiler';
 
 export const compiler: typeof english = {
   errors: {
-    PROJECT_NOT_CONFIGURED: 'El proyecto aún se está abriendo. Vuelve a intentarlo en un momento.',
     OUTPUT_PATH_NOT_DIRECTORY:
       '“{{path}}” es un enlace o un archivo, así que las clases compiladas no se pueden guardar ahí. Elimínalo o renómbralo.',
     TEST_DEPENDENCIES_UNRESOLVED: 'Resuelve las dependencias antes de ejecutar las pruebas.',
