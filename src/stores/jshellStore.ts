@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { JShellSession, type Completions } from '@/api/jshell/JShellSession';
+import { JShellSession, type Completions, type SplitSnippet } from '@/api/jshell/JShellSession';
 import { toAppError, type AppError } from '@/lib/errors';
 import { createFailure, type Evaluation, type JShellEntry } from '@/lib/jshell/entry';
 import type { AppContainer } from './container';
@@ -97,15 +97,15 @@ export function createJShellStore(container: AppContainer): StoreApi<JShellState
     });
   }
 
-  async function evaluateSnippets(shell: JShellSession, snippets: string[]): Promise<void> {
+  async function evaluateSnippets(shell: JShellSession, snippets: SplitSnippet[]): Promise<void> {
     stopController = new AbortController();
     const { signal } = stopController;
     store.setState({ isEvaluating: true });
-    for (const snippet of snippets) {
-      addEntry(snippet);
-      const evaluation: Evaluation = COMMAND_PATTERN.test(snippet)
+    for (const { typedText, source } of snippets) {
+      addEntry(typedText);
+      const evaluation: Evaluation = COMMAND_PATTERN.test(typedText)
         ? createFailure({ code: 'commandUnavailable' })
-        : await shell.evaluateSnippet(snippet, signal);
+        : await shell.evaluateSnippet(source, signal);
       updateLastEntry(() => evaluation);
       if (signal.aborted || session === null) break;
     }
@@ -142,7 +142,7 @@ export function createJShellStore(container: AppContainer): StoreApi<JShellState
       const shell = await getSession();
       const input = source.trim();
       const { snippets, isComplete } = COMMAND_PATTERN.test(input)
-        ? { snippets: [input], isComplete: true }
+        ? { snippets: [{ typedText: input, source: input }], isComplete: true }
         : await shell.splitInput(input);
       if (!isComplete || get().isEvaluating) return false;
       if (snippets.length > 0) {

@@ -5,9 +5,15 @@ import type { JavaRuntime, ServerHandle } from '../javaRuntime';
 import { defineNotification, defineRequest } from '../rpc/protocol';
 import { RpcConnection } from '../rpc/RpcConnection';
 
+/** `source` is `typedText` with the semicolon that it may lack. */
+export interface SplitSnippet {
+  typedText: string;
+  source: string;
+}
+
 /** `isComplete` is false when text that needs more lines follows `snippets`. */
 interface SplitInput {
-  snippets: string[];
+  snippets: SplitSnippet[];
   isComplete: boolean;
 }
 
@@ -24,9 +30,6 @@ interface SessionOptions {
   onExit: () => void;
 }
 
-const MAIN_CLASS = 'dev.cortado.tooling.jshell.JShellServer';
-/** Gives the server javac's message templates. The jar's own exports apply only with `-jar`. */
-const EXPORT_ARGUMENT = '--add-exports=jdk.compiler/com.sun.tools.javac.util=ALL-UNNAMED';
 /** javac shares the heap with the snippets. */
 const COMPILER_HEAP_MB = 96;
 const STOP_TIMEOUT_MS = 3000;
@@ -60,13 +63,7 @@ export class JShellSession {
     });
     const options = { kind: 'jshell', locale, heapMb: heapMb + COMPILER_HEAP_MB } as const;
     const server = await javaRuntime.startServer('jshell', {
-      arguments: [
-        ...buildJvmArguments(runtime, options),
-        EXPORT_ARGUMENT,
-        '-cp',
-        runtime.toolingJar,
-        MAIN_CLASS,
-      ],
+      arguments: [...buildJvmArguments(runtime, options), '-jar', runtime.toolingJar, '--jshell'],
       onMessage: (json) => connection.receiveMessage(json),
       onExit: (exitCode) => {
         onExit();

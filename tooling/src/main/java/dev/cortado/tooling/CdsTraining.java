@@ -1,15 +1,20 @@
 package dev.cortado.tooling;
 
 import dev.cortado.tooling.git.CloneWarmUp;
+import dev.cortado.tooling.jshell.JShellServer;
 import dev.cortado.tooling.jshell.JShellTraining;
 import dev.cortado.tooling.rpc.Workers;
 import java.io.IOException;
+import java.io.InputStream;
+import java.io.OutputStream;
+import java.io.PrintStream;
 import java.nio.channels.Channels;
 import java.nio.channels.Pipe;
 import java.nio.file.Files;
 import java.nio.file.Path;
 import java.util.List;
 import java.util.Map;
+import java.util.function.BiConsumer;
 import org.eclipse.lsp4j.jsonrpc.Endpoint;
 import org.eclipse.lsp4j.jsonrpc.RemoteEndpoint;
 import org.eclipse.lsp4j.jsonrpc.json.MessageJsonHandler;
@@ -80,18 +85,19 @@ public final class CdsTraining {
   private CdsTraining() {}
 
   public static void main(String[] arguments) throws Exception {
+    PrintStream errorStream = System.err;
     // The server's threads would keep a failed run alive.
     Thread.setDefaultUncaughtExceptionHandler(
         (thread, exception) -> {
-          exception.printStackTrace();
+          exception.printStackTrace(errorStream);
           System.exit(1);
         });
-    Endpoint server = startServer();
+    Endpoint server = startServer(ToolingServer::serveClient);
     Path root = Files.createTempDirectory("training");
     editAndBuildProject(server, root);
-    reopenProjectWithError(startServer(), root);
+    reopenProjectWithError(startServer(ToolingServer::serveClient), root);
     cloneProject(server, root);
-    JShellTraining.loadClasses();
+    JShellTraining.sendRequests(startServer(JShellServer::serveClient));
     System.exit(0);
   }
 
@@ -135,13 +141,14 @@ public final class CdsTraining {
     server.request("git/rollBackCheckout", Map.of()).join();
   }
 
-  private static Endpoint startServer() throws IOException {
+  private static Endpoint startServer(BiConsumer<InputStream, OutputStream> serverLoop)
+      throws IOException {
     Pipe requests = Pipe.open();
     Pipe responses = Pipe.open();
     Workers.createSerialExecutor("server")
         .execute(
             () ->
-                ToolingServer.serveClient(
+                serverLoop.accept(
                     Channels.newInputStream(requests.source()),
                     Channels.newOutputStream(responses.sink())));
 

@@ -9,6 +9,7 @@ import dev.cortado.tooling.files.FileMethods;
 import dev.cortado.tooling.format.FormatMethods;
 import dev.cortado.tooling.git.GitMethods;
 import dev.cortado.tooling.javac.CompilerService;
+import dev.cortado.tooling.jshell.JShellServer;
 import dev.cortado.tooling.layout.LayoutMethods;
 import dev.cortado.tooling.maven.MavenMethods;
 import dev.cortado.tooling.navigation.NavigationMethods;
@@ -24,6 +25,7 @@ import java.io.FileOutputStream;
 import java.io.InputStream;
 import java.io.OutputStream;
 import java.time.Duration;
+import java.util.List;
 
 /** The tooling server's entry point: connects every feature to one JSON-RPC channel. */
 public final class ToolingServer {
@@ -33,7 +35,12 @@ public final class ToolingServer {
 
   private ToolingServer() {}
 
+  /** JShell starts here too: the jar's exports, unlike the command line's, do not slow start-up. */
   public static void main(String[] arguments) {
+    if (List.of(arguments).contains("--jshell")) {
+      JShellServer.serveStandardStreams();
+      return;
+    }
     // Libraries and annotation processors print to System.out, which would corrupt the protocol.
     System.setOut(System.err);
     serveClient(System.in, new FileOutputStream(FileDescriptor.out));

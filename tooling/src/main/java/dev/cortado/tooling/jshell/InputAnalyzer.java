@@ -11,8 +11,11 @@ import jdk.jshell.SourceCodeAnalysis.Suggestion;
 
 /** Analyzes what the user typed, without executing it. */
 record InputAnalyzer(SourceCodeAnalysis analysis) {
+  /** {@code source} is {@code typedText} with the semicolon that it may lack. */
+  record SplitSnippet(String typedText, String source) {}
+
   /** {@code isComplete} is false when text that needs more lines follows {@code snippets}. */
-  record SplitInput(List<String> snippets, boolean isComplete) {}
+  record SplitInput(List<SplitSnippet> snippets, boolean isComplete) {}
 
   /** Each suggestion replaces the text from {@code startOffset} to the end. */
   record Completions(int startOffset, List<String> suggestions) {}
@@ -20,7 +23,7 @@ record InputAnalyzer(SourceCodeAnalysis analysis) {
   private static final int MAX_SUGGESTION_COUNT = 50;
 
   SplitInput splitInput(String source) {
-    List<String> snippets = new ArrayList<>();
+    List<SplitSnippet> snippets = new ArrayList<>();
     String remainingSource = source;
     while (true) {
       CompletionInfo info = analysis.analyzeCompletion(remainingSource);
@@ -28,9 +31,9 @@ record InputAnalyzer(SourceCodeAnalysis analysis) {
         return new SplitInput(snippets, info.completeness() == Completeness.EMPTY);
       }
       int snippetLength = remainingSource.length() - info.remaining().length();
-      String snippet = remainingSource.substring(0, snippetLength).strip();
-      if (!snippet.equals(";")) {
-        snippets.add(snippet);
+      String typedText = remainingSource.substring(0, snippetLength).strip();
+      if (!typedText.equals(";")) {
+        snippets.add(new SplitSnippet(typedText, info.source().strip()));
       }
       remainingSource = info.remaining();
     }

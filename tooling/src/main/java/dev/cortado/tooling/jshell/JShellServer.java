@@ -6,12 +6,14 @@ import dev.cortado.tooling.rpc.Workers;
 import java.io.FileDescriptor;
 import java.io.FileInputStream;
 import java.io.FileOutputStream;
+import java.io.InputStream;
+import java.io.OutputStream;
 import java.util.concurrent.CompletableFuture;
 import java.util.concurrent.Executor;
 import java.util.logging.Level;
 import java.util.logging.Logger;
 
-/** The entry point of the JShell process, which compiles and executes snippets in one JVM. */
+/** The JShell process, which compiles and executes snippets in one JVM. */
 public final class JShellServer {
   record SourceParams(String source) {}
 
@@ -24,13 +26,18 @@ public final class JShellServer {
 
   private JShellServer() {}
 
-  public static void main(String[] arguments) {
+  public static void serveStandardStreams() {
+    // The protocol keeps the process's descriptors, and snippets get replacement streams.
+    serveClient(new FileInputStream(FileDescriptor.in), new FileOutputStream(FileDescriptor.out));
+    // A snippet may have registered a shutdown hook that blocks.
+    Runtime.getRuntime().halt(0);
+  }
+
+  /** Replaces the streams of {@code System}, and handles messages until {@code requests} ends. */
+  public static void serveClient(InputStream requests, OutputStream responses) {
     CompletableFuture<Session> session = CompletableFuture.supplyAsync(Session::new, EXECUTOR);
 
-    // The protocol keeps the process's descriptors, and snippets get replacement streams.
-    RpcServer rpc =
-        new RpcServer(
-            new FileInputStream(FileDescriptor.in), new FileOutputStream(FileDescriptor.out));
+    RpcServer rpc = new RpcServer(requests, responses);
     SnippetOutput output =
         new SnippetOutput(text -> rpc.sendNotification("jshell/output", new OutputParams(text)));
     output.replaceSystemStreams();
@@ -42,8 +49,6 @@ public final class JShellServer {
     registerHandlers(rpc, session, output);
     new IdleSteps(rpc, EXECUTOR, index -> JShellWarmUp.runStep(session.join(), index)).startSteps();
     rpc.serveUntilEof();
-    // A snippet may have registered a shutdown hook that blocks.
-    Runtime.getRuntime().halt(0);
   }
 
   private static void registerHandlers(

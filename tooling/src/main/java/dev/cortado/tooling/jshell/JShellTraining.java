@@ -1,29 +1,29 @@
 package dev.cortado.tooling.jshell;
 
-import dev.cortado.tooling.rpc.RequestContext;
+import java.util.List;
+import java.util.Map;
+import org.eclipse.lsp4j.jsonrpc.Endpoint;
 
-/** Uses a session as a user would, so that a CDS archive can list its classes. */
+/** Uses a JShell server as a user would, so that a CDS archive can list its classes. */
 public final class JShellTraining {
-  private static final String SOURCE =
-      """
-      int size = 12;
-      int twice(int n) { return 2 * n; }
-      size -= twice(size);
-      size;
-      var labels = new String[size];
-      Arrays.asList(labels);
-      labels[0].isEmpty();
-      missing
-      """;
+  private static final List<String> SNIPPETS =
+      List.of(
+          "int size = 12;",
+          "int twice(int n) { return 2 * n; }",
+          "size -= twice(size)",
+          "size",
+          "var labels = new String[-size];",
+          "Arrays.asList(labels)",
+          "labels[0].isEmpty()",
+          "missing");
 
   private JShellTraining() {}
 
-  public static void loadClasses() {
-    Session session = new Session();
-    session.evaluateWarmUpBlock();
-    for (String snippet : session.getAnalyzer().splitInput(SOURCE).snippets()) {
-      session.evaluateSnippet(snippet, new RequestContext(progress -> {}));
+  public static void sendRequests(Endpoint server) {
+    for (String snippet : SNIPPETS) {
+      server.request("jshell/split", Map.of("source", snippet)).join();
+      server.request("jshell/evaluate", Map.of("source", snippet)).join();
     }
-    session.getAnalyzer().findCompletions("Math.");
+    server.request("jshell/complete", Map.of("source", "Math.")).join();
   }
 }

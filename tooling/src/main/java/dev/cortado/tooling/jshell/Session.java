@@ -26,30 +26,9 @@ final class Session {
           "java.util.regex",
           "java.util.stream");
 
-  /**
-   * Loads the parts of javac and of the JDK that imports do not, while the user types the first
-   * snippet. A block, because it leaves no declaration in the session.
-   */
-  static final String WARM_UP_BLOCK =
-      """
-      {
-        double mean = (4 + 9L) / 2.0;
-        Object label = "Mean: " + Math.round(mean);
-        var words = new ArrayList<String>();
-        for (char c : new char[1]) words.add("" + c);
-        int[] cells = {3, 1};
-        for (int i = 0; i < 2; i++) if (cells[i] > 1) cells[i]--;
-        Set.of("x").stream().map(String::length).filter(n -> n > 0).toList();
-        record Size(int width) {}
-        new HashMap<String, Size>().put("s", new Size(1));
-        try { Integer.parseInt("8".trim()); } catch (RuntimeException e) { throw e; }
-      }
-      """;
-
   private final SnippetExecutionControl executionControl = new SnippetExecutionControl();
   private final JShell shell;
   private int nextSnippetNumber;
-  private boolean hasUserSnippet;
 
   Session() {
     shell =
@@ -62,29 +41,21 @@ final class Session {
             .compilerOptions("-XDstringConcat=inline")
             .build();
     DEFAULT_IMPORTS.forEach(packageName -> shell.eval("import " + packageName + ".*;"));
+    shell.eval(JShellWarmUp.START_UP_BLOCK);
     nextSnippetNumber = 1;
-  }
-
-  /** Does nothing after the user's first snippet, whose declarations the block could use. */
-  void evaluateWarmUpBlock() {
-    if (!hasUserSnippet) {
-      shell.eval(WARM_UP_BLOCK);
-      nextSnippetNumber = 1;
-    }
   }
 
   InputAnalyzer getAnalyzer() {
     return new InputAnalyzer(shell.sourceCodeAnalysis());
   }
 
-  /** Evaluates {@code source}, which is one complete snippet with or without its semicolon. */
+  /** Evaluates the {@code source} of a snippet from {@link InputAnalyzer#splitInput}. */
   Evaluation evaluateSnippet(String source, RequestContext request) {
-    hasUserSnippet = true;
     executionControl.setRequest(request);
     request.onCancel(shell::stop);
     List<SnippetEvent> events;
     try {
-      events = shell.eval(shell.sourceCodeAnalysis().analyzeCompletion(source).source());
+      events = shell.eval(source);
     } catch (OutOfMemoryError error) {
       throw createHeapException();
     }

@@ -11,24 +11,23 @@ class SessionTest {
   private final Session session = new Session();
 
   @Test
-  void warmUpBlockTakesNoVariableNumber() {
-    session.evaluateWarmUpBlock();
-
+  void startUpBlockTakesNoVariableNumber() {
     assertEquals("$1 ==> 5", evaluateSnippet("2 + 3").result());
   }
 
   @Test
-  void warmUpBlockKeepsTheNumberingOfAUsedSession() {
+  void warmUpStepKeepsTheNumberingOfAUsedSession() {
     evaluateSnippet("1");
 
-    session.evaluateWarmUpBlock();
+    JShellWarmUp.runStep(session, 0);
 
     assertEquals("$2 ==> 5", evaluateSnippet("2 + 3").result());
   }
 
   @Test
-  void warmUpBlockSucceedsAndDeclaresNothing() {
-    assertEquals(new Evaluation("", false, List.of()), evaluateSnippet(Session.WARM_UP_BLOCK));
+  void startUpBlockSucceedsAndDeclaresNothing() {
+    assertEquals(
+        new Evaluation("", false, List.of()), evaluateSnippet(JShellWarmUp.START_UP_BLOCK));
   }
 
   @Test
