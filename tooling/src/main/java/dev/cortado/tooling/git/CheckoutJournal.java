@@ -6,6 +6,7 @@ import java.nio.file.Files;
 import java.nio.file.Path;
 import java.util.HashSet;
 import java.util.Set;
+import java.util.stream.Collectors;
 import org.eclipse.jgit.api.GitCommand;
 import org.eclipse.jgit.api.errors.GitAPIException;
 import org.eclipse.jgit.dircache.DirCacheIterator;
@@ -60,15 +61,24 @@ final class CheckoutJournal {
         ids.length == 2 && ids[0].equals(readHeadId(repository)) && ObjectId.isId(ids[1]);
     if (isInterrupted) {
       Set<String> paths = listReplacedPaths(repository, ObjectId.fromString(ids[1]));
-      for (Change change : WorkingTree.listChanges(repository)) {
-        if (change.isAdded() && change.path().matches(TEMPORARY_PATH_PATTERN)) {
-          paths.add(change.path());
-        }
-      }
+      deleteAddedFiles(repository, paths);
+      // An edited file can remain where the checkout swapped a file and a directory.
+      paths.removeIf(path -> WorkingTree.findBlockingPath(repository, path).isPresent());
       WorkingTree.discardChanges(repository, paths);
     }
     Files.delete(getFile(repository));
     return isInterrupted;
+  }
+
+  private static void deleteAddedFiles(Repository repository, Set<String> replacedPaths)
+      throws IOException, GitAPIException {
+    Set<String> addedPaths =
+        WorkingTree.listChanges(repository).stream()
+            .filter(Change::isAdded)
+            .map(Change::path)
+            .filter(path -> replacedPaths.contains(path) || path.matches(TEMPORARY_PATH_PATTERN))
+            .collect(Collectors.toSet());
+    WorkingTree.discardChanges(repository, addedPaths);
   }
 
   /** Returns the updated paths that have the target's content, or are absent as they are in it. */

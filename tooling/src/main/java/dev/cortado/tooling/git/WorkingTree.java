@@ -8,6 +8,7 @@ import java.nio.file.Path;
 import java.util.ArrayList;
 import java.util.List;
 import java.util.Map;
+import java.util.Optional;
 import java.util.Set;
 import java.util.SortedSet;
 import java.util.TreeSet;
@@ -114,23 +115,29 @@ final class WorkingTree {
 
   private static void restoreFiles(Repository repository, List<String> paths)
       throws GitAPIException {
-    paths.forEach(path -> checkEntryKinds(repository, path));
+    for (String path : paths) {
+      Optional<String> blockingPath = findBlockingPath(repository, path);
+      if (blockingPath.isPresent()) {
+        throw createEntryExistsFailure(blockingPath.get());
+      }
+    }
     if (!paths.isEmpty()) {
       Git.wrap(repository).checkout().addPaths(paths).call();
     }
   }
 
-  /** JGit would delete a directory at {@code path}, or a file at the path of an ancestor. */
-  private static void checkEntryKinds(Repository repository, String path) {
+  /** Finds a directory at {@code path}, or a file at an ancestor's path. JGit would delete it. */
+  static Optional<String> findBlockingPath(Repository repository, String path) {
     if (Files.isDirectory(resolveFile(repository, path), LinkOption.NOFOLLOW_LINKS)) {
-      throw createEntryExistsFailure(path);
+      return Optional.of(path);
     }
     for (int end = path.indexOf('/'); end != -1; end = path.indexOf('/', end + 1)) {
       String ancestorPath = path.substring(0, end);
       if (Files.isRegularFile(resolveFile(repository, ancestorPath))) {
-        throw createEntryExistsFailure(ancestorPath);
+        return Optional.of(ancestorPath);
       }
     }
+    return Optional.empty();
   }
 
   private static ToolingException createEntryExistsFailure(String path) {

@@ -70,6 +70,26 @@ class CheckoutJournalTest extends GitFixture {
   }
 
   @Test
+  void restoresAFileThatTheCheckoutReplacedWithADirectory() throws Exception {
+    interruptCheckoutAtDirectorySwap();
+
+    CheckoutJournal.rollBackCheckout(repository);
+
+    assertThat(readStatus()).isEqualTo("## main");
+  }
+
+  @Test
+  void keepsAnEditedFileInADirectoryThatReplacedAFile() throws Exception {
+    interruptCheckoutAtDirectorySwap();
+    writeFile("B.txt/D.txt", "edited\n");
+
+    CheckoutJournal.rollBackCheckout(repository);
+
+    assertThat(root.resolve("B.txt/D.txt")).hasContent("edited");
+    assertThat(root.resolve("A.txt")).hasContent("a");
+  }
+
+  @Test
   void keepsACheckoutThatMovedHead() throws Exception {
     writeJournal();
     runGit("switch", "topic");
@@ -94,6 +114,15 @@ class CheckoutJournalTest extends GitFixture {
     checkOutTopic();
 
     assertThat(CheckoutJournal.hasJournal(root)).isFalse();
+  }
+
+  /** The target changes {@code A.txt}, and makes {@code B.txt} a directory. */
+  private void interruptCheckoutAtDirectorySwap() throws Exception {
+    runGit("rm", "B.txt");
+    writeFile("B.txt/D.txt", "d\n");
+    commitOnBranch("swap", "A.txt", "swap\n");
+    CheckoutJournal.writeJournal(repository, repository.resolve("swap"));
+    runGit("read-tree", "-m", "-u", "swap");
   }
 
   private void writeJournal() throws Exception {
