@@ -43,3 +43,13 @@ test('documentation that is requested while the project opens waits for the comp
 
   expect(documentation?.description).toBe('Greets.');
 });
+
+test('documentation works while a library is damaged', async () => {
+  const { container } = await openMarkedSource('/** Greets. */ class M|ain {}', {
+    'lib/partial.jar': 'PK',
+  });
+
+  const documentation = await container.get(createCodeAssist).fetchDocumentation();
+
+  expect(documentation?.description).toBe('Greets.');
+});

@@ -53,6 +53,7 @@ export const javacMessages: Partial<Record<string, string>> = {
     'no se encuentra el símbolo\n  símbolo: {0} {1}\n  ubicación: {4}',
   'compiler.err.cant.resolve.location.args':
     'no se encuentra el símbolo\n  símbolo: {0} {1}({3})\n  ubicación: {4}',
+  'compiler.err.error.reading.file': 'no se puede leer {0}; {1}',
   'compiler.err.doesnt.exist': 'el paquete {0} no existe',
   'compiler.err.package.not.visible': 'el paquete {0} no es visible desde este módulo',
   'compiler.err.already.defined': 'ya se definió {1} ({0}) en {3}',

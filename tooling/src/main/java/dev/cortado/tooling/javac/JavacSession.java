@@ -3,6 +3,7 @@ package dev.cortado.tooling.javac;
 import com.sun.source.util.TaskListener;
 import com.sun.tools.javac.api.JavacTaskImpl;
 import com.sun.tools.javac.api.JavacTaskPool;
+import com.sun.tools.javac.util.Log;
 import java.io.Writer;
 import java.util.ArrayList;
 import java.util.List;
@@ -67,6 +68,9 @@ final class JavacSession {
           configureTask(task);
           Compilation compilation = new Compilation(task, fileManager, log, dependencies);
           compilation.parseFiles(files, hasProcessors);
+          for (DamagedJar jar : libraries.getDamagedJars()) {
+            Log.instance(task.getContext()).error(jar.createError());
+          }
           String headers = ClassSymbols.describeHeaders(compilation.getUnits());
           if (classHeaders != null && !classHeaders.equals(headers)) {
             return null;

@@ -26,12 +26,17 @@ import javax.tools.StandardLocation;
 final class Libraries extends ForwardingJavaFileManager<JavaFileManager> {
   private final Map<Location, Map<String, List<JavaFileObject>>> listings = new HashMap<>();
   private final JavaFileManager jars;
+  private final List<DamagedJar> damagedJars;
   private final URLClassLoader processorLoader;
 
   private Libraries(
-      JavaFileManager combined, JavaFileManager jars, URLClassLoader processorLoader) {
+      JavaFileManager combined,
+      JavaFileManager jars,
+      List<DamagedJar> damagedJars,
+      URLClassLoader processorLoader) {
     super(combined);
     this.jars = jars;
+    this.damagedJars = damagedJars;
     this.processorLoader = processorLoader;
   }
 
@@ -44,6 +49,9 @@ final class Libraries extends ForwardingJavaFileManager<JavaFileManager> {
     String release = String.valueOf(sourceSet.languageLevel());
     jars.handleOption("--multi-release", List.of(release).iterator());
     List<Path> classPath = new ArrayList<>(sourceSet.getClassPath());
+    // javac cannot analyze any file while one of these is on its class path.
+    List<DamagedJar> damagedJars = DamagedJar.findDamagedJars(classPath);
+    damagedJars.forEach(jar -> classPath.remove(jar.path()));
     if (request.enforcesModules()) {
       List<SourceFile> descriptors = request.sources().listVisibleModuleDescriptors(sourceSet);
       List<Path> modulePath = ModulePath.selectLibraries(descriptors, classPath);
@@ -54,7 +62,11 @@ final class Libraries extends ForwardingJavaFileManager<JavaFileManager> {
     Context context = new Context();
     DelegatingJavaFileManager.installReleaseFileManager(context, platform, jars);
     return new Libraries(
-        context.get(JavaFileManager.class), jars, createProcessorLoader(sourceSet));
+        context.get(JavaFileManager.class), jars, damagedJars, createProcessorLoader(sourceSet));
+  }
+
+  List<DamagedJar> getDamagedJars() {
+    return damagedJars;
   }
 
   boolean hasProcessors() {
